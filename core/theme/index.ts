@@ -1,0 +1,2 @@
+export * from './finishes';
+export * from './tokens';

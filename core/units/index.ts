@@ -1,0 +1,4 @@
+export * from './conversion';
+export * from './describeLengthError';
+export * from './formatLength';
+export * from './parseLength';
