@@ -1,0 +1,142 @@
+import { getCrossAxis, getSizeAlong } from './cutTree';
+import type { CutNode, PanelNode } from './cutTree';
+import { convertUnitsToMm } from './fixedPoint';
+import { MIN_OFFCUT_LONG_SIDE_MM, MIN_OFFCUT_SHORT_SIDE_MM } from './limits';
+import type { Problem } from './problem';
+import type { Cut, LayoutSheet, Placement, SheetAxis, SheetRectangle } from './types';
+
+type Point = Record<SheetAxis, number>;
+
+/** A physical piece of the sheet, in integer units, without kerf. */
+interface Piece {
+  min: Point;
+  max: Point;
+  /** The most recent cut along one of its edges. */
+  lastCut?: Cut;
+}
+
+interface SheetCutOptions {
+  problem: Problem;
+  root: CutNode;
+  /** The axis that the first stage divides. */
+  firstAxis: SheetAxis;
+  sheetIndex: number;
+  firstPlacementIndex: number;
+}
+
+/** Saws one sheet's tree: returns its cuts in order, and where its panels and offcuts lie. */
+export function createCutSequence(options: SheetCutOptions): {
+  sheet: LayoutSheet;
+  placements: Placement[];
+} {
+  const { problem, root, firstAxis, sheetIndex, firstPlacementIndex } = options;
+  const { kerf, trim, usableSize } = problem;
+  const usableMax = { x: trim + usableSize.sizeX - kerf, y: trim + usableSize.sizeY - kerf };
+  const cuts: Cut[] = [];
+  const placements: Placement[] = [];
+  const leftovers: Piece[] = [];
+
+  function addCut(
+    kind: Cut['kind'],
+    piece: Piece,
+    axis: SheetAxis,
+    position: number,
+    stage: number,
+  ) {
+    const cut: Cut = {
+      kind,
+      piece: convertToRectangle(piece),
+      direction: axis === 'y' ? 'rip' : 'crosscut',
+      positionMm: convertUnitsToMm(position),
+      fenceMm: convertUnitsToMm(position - piece.min[axis]),
+      stage: kind === 'size' ? Math.max(1, stage - 1) : stage,
+      finishedPlacementIndexes: [],
+    };
+    cuts.push(cut);
+    return cut;
+  }
+
+  function trimEdge(piece: Piece, axis: SheetAxis): Piece {
+    if (trim === 0) return piece;
+    const lastCut = addCut('trim', piece, axis, trim, 0);
+    return { min: { ...piece.min, [axis]: trim }, max: piece.max, lastCut };
+  }
+
+  function placePanel({ panel: { part }, rotated }: PanelNode, piece: Piece) {
+    piece.lastCut?.finishedPlacementIndexes.push(firstPlacementIndex + placements.length);
+    placements.push({
+      sheetIndex,
+      partId: part.id,
+      x: convertUnitsToMm(piece.min.x),
+      y: convertUnitsToMm(piece.min.y),
+      rotated,
+      sizeXMm: rotated ? part.widthMm : part.lengthMm,
+      sizeYMm: rotated ? part.lengthMm : part.widthMm,
+    });
+  }
+
+  function getEndPosition(node: CutNode, piece: Piece, axis: SheetAxis) {
+    return piece.min[axis] + getSizeAlong(node, axis) - kerf;
+  }
+
+  function hasExcess(node: CutNode, piece: Piece, axis: SheetAxis) {
+    return getEndPosition(node, piece, axis) < piece.max[axis];
+  }
+
+  function dividePiece(node: CutNode, piece: Piece, axis: SheetAxis, stage: number) {
+    if (node.axis === null && !hasExcess(node, piece, 'x') && !hasExcess(node, piece, 'y')) {
+      placePanel(node, piece);
+      return;
+    }
+
+    const kind = node.axis === null ? 'size' : 'split';
+    const strips: [CutNode, Piece][] = [];
+    let remainder = piece;
+    let hasLeftover = true;
+    for (const child of node.axis === axis ? node.children : [node]) {
+      if (hasExcess(child, remainder, axis)) {
+        const { min, max } = remainder;
+        const position = getEndPosition(child, remainder, axis);
+        const lastCut = addCut(kind, remainder, axis, position, stage);
+        strips.push([child, { min, max: { ...max, [axis]: position }, lastCut }]);
+        remainder = { min: { ...min, [axis]: position + kerf }, max, lastCut };
+      } else {
+        strips.push([child, remainder]);
+        hasLeftover = false;
+      }
+    }
+    if (hasLeftover) leftovers.push(remainder);
+    for (const [child, strip] of strips) dividePiece(child, strip, getCrossAxis(axis), stage + 1);
+  }
+
+  // Only the two reference edges need a trim cut. The other two leave with the leftovers.
+  const fullSheet = { min: { x: 0, y: 0 }, max: { x: usableMax.x + trim, y: usableMax.y + trim } };
+  dividePiece(root, trimEdge(trimEdge(fullSheet, 'y'), 'x'), firstAxis, 1);
+
+  const stageCount = cuts.reduce((max, cut) => Math.max(max, cut.stage), 0);
+  return { sheet: { cuts, offcuts: selectOffcuts(leftovers, usableMax), stageCount }, placements };
+}
+
+function selectOffcuts(leftovers: Piece[], usableMax: Point): SheetRectangle[] {
+  return leftovers
+    .map(({ min, max }) => ({
+      min,
+      max: { x: Math.min(max.x, usableMax.x), y: Math.min(max.y, usableMax.y) },
+    }))
+    .map(convertToRectangle)
+    .filter(
+      ({ sizeXMm, sizeYMm }) =>
+        Math.min(sizeXMm, sizeYMm) >= MIN_OFFCUT_SHORT_SIDE_MM &&
+        Math.max(sizeXMm, sizeYMm) >= MIN_OFFCUT_LONG_SIDE_MM,
+    )
+    .sort((a, b) => b.sizeXMm * b.sizeYMm - a.sizeXMm * a.sizeYMm);
+}
+
+function convertToRectangle({ min, max }: Piece): SheetRectangle {
+  return {
+    x: convertUnitsToMm(min.x),
+    y: convertUnitsToMm(min.y),
+    sizeXMm: convertUnitsToMm(max.x - min.x),
+    sizeYMm: convertUnitsToMm(max.y - min.y),
+  };
+}
