@@ -1,0 +1,2 @@
+export * from './credentialSchemas';
+export * from './signInMethods';

@@ -1,0 +1,4 @@
+export * from './conflictRule';
+export * from './projectRow';
+export * from './requestSchemas';
+export * from './resolveWrite';
