@@ -13,6 +13,7 @@ export const colors = {
 
   accent: '#2563EB',
   accentTint: '#DBEAFE',
+  accentWash: '#F3F8FF',
   accentText: '#1D4ED8',
   accentDeep: '#1E3A8A',
   onAccent: '#FFFFFF',
@@ -28,6 +29,7 @@ export const colors = {
   warningText: '#7A4D00',
   danger: '#B91C1C',
   dangerTint: '#FEE2E2',
+  dangerWash: '#FEF5F5',
   violet: '#7E22CE',
   violetTint: '#F3E8FF',
 
@@ -80,6 +82,7 @@ export const typography = {
   body: { fontSize: 16, lineHeight: 22, fontWeight: '400' },
   bodyStrong: { fontSize: 16, lineHeight: 22, fontWeight: '600' },
   label: { fontSize: 14, lineHeight: 20, fontWeight: '600' },
+  note: { fontSize: 14, lineHeight: 20, fontWeight: '400' },
   caption: { fontSize: 13, lineHeight: 18, fontWeight: '500' },
   micro: { fontSize: 11, lineHeight: 14, fontWeight: '600' },
 } as const;
@@ -93,6 +96,9 @@ export const sizes = {
   optionBorder: 2,
   icon: 22,
   iconSmall: 18,
+  heroTile: 80,
+  track: 6,
+  dialogWidth: 400,
   formWidth: 560,
   contentWidth: 820,
   gridWidth: 1280,

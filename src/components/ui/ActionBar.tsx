@@ -1,0 +1,38 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { colors, spacing } from '@core/theme';
+
+import { ButtonRow } from './ButtonRow';
+import { useColumnStyle } from './useColumnStyle';
+
+interface ActionBarProps {
+  /** Shown above the buttons: progress, an error or a remaining allowance. */
+  header?: ReactNode;
+  children: ReactNode;
+}
+
+/** A screen's main buttons, pinned at the bottom. */
+export function ActionBar({ header, children }: ActionBarProps) {
+  const { bottom } = useSafeAreaInsets();
+  const columnStyle = useColumnStyle('form');
+  return (
+    <View style={[styles.bar, { paddingBottom: bottom + spacing.md }]}>
+      <View style={[columnStyle, styles.content]}>
+        {header}
+        <ButtonRow>{children}</ButtonRow>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    paddingTop: spacing.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.divider,
+    backgroundColor: colors.card,
+  },
+  content: { gap: spacing.sm },
+});

@@ -1,0 +1,16 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+
+import { colors, sizes, type ColorName } from '@core/theme';
+
+export type IconName = keyof typeof Ionicons.glyphMap;
+
+interface IconProps {
+  name: IconName;
+  size?: number;
+  color?: ColorName;
+}
+
+/** Decorative: the control around an icon carries its label. */
+export function Icon({ name, size = sizes.icon, color = 'text' }: IconProps) {
+  return <Ionicons name={name} size={size} color={colors[color]} aria-hidden />;
+}

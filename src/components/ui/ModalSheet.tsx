@@ -1,0 +1,136 @@
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useWindowLayout } from '@/hooks/useWindowLayout';
+import { colors, radii, sizes, spacing } from '@core/theme';
+
+import { Entrance } from './Entrance';
+import { IconButton } from './IconButton';
+import { DEFAULT_INPUT_CONTEXT, InputContext } from './InputBox';
+import { LIMITED_FONT_SCALE, Text } from './Text';
+
+interface ModalSheetProps {
+  title: string;
+  subtitle?: string;
+  /** Called by the close button, a tap outside and Android's back button. */
+  onClose: () => void;
+  /** Pinned under the content, such as a `ButtonRow`. */
+  footer?: ReactNode;
+  /** False when `children` is a list that scrolls by itself. The sheet then takes its full height. */
+  scrolls?: boolean;
+  children: ReactNode;
+}
+
+/**
+ * A sheet at the bottom of a phone and a centred dialog on a tablet. It is open while mounted.
+ * iOS presents one modal per parent, so mount a second one inside the first, never beside it.
+ */
+export function ModalSheet({
+  title,
+  subtitle,
+  onClose,
+  footer,
+  scrolls = true,
+  children,
+}: ModalSheetProps) {
+  const { isTablet } = useWindowLayout();
+  const { top, bottom } = useSafeAreaInsets();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      supportedOrientations={['portrait', 'landscape']}
+      onRequestClose={onClose}
+    >
+      <GestureHandlerRootView style={styles.scrim}>
+        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+        <KeyboardAvoidingView
+          behavior="padding"
+          style={[styles.frame, isTablet && styles.centredFrame, { paddingTop: top + spacing.xxl }]}
+        >
+          <Entrance
+            style={[
+              styles.sheet,
+              isTablet ? styles.dialog : { paddingBottom: bottom + spacing.sm },
+              !scrolls && styles.fullHeight,
+            ]}
+          >
+            <View style={styles.header}>
+              <View style={styles.titles}>
+                <Text
+                  role="heading"
+                  variant="heading"
+                  numberOfLines={2}
+                  maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+                >
+                  {title}
+                </Text>
+                {subtitle ? (
+                  <Text variant="caption" color="textMuted" numberOfLines={2}>
+                    {subtitle}
+                  </Text>
+                ) : null}
+              </View>
+              <IconButton icon="close" label="Close" variant="plain" onPress={onClose} />
+            </View>
+            <InputContext value={DEFAULT_INPUT_CONTEXT}>
+              {scrolls ? (
+                <ScrollView
+                  keyboardShouldPersistTaps="handled"
+                  alwaysBounceVertical={false}
+                  contentContainerStyle={styles.content}
+                >
+                  {children}
+                </ScrollView>
+              ) : (
+                children
+              )}
+            </InputContext>
+            {footer && <View style={styles.content}>{footer}</View>}
+          </Entrance>
+        </KeyboardAvoidingView>
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: { flex: 1, backgroundColor: colors.scrim },
+  frame: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  centredFrame: { justifyContent: 'center' },
+  sheet: {
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: sizes.formWidth,
+    overflow: 'hidden',
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    backgroundColor: colors.card,
+  },
+  dialog: {
+    marginBottom: spacing.xxl,
+    padding: spacing.sm,
+    paddingTop: 0,
+    borderRadius: radii.sheet,
+  },
+  fullHeight: { flexGrow: 1, maxHeight: sizes.contentWidth },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingTop: spacing.lg,
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.sm,
+  },
+  titles: { flex: 1 },
+  content: {
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.md,
+  },
+});

@@ -1,0 +1,81 @@
+import { useRef } from 'react';
+import { Platform, Pressable, StyleSheet, type TextInput } from 'react-native';
+
+import { useWindowLayout } from '@/hooks/useWindowLayout';
+import { sizes, spacing, typography } from '@core/theme';
+
+import { InputBox } from './InputBox';
+import { MAX_FONT_SCALE, Text } from './Text';
+import type { PendingText } from './usePendingText';
+
+const BOX_WIDTH = 116;
+/** `decimal-pad` has no minus key. */
+const SIGNED_KEYBOARD_TYPE = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
+
+interface NumericInputProps {
+  label: string;
+  field: PendingText;
+  invalid: boolean;
+  suffix?: string;
+  placeholder?: string;
+  allowNegative?: boolean;
+  disabled?: boolean;
+}
+
+/** The input of `LengthField` and `NumberField`. */
+export function NumericInput({
+  label,
+  field,
+  invalid,
+  suffix,
+  placeholder,
+  allowNegative,
+  disabled,
+}: NumericInputProps) {
+  const { fontScale } = useWindowLayout();
+  const inputRef = useRef<TextInput>(null);
+  return (
+    <Pressable accessible={false} tabIndex={-1} onPress={() => inputRef.current?.focus()}>
+      <InputBox
+        ref={inputRef}
+        aria-label={label}
+        accessibilityHint={suffix}
+        value={field.text}
+        placeholder={placeholder}
+        invalid={invalid}
+        readOnly={disabled}
+        keyboardType={allowNegative ? SIGNED_KEYBOARD_TYPE : 'decimal-pad'}
+        returnKeyType="done"
+        autoCorrect={false}
+        selectTextOnFocus
+        onChangeText={field.changeText}
+        onSubmitEditing={field.commit}
+        onFocus={field.handleFocus}
+        onBlur={field.handleBlur}
+        style={styles.input}
+        boxStyle={[styles.box, { width: BOX_WIDTH * Math.min(fontScale, MAX_FONT_SCALE) }]}
+        trailing={
+          suffix ? (
+            <Text variant="caption" color="textMuted" aria-hidden>
+              {suffix}
+            </Text>
+          ) : null
+        }
+      />
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  box: {
+    gap: spacing.xs,
+    minHeight: sizes.touchTarget + 2 * sizes.fieldBorder,
+    paddingLeft: spacing.sm,
+  },
+  input: {
+    fontSize: typography.subheading.fontSize,
+    fontWeight: typography.subheading.fontWeight,
+    fontVariant: ['tabular-nums'],
+    textAlign: 'right',
+  },
+});

@@ -1,0 +1,14 @@
+/** One choice of a single-choice control. */
+export interface Option<Value> {
+  value: Value;
+  label: string;
+}
+
+export interface SingleChoiceProps<Value> {
+  /** Names the group for screen readers. */
+  label: string;
+  options: readonly Option<Value>[];
+  value: Value | null;
+  onChange: (value: Value) => void;
+  disabled?: boolean;
+}

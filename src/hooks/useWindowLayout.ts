@@ -1,0 +1,22 @@
+import { useWindowDimensions } from 'react-native';
+
+import { sizes, spacing } from '@core/theme';
+
+/** Below this width, measured in unscaled text points, side-by-side controls stack. */
+const COMPACT_WIDTH = 300;
+
+export function useWindowLayout() {
+  const { width, height, fontScale } = useWindowDimensions();
+  const isTablet = width >= sizes.tabletBreakpoint;
+  return {
+    width,
+    height,
+    fontScale,
+    isTablet,
+    isDesktop: width >= sizes.desktopBreakpoint,
+    isLandscape: width > height,
+    /** True when large text leaves too little width for a label and its control in one row. */
+    isCompact: width / fontScale < COMPACT_WIDTH,
+    gutter: isTablet ? spacing.xxl : spacing.lg,
+  };
+}

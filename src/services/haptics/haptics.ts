@@ -1,0 +1,5 @@
+export type HapticEvent = 'hold' | 'snap' | 'success' | 'error';
+
+export interface Haptics {
+  playFeedback(event: HapticEvent): void;
+}
