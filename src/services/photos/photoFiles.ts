@@ -1,0 +1,9 @@
+/** Keeps photos on the device until they are uploaded. */
+export interface PhotoFiles {
+  /** Copies the JPEG at `sourceUri` to permanent storage and returns its `fileId`. */
+  importFile(sourceUri: string): Promise<string>;
+  getFileUri(fileId: string): string;
+  /** Returns a multipart form part, or null if the file no longer exists. */
+  readFile(fileId: string): Promise<Blob | null>;
+  deleteFile(fileId: string): Promise<void>;
+}

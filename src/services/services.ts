@@ -1,0 +1,24 @@
+import type { Api } from './api/api';
+import type { CrashReporter } from './crashReporter/crashReporter';
+import type { AppLifecycle, Clock, Connectivity, DeviceLocale } from './device/device';
+import type { Haptics } from './haptics/haptics';
+import type { PhotoFiles } from './photos/photoFiles';
+import type { KeyValueStorage, TokenStorage } from './storage/storage';
+
+/** Everything outside the JavaScript runtime. An entry point hands one of these to the app. */
+export interface Services {
+  /** Carries no session token. Signed-in requests use the account's `api`. */
+  api: Api;
+  /** Shared by all accounts. A user's data belongs in the account's `storage`. */
+  storage: KeyValueStorage;
+  tokenStorage: TokenStorage;
+  photoFiles: PhotoFiles;
+  connectivity: Connectivity;
+  appLifecycle: AppLifecycle;
+  clock: Clock;
+  locale: DeviceLocale;
+  /** Returns a random UUID. */
+  createId: () => string;
+  crashReporter: CrashReporter;
+  haptics: Haptics;
+}
