@@ -1,0 +1,15 @@
+export * from './catalog';
+export * from './generator/generateParts';
+export type { PlanLayout } from './layout/types';
+export {
+  getDefaultParams,
+  getMountingHeightMm,
+  resolveParams,
+  type Appearance,
+  type PlanTemplate,
+  type ResolvedParams,
+} from './planTemplate';
+export * from './validation/describeParamError';
+export * from './validation/findNearestValue';
+export * from './validation/paramError';
+export * from './validation/validateParams';

@@ -1,0 +1,72 @@
+import type { Unit } from '../types';
+import { convertToMm, LENGTH_TOLERANCE_MM, normalizeMm } from '../units';
+
+/** Selects a design's allowances and the step that its part sizes are rounded to. */
+export type MeasurementSystem = 'metric' | 'inch';
+
+/** A construction figure in millimetres: its metric value and its round inch counterpart. */
+export type Figure = Readonly<Record<MeasurementSystem, number>>;
+
+export function defineFigure(millimetres: number, inches: number): Figure {
+  return { metric: millimetres, inch: convertToMm(inches, 'in') };
+}
+
+export const SIZE_STEP_MM = defineFigure(1, 1 / 16);
+const FINEST_INCH_STEP_MM = convertToMm(1 / 64, 'in');
+
+export function getUnitSystem(unit: Unit): MeasurementSystem {
+  return unit === 'in' ? 'inch' : 'metric';
+}
+
+export function floorToStep(lengthMm: number, stepMm: number): number {
+  return normalizeMm(Math.floor((lengthMm + LENGTH_TOLERANCE_MM) / stepMm) * stepMm);
+}
+
+export function ceilToStep(lengthMm: number, stepMm: number): number {
+  return normalizeMm(Math.ceil((lengthMm - LENGTH_TOLERANCE_MM) / stepMm) * stepMm);
+}
+
+export function roundToStep(lengthMm: number, stepMm: number): number {
+  return floorToStep(lengthMm + stepMm / 2, stepMm);
+}
+
+/** Whether `lengthMm` is less than `limitMm` by more than floating-point error. */
+export function isShorter(lengthMm: number, limitMm: number): boolean {
+  return lengthMm < limitMm - LENGTH_TOLERANCE_MM;
+}
+
+function countMultiples(lengthsMm: readonly number[], stepMm: number): number {
+  return lengthsMm.filter((lengthMm) => !isShorter(floorToStep(lengthMm, stepMm), lengthMm)).length;
+}
+
+/** The system in which more of `lengthsMm` are round. 762 mm is also 30 in, hence `tieBreaker`. */
+export function detectMeasurementSystem(
+  lengthsMm: readonly number[],
+  tieBreaker: MeasurementSystem,
+): MeasurementSystem {
+  const metricCount = countMultiples(lengthsMm, SIZE_STEP_MM.metric);
+  const inchCount = countMultiples(lengthsMm, FINEST_INCH_STEP_MM);
+  if (metricCount === inchCount) return tieBreaker;
+  return metricCount > inchCount ? 'metric' : 'inch';
+}
+
+export function sumValues(values: readonly number[]): number {
+  return values.reduce((sum, value) => sum + value, 0);
+}
+
+/** Round sizes in proportion to `shares` that sum to `totalMm`. The first take the remainder. */
+export function splitLength(
+  totalMm: number,
+  shares: readonly number[],
+  system: MeasurementSystem,
+): number[] {
+  const stepMm = SIZE_STEP_MM[system];
+  const mmPerShare = totalMm / sumValues(shares);
+  const sizesMm = shares.map((share) => floorToStep(share * mmPerShare, stepMm));
+  let remainderMm = totalMm - sumValues(sizesMm);
+  return sizesMm.map((sizeMm) => {
+    const extraMm = Math.min(stepMm, remainderMm);
+    remainderMm -= extraMm;
+    return normalizeMm(sizeMm + extraMm);
+  });
+}
