@@ -1,3 +1,4 @@
+export * from './apiErrors';
 export * from './conflictRule';
 export * from './projectRow';
 export * from './requestSchemas';

@@ -55,12 +55,16 @@ export function resolveWrite(
   };
 }
 
+/**
+ * The first `revisionId` equals the new project's id, so an app that lost the response can still
+ * name it as an ancestor.
+ */
 export function createDuplicate(
   source: SyncedProject,
   { id, name = getDuplicateName(source.name) }: DuplicateRequest,
   context: WriteContext,
 ): SyncedProject {
-  return { ...createRow(id, source, context), name, sourceProjectId: source.id };
+  return { ...createRow(id, source, context), name, revisionId: id, sourceProjectId: source.id };
 }
 
 /** Clamps `updatedAt` to `now`, so that a device with a fast clock cannot win every tie. */

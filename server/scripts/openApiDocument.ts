@@ -7,10 +7,10 @@ import {
 } from '@asteasolutions/zod-to-openapi';
 import * as z from 'zod';
 
+import { API_ERRORS, type ErrorCode } from '../../core/sync';
 import packageJson from '../package.json';
 import { endpoints } from '../src/endpoints';
 import type { Endpoint } from '../src/endpoints/endpoint';
-import { API_ERRORS, type ErrorCode } from '../src/errors';
 
 const BINARY_SCHEMA = { type: 'string', format: 'binary' } as const;
 

@@ -1,6 +1,6 @@
 import type * as z from 'zod';
 
-import type { ErrorCode } from '../errors';
+import type { ErrorCode } from '../../../core/sync';
 
 /** One operation of the API. The same object validates requests and generates openapi.json. */
 export interface Endpoint {

@@ -1,0 +1,2 @@
+export * from './createMemoryServer';
+export * from './standInCredentials';

@@ -1,0 +1,14 @@
+import { countUsage, insertUsageEvents } from '../db/usage';
+import type { Dependencies } from '../dependencies';
+import type { UsageCounter, UsageEvent } from '../endpoints/usage';
+
+/** An event counts in its own month, so one sent late does not use up the current allowance. */
+export async function recordUsage(
+  { pool, clock }: Dependencies,
+  userId: string,
+  events: UsageEvent[],
+): Promise<UsageCounter> {
+  await insertUsageEvents(pool, userId, events);
+  const utcMonth = clock.getNow().toISOString().slice(0, 'YYYY-MM'.length);
+  return countUsage(pool, userId, utcMonth);
+}
