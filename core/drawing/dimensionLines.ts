@@ -1,0 +1,142 @@
+import {
+  AXES,
+  encloseBounds,
+  getCorners,
+  ORIGIN,
+  transformBoundsToScene,
+  transformToScene,
+  type ItemTransform,
+} from '../geometry';
+import type { Axis, Bounds, DesignItem, LengthDisplay, Vec3 } from '../types';
+import { formatLengthValue, getPartPrecision } from '../units';
+import { projectPoint, type Projection } from './projection';
+import {
+  areRectsOverlapping,
+  interpolatePoint,
+  type ScreenInsets,
+  type ScreenPoint,
+  type ScreenRect,
+} from './screenGeometry';
+
+export interface DimensionLine {
+  /** x is the width, y the height and z the depth. */
+  axis: Axis;
+  start: ScreenPoint;
+  end: ScreenPoint;
+  label: string;
+  labelRect: ScreenRect;
+}
+
+interface MeasuredBox {
+  bounds: Bounds;
+  transform: ItemTransform;
+}
+
+interface OutlineEdge {
+  start: ScreenPoint;
+  end: ScreenPoint;
+  /** The unit normal that points away from the box. */
+  outward: ScreenPoint;
+}
+
+/** The space that dimension lines need around a fitted design. */
+export const DIMENSION_INSETS: ScreenInsets = { left: 38, top: 24, right: 38, bottom: 14 };
+
+const LINE_OFFSET = 16;
+const LABEL_HEIGHT = 24;
+const LABEL_PADDING = 9;
+const LABEL_CHARACTER_WIDTH = 7.4;
+/** How much of its line must show on each side of a label that sits on it. */
+const LABEL_CLEARANCE = 6;
+/** An axis that is foreshortened below this share of its length gets no line. */
+const MIN_FORESHORTENING = 0.15;
+
+/** The side of the box's outline on which each dimension is drawn. */
+const PREFERRED_SIDES: Record<Axis, ScreenPoint> = {
+  x: { x: -0.01, y: -1 },
+  y: { x: -1, y: 0 },
+  z: { x: 0.01, y: 1 },
+};
+
+/** One item is measured by its carcass, as in the editor's fields; several by their extent. */
+function getMeasuredBox(items: readonly DesignItem[]): MeasuredBox {
+  const [item] = items;
+  if (item && items.length === 1) return { bounds: item.model.carcassBounds, transform: item };
+  const itemBounds = items.map((each) => transformBoundsToScene(each.model.overallBounds, each));
+  return { bounds: encloseBounds(itemBounds), transform: { position: ORIGIN, rotationY: 0 } };
+}
+
+function movePoint(point: ScreenPoint, direction: ScreenPoint, distance: number): ScreenPoint {
+  return { x: point.x + direction.x * distance, y: point.y + direction.y * distance };
+}
+
+/** Of the four edges along `axis`, the outermost on the axis's preferred side. */
+function findOutlineEdge(
+  { bounds, transform }: MeasuredBox,
+  axis: Axis,
+  projection: Projection,
+): OutlineEdge | null {
+  const project = (point: Vec3) => projectPoint(projection, transformToScene(point, transform));
+  const corners = getCorners(bounds);
+  const screenCorners = corners.map(project);
+  const side = PREFERRED_SIDES[axis];
+
+  for (const corner of corners.filter((each) => each[axis] === bounds.position[axis])) {
+    const start = project(corner);
+    const end = project({ ...corner, [axis]: corner[axis] + bounds.size[axis] });
+    const length = Math.hypot(end.x - start.x, end.y - start.y);
+    if (length <= bounds.size[axis] * projection.pointsPerMm * MIN_FORESHORTENING) continue;
+
+    const normal = { x: (end.y - start.y) / length, y: (start.x - end.x) / length };
+    const sign = normal.x * side.x + normal.y * side.y < 0 ? -1 : 1;
+    const outward = { x: normal.x * sign, y: normal.y * sign };
+    const isOutermost = screenCorners.every(
+      ({ x, y }) => (x - start.x) * outward.x + (y - start.y) * outward.y < 1,
+    );
+    if (isOutermost) return { start, end, outward };
+  }
+  return null;
+}
+
+/** Centres the label on its line, or beside it when the line is short or the spot is taken. */
+function getLabelRect(label: string, line: OutlineEdge, occupiedRects: ScreenRect[]): ScreenRect {
+  const { start, end, outward } = line;
+  const halfWidth = (label.length * LABEL_CHARACTER_WIDTH) / 2 + LABEL_PADDING;
+  const halfHeight = LABEL_HEIGHT / 2;
+  const fitsOnLine =
+    Math.abs(end.x - start.x) / 2 > halfWidth + LABEL_CLEARANCE ||
+    Math.abs(end.y - start.y) / 2 > halfHeight + LABEL_CLEARANCE;
+  const besideOffset = Math.abs(outward.x) * (halfWidth - halfHeight) + halfHeight + 3;
+
+  for (let offset = fitsOnLine ? 0 : besideOffset; ; offset += LABEL_CLEARANCE) {
+    const { x, y } = movePoint(interpolatePoint(start, end, 0.5), outward, offset);
+    const rect = {
+      left: x - halfWidth,
+      top: y - halfHeight,
+      right: x + halfWidth,
+      bottom: y + halfHeight,
+    };
+    if (!occupiedRects.some((occupied) => areRectsOverlapping(rect, occupied))) return rect;
+  }
+}
+
+/** Width, height and depth lines just outside the outline of `items`. No two labels overlap. */
+export function layOutDimensionLines(
+  items: readonly DesignItem[],
+  projection: Projection,
+  display: LengthDisplay,
+): DimensionLine[] {
+  const box = getMeasuredBox(items);
+  const lines: DimensionLine[] = [];
+  for (const axis of AXES) {
+    const edge = findOutlineEdge(box, axis, projection);
+    if (!edge) continue;
+    const start = movePoint(edge.start, edge.outward, LINE_OFFSET);
+    const end = movePoint(edge.end, edge.outward, LINE_OFFSET);
+    const label = formatLengthValue(box.bounds.size[axis], display.unit, getPartPrecision(display));
+    const occupiedRects = lines.map((line) => line.labelRect);
+    const labelRect = getLabelRect(label, { ...edge, start, end }, occupiedRects);
+    lines.push({ axis, start, end, label, labelRect });
+  }
+  return lines;
+}

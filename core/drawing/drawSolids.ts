@@ -1,0 +1,101 @@
+import { addVectors, scaleVector, transformToItem } from '../geometry';
+import { sceneColors } from '../theme';
+import type { Room, Vec3 } from '../types';
+import { CoverageMask } from './CoverageMask';
+import { sortBackToFront, type DepthNode } from './depthOrder';
+import { formatColor, getBrightness, getCavityBrightness, getLightDirection } from './lighting';
+import type { PictureSolid } from './pictureSolids';
+import { projectBox, type ProjectedBox, type ProjectedFace } from './projectedBox';
+import type { Projection } from './projection';
+import { createRoomSolids } from './room';
+import type { ScreenSize } from './screenGeometry';
+import { createElement, formatPolygon } from './svgMarkup';
+import { formatGrain } from './woodGrain';
+
+type ProjectedSolid = PictureSolid & ProjectedBox;
+
+/** Faces that do not cover each other, so that those of one colour can share a path. */
+interface Layer {
+  pathDataByFill: Map<string, string>;
+  grainPathData: string;
+}
+
+const GRAIN_OPACITY = 0.09;
+
+function getFill(face: ProjectedFace, { solid, item, box }: PictureSolid, light: Vec3): string {
+  const pointAboveFace = addVectors(
+    box.center,
+    scaleVector(face.normal, box.size[face.axis] / 2 + 1),
+  );
+  const cavityBrightness = getCavityBrightness(
+    transformToItem(pointAboveFace, item),
+    item.model.carcassBounds,
+  );
+  return formatColor(solid.color, getBrightness(face.normal, light) * cavityBrightness);
+}
+
+function findVisibleFaces(nodes: DepthNode<ProjectedSolid>[], size: ScreenSize) {
+  const mask = new CoverageMask(size);
+  const frontToBack = nodes.flatMap((node) => node.box.faces).reverse();
+  return new Set(frontToBack.filter((face) => mask.addQuad(face.quad)));
+}
+
+function drawLayer({ pathDataByFill, grainPathData }: Layer): string {
+  const paths = Array.from(pathDataByFill, ([fill, d]) => createElement('path', { d, fill }));
+  if (grainPathData) {
+    paths.push(
+      createElement('path', {
+        d: grainPathData,
+        fill: sceneColors.edgeLine,
+        'fill-opacity': GRAIN_OPACITY,
+        stroke: 'none',
+      }),
+    );
+  }
+  return paths.join('');
+}
+
+/** Paths for the visible faces of `solids`, from back to front. */
+export function drawSolids(
+  solids: readonly PictureSolid[],
+  projection: Projection,
+  size: ScreenSize,
+): string {
+  const projectedSolids = solids.map((each) => ({ ...each, ...projectBox(each.box, projection) }));
+  const nodes = sortBackToFront(projectedSolids, projection);
+  const visibleFaces = findVisibleFaces(nodes, size);
+  const light = getLightDirection(projection.azimuthDeg);
+
+  const layers: Layer[] = [];
+  const layerIndexes = new Map<DepthNode<ProjectedSolid>, number>();
+  for (const node of nodes) {
+    const faces = node.box.faces.filter((face) => visibleFaces.has(face));
+    if (faces.length === 0) continue;
+    const layerIndex = node.covered.reduce(
+      (index, covered) => Math.max(index, (layerIndexes.get(covered) ?? -1) + 1),
+      0,
+    );
+    layerIndexes.set(node, layerIndex);
+    const layer = (layers[layerIndex] ??= { pathDataByFill: new Map(), grainPathData: '' });
+    for (const face of faces) {
+      const fill = getFill(face, node.box, light);
+      const pathData = layer.pathDataByFill.get(fill) ?? '';
+      layer.pathDataByFill.set(fill, pathData + formatPolygon(face.quad));
+      layer.grainPathData += formatGrain(face, node.box.solid);
+    }
+  }
+  return layers.map(drawLayer).join('');
+}
+
+export function drawRoom(room: Room, projection: Projection): string {
+  const light = getLightDirection(projection.azimuthDeg);
+  const paths = createRoomSolids(room, projection).flatMap(({ box, color }) =>
+    projectBox(box, projection).faces.map(({ quad, normal }) =>
+      createElement('path', {
+        d: formatPolygon(quad),
+        fill: formatColor(color, getBrightness(normal, light)),
+      }),
+    ),
+  );
+  return paths.join('');
+}

@@ -1,0 +1,11 @@
+export * from './dimensionLines';
+export * from './drawDesign';
+export * from './drawDimensionLines';
+export * from './lighting';
+export * from './motion';
+export type { FrontsPose } from './pictureSolids';
+export * from './projection';
+export * from './room';
+export * from './screenGeometry';
+export * from './solids';
+export * from './views';

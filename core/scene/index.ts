@@ -1,0 +1,5 @@
+export type { FrameClock } from './FrameScheduler';
+export type { ScenePick } from './picking';
+export * from './SceneController';
+export * from './sceneSurface';
+export { getMotionKey, type SceneViewState } from './viewState';

@@ -1,0 +1,68 @@
+import { useMemo } from 'react';
+import { Gesture, type ComposedGesture, type GestureType } from 'react-native-gesture-handler';
+
+import type { ScreenPoint } from '@core/drawing';
+import type { SceneController, ScenePick } from '@core/scene';
+
+export interface GestureOptions {
+  /** What a one-finger drag does. The default is `orbit`. */
+  dragAction?: 'orbit' | 'pan';
+  /** Races the camera's gestures and the tap: whichever activates first cancels the others. */
+  gesture?: GestureType | ComposedGesture;
+  /** `pick` is null when the tap hit no furniture. */
+  onTap?: (pick: ScenePick | null, point: ScreenPoint) => void;
+}
+
+/** A finger that moves further than this many points drags and does not tap. */
+const DRAG_THRESHOLD = 10;
+const DOUBLE_TAP_DELAY_MS = 250;
+
+function createCameraGestures(controller: SceneController, dragAction: 'orbit' | 'pan') {
+  const drag = Gesture.Pan()
+    .withTestId('scene-drag')
+    .runOnJS(true)
+    .maxPointers(1)
+    .minDistance(DRAG_THRESHOLD)
+    .onChange(({ changeX, changeY, numberOfPointers }) => {
+      if (numberOfPointers > 1) return;
+      if (dragAction === 'pan') controller.panBy(changeX, changeY);
+      else controller.orbitByDrag(changeX, changeY);
+    });
+  const twoFingerPan = Gesture.Pan()
+    .withTestId('scene-pan')
+    .runOnJS(true)
+    .minPointers(2)
+    .averageTouches(true)
+    .enableTrackpadTwoFingerGesture(true)
+    .onChange(({ changeX, changeY }) => controller.panBy(changeX, changeY));
+  const pinch = Gesture.Pinch()
+    .withTestId('scene-pinch')
+    .runOnJS(true)
+    .onChange(({ scaleChange, focalX, focalY }) =>
+      controller.zoomBy(scaleChange, { x: focalX, y: focalY }),
+    );
+  const doubleTap = Gesture.Tap()
+    .withTestId('scene-double-tap')
+    .runOnJS(true)
+    .numberOfTaps(2)
+    .maxDelay(DOUBLE_TAP_DELAY_MS)
+    .maxDistance(2 * DRAG_THRESHOLD)
+    .onStart(() => controller.fitView());
+  return [drag, twoFingerPan, pinch, doubleTap];
+}
+
+/** Callbacks run on the JS thread, where three draws. A tap does not wait for a double tap. */
+export function useCameraGesture(
+  controller: SceneController,
+  { dragAction = 'orbit', gesture, onTap }: GestureOptions,
+): ComposedGesture {
+  return useMemo(() => {
+    const tap = Gesture.Tap()
+      .withTestId('scene-tap')
+      .runOnJS(true)
+      .maxDistance(DRAG_THRESHOLD)
+      .onStart(({ x, y }) => onTap?.(controller.pickAt({ x, y }), { x, y }));
+    const builtIn = Gesture.Simultaneous(tap, ...createCameraGestures(controller, dragAction));
+    return gesture ? Gesture.Race(gesture, builtIn) : builtIn;
+  }, [controller, dragAction, gesture, onTap]);
+}
