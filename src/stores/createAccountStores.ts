@@ -12,6 +12,7 @@ import { createDraftsStore, type DraftsStore } from './drafts/draftsStore';
 import { readStoredDrafts } from './drafts/draftStorage';
 import { createPersistedStoreCache, type GetPersistedStore } from './persistedStore';
 import { createPreferencesStore, type PreferencesStore } from './preferencesStore';
+import { watchLostConflicts } from './projects/lostConflicts';
 import { createProjectActions, type ProjectActions } from './projects/projectActions';
 import { removeOrphanedProjectData } from './projects/projectData';
 import { createProjectsStore, type ProjectsStore } from './projects/projectsStore';
@@ -41,8 +42,9 @@ export interface AccountStores {
 export function createAccountStores(
   services: Services,
   session: AccountSession,
-  onWriteError: (error: Error) => void,
+  showWarning: (message: string) => void,
 ): AccountStores {
+  const onWriteError = (error: Error) => showWarning(error.message);
   const userId = session.getState().user.id;
   const getToken = () => session.getState().token;
   const clearToken = () => session.setState({ token: null });
@@ -64,6 +66,7 @@ export function createAccountStores(
   const loadQueue = createSerialQueue();
   let isDisposed = false;
 
+  watchLostConflicts(repository, showWarning);
   syncEngine.addTask(() => syncUser(session, api));
   session.subscribe(({ token, isUserDirty }, previous) => {
     const isRenewed = token !== null && token !== previous.token;

@@ -19,12 +19,12 @@ export interface Stores {
 
 export function createStores(services: Services): Stores {
   const toast = createToastStore();
-  const onWriteError = (error: Error) => toast.getState().showToast(error.message, 'danger');
+  const showWarning = (message: string) => toast.getState().showToast(message, 'danger');
   return {
     session: createSessionStore({
       services,
-      createAccount: (session) => createAccountStores(services, session, onWriteError),
-      onWriteError,
+      createAccount: (session) => createAccountStores(services, session, showWarning),
+      onWriteError: (error) => showWarning(error.message),
     }),
     connectivity: createConnectivityStore(services.connectivity),
     toast,

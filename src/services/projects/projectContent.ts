@@ -1,3 +1,4 @@
+import { findPlanTemplate } from '@core/catalog';
 import {
   MAX_ITEM_COUNT,
   nameSchema,
@@ -6,7 +7,7 @@ import {
   SCHEMA_VERSION,
 } from '@core/project';
 import { pickProjectContent } from '@core/sync';
-import type { ProjectContent } from '@core/types';
+import type { ProjectContent, SceneItem } from '@core/types';
 
 /** `newerApp`: a later release wrote the project, and an edit here could drop what it added. */
 export type ReadOnlyReason = 'newerApp';
@@ -15,7 +16,14 @@ export const NEWER_APP_MESSAGE =
   'This project was made with a newer version of Kerfbench. Update the app to change it.';
 
 export function getReadOnlyReason(content: ProjectContent): ReadOnlyReason | null {
-  return content.schemaVersion > SCHEMA_VERSION ? 'newerApp' : null;
+  const isNewer = content.schemaVersion > SCHEMA_VERSION || content.items.some(hasNewerPlan);
+  return isNewer ? 'newerApp' : null;
+}
+
+function hasNewerPlan({ templateId, generatorVersion }: SceneItem): boolean {
+  if (templateId === null) return false;
+  const template = findPlanTemplate(templateId);
+  return !template || (generatorVersion ?? 0) > template.generatorVersion;
 }
 
 /**
@@ -24,7 +32,7 @@ export function getReadOnlyReason(content: ProjectContent): ReadOnlyReason | nul
  */
 export function getReadableContent(row: ProjectContent): ProjectContent {
   const content = pickProjectContent(row);
-  if (!getReadOnlyReason(content)) return content;
+  if (content.schemaVersion <= SCHEMA_VERSION) return content;
   const { schemaVersion, name } = content;
   const { data } = projectContentSchema.safeParse({ ...content, schemaVersion: SCHEMA_VERSION });
   if (data) return { ...data, schemaVersion };
@@ -53,6 +61,6 @@ function describeContentIssue({ items }: ProjectContent, [field, index]: Propert
   }
   if (field === undefined) return 'This project is too large to save. Remove some items.';
   const item = field === 'items' && typeof index === 'number' ? items[index] : undefined;
-  const subject = item ? `"${item.name}"` : 'This project';
+  const subject = item ? `“${item.name}”` : 'This project';
   return `${subject} has a value that can't be saved. Undo your last change and try again.`;
 }

@@ -12,7 +12,7 @@ import {
   type RevisionBase,
   type RevisionContext,
 } from './projectRecord';
-import type { ProjectRepository, RecordWrite } from './projectRepository';
+import type { ProjectRepository } from './projectRepository';
 
 /** Makes local revisions. Each method rejects with an error that is written for the user. */
 export interface ProjectEditor {
@@ -44,47 +44,35 @@ export function createProjectEditor(
     return { ownerId, revisionId: createId(), timestamp: clock.now().toISOString() };
   }
 
-  function getSaveWrites(
-    id: string,
-    content: ProjectContent,
-    base: RevisionBase | null,
-  ): RecordWrite[] {
-    const context = createContext();
-    const stored = repository.getRecord(id);
-    // `quote` is always set, so that content without one removes the stored quote.
-    const changes = { ...pickProjectContent(content), quote: content.quote, deleted: false };
-    if (stored && stored.row.revisionId === base?.revisionId) {
-      return [[id, reviseRecord(stored, changes, context)]];
-    }
-
-    const created = createRecord({ ...changes, id }, context);
-    const saved = base ? reviseRecord(stored ?? created, changes, context, base) : created;
-    if (!stored?.isDirty || stored.row.deleted) return [[id, saved]];
-    const conflictCopy = createConflictCopyRecord(stored, createContext());
-    return [
-      [conflictCopy.row.id, conflictCopy],
-      [id, saved],
-    ];
-  }
-
   return {
-    async saveContent(projectId, content, base) {
-      assertValidContent(content);
-      await repository.updateRecordsInOrder(() => getSaveWrites(projectId, content, base));
-      return getRevisionBase(getLiveRecord(repository, projectId));
-    },
+    saveContent: (id, content, base) =>
+      repository.runExclusive(async (commit) => {
+        assertValidContent(content);
+        const stored = repository.getRecord(id);
+        const isBaseCurrent = stored !== undefined && stored.row.revisionId === base?.revisionId;
+        if (!isBaseCurrent && stored?.isDirty && !stored.row.deleted) {
+          const conflictCopy = createConflictCopyRecord(stored, createContext());
+          await commit([[conflictCopy.row.id, conflictCopy]]);
+        }
+
+        const context = createContext();
+        // `quote` is always set, so that content without one removes the stored quote.
+        const changes = { ...pickProjectContent(content), quote: content.quote, deleted: false };
+        const created = createRecord({ ...changes, id }, context);
+        const parent = isBaseCurrent ? getRevisionBase(stored) : base;
+        const saved = parent ? reviseRecord(stored ?? created, changes, context, parent) : created;
+        await commit([[id, saved]]);
+        return getRevisionBase(saved);
+      }),
 
     async saveDuplicate({ row }, { id, name }) {
       const content = { ...pickProjectContent(row), name };
       assertValidContent(content);
-      const context = createContext();
-      const created = createRecord({ ...content, id, sourceProjectId: row.id }, context);
-      // A request whose response was lost may have made this duplicate on the server, where its
-      // revisionId is its id. Building on that revision avoids a conflict with it.
-      const serverBase = { revisionId: id, version: 1, ancestorIds: [] };
-      await repository.updateRecords(() =>
-        repository.getRecord(id) ? [] : [[id, reviseRecord(created, {}, context, serverBase)]],
-      );
+      // The server also gives a duplicate its id as revisionId. If a request whose response was
+      // lost has made this copy already, the push is therefore a no-op and not a conflict.
+      const context = { ...createContext(), revisionId: id };
+      const record = createRecord({ ...content, id, sourceProjectId: row.id }, context);
+      await repository.updateRecords(() => (repository.getRecord(id) ? [] : [[id, record]]));
     },
 
     renameProject: (projectId, name) =>

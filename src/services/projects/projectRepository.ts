@@ -8,6 +8,8 @@ const KEY_PREFIX = 'projects/';
 /** A null record removes the project from the device. */
 export type RecordWrite = [projectId: string, record: ProjectRecord | null];
 
+export type CommitWrites = (writes: RecordWrite[]) => Promise<void>;
+
 export interface RecordChange {
   projectId: string;
   previous: ProjectRecord | null;
@@ -22,8 +24,8 @@ export interface ProjectRepository {
   getRecords(): ProjectRecord[];
   /** No other update runs between the call to `getWrites` and the end of its writes. */
   updateRecords(getWrites: () => RecordWrite[]): Promise<void>;
-  /** Like `updateRecords`, but stores each record only after the one before it is stored. */
-  updateRecordsInOrder(getWrites: () => RecordWrite[]): Promise<void>;
+  /** Like `updateRecords`, for a `task` whose writes must reach storage in a given order. */
+  runExclusive<Result>(task: (commit: CommitWrites) => Promise<Result>): Promise<Result>;
   subscribe(listener: (changes: RecordChange[]) => void): Unsubscribe;
 }
 
@@ -60,10 +62,7 @@ export function createProjectRepository(storage: AccountStorage): ProjectReposit
     getRecord: (projectId) => records.get(projectId),
     getRecords: () => [...records.values()],
     updateRecords: (getWrites) => queue.enqueue(() => commitWrites(getWrites())),
-    updateRecordsInOrder: (getWrites) =>
-      queue.enqueue(async () => {
-        for (const write of getWrites()) await commitWrites([write]);
-      }),
+    runExclusive: (task) => queue.enqueue(() => task(commitWrites)),
     subscribe: changes.subscribe,
   };
 }

@@ -50,10 +50,9 @@ export function summarizeProject(
     context.refusals[row.revisionId] ?? (photoChange && context.refusals[photoChange.id]) ?? null;
   const progress = isUnsynced(record) ? 'pending' : 'synced';
   const isRefused = progress === 'pending' && refusalMessage !== null;
-  const isSameRevision = previous?.revision.revisionId === row.revisionId;
-  const summary: ProjectSummary = {
+  return keepIfEqual(previous, {
     id: row.id,
-    content: isSameRevision ? previous.content : getReadableContent(row),
+    content: keepIfEqual(previous?.content, getReadableContent(row)),
     createdAt: row.createdAt,
     updatedAt: row.updatedAt,
     revision: getRevisionBase(record),
@@ -63,8 +62,11 @@ export function summarizeProject(
     conflictSourceId: row.isConflictCopy ? row.sourceProjectId : null,
     photoSource: getPhotoSource(record, context),
     readOnlyReason: getReadOnlyReason(row),
-  };
-  return isSameRevision && isEqual(previous, summary) ? previous : summary;
+  });
+}
+
+function keepIfEqual<Value>(previous: Value | undefined, current: Value): Value {
+  return previous && isEqual(previous, current) ? previous : current;
 }
 
 function getPhotoSource(
