@@ -1,2 +1,3 @@
 export * from './finishes';
+export * from './logo';
 export * from './tokens';

@@ -1,0 +1,18 @@
+import type { Services } from '@/services/services';
+
+import { emulateFontScale } from './emulateFontScale';
+import { patchReactNativeWeb } from './patchReactNativeWeb';
+import { createPreviewConnectivity } from './previewConnectivity';
+import { previewPhotoFiles } from './previewPhotoFiles';
+import { previewTokenStorage } from './previewTokenStorage';
+
+/** Prepares the browser, and returns stand-ins for the phone services that do not work in it. */
+export function startPreview(): Partial<Services> {
+  patchReactNativeWeb();
+  emulateFontScale();
+  return {
+    tokenStorage: previewTokenStorage,
+    photoFiles: previewPhotoFiles,
+    connectivity: createPreviewConnectivity(),
+  };
+}

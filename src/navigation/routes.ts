@@ -1,0 +1,43 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export type TabParamList = {
+  Home: undefined;
+  Catalog: undefined;
+  Optimize: undefined;
+};
+
+interface ProjectParams {
+  projectId: string;
+}
+
+interface SheetParams extends ProjectParams {
+  boardKey: string;
+  sheetIndex: number;
+}
+
+export type RootParamList = {
+  SignIn: undefined;
+  SignUp: undefined;
+  ResetPassword: { email: string };
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  Settings: undefined;
+  PlanEditor: ProjectParams;
+  CutList: ProjectParams;
+  PartDetail: ProjectParams & { partId: string };
+  OptimizeProject: ProjectParams;
+  SheetLayout: ProjectParams;
+  SheetZoom: SheetParams;
+  CutSteps: ProjectParams;
+};
+
+export type RootScreenProps<Name extends keyof RootParamList> = NativeStackScreenProps<
+  RootParamList,
+  Name
+>;
+
+export type TabScreenProps<Name extends keyof TabParamList> = CompositeScreenProps<
+  BottomTabScreenProps<TabParamList, Name>,
+  NativeStackScreenProps<RootParamList>
+>;
