@@ -45,9 +45,13 @@ export const planTemplates: PlanTemplate[] = [
   ...declarations.filter(({ id }) => !FEATURED_PLAN_IDS.includes(id)),
 ].map(createPlanTemplate);
 
+const templatesById = new Map<string | null, PlanTemplate>(
+  planTemplates.map((template) => [template.id, template]),
+);
+
 /** Accepts a `SceneItem.templateId`. Undefined for null and for an id this release lacks. */
 export function findPlanTemplate(id: string | null): PlanTemplate | undefined {
-  return planTemplates.find((template) => template.id === id);
+  return templatesById.get(id);
 }
 
 /** For an id that is written in the code. Throws a RangeError when the catalog lacks it. */

@@ -1,19 +1,27 @@
 import { describeParamError, findPlanTemplate, validateParams, type ParamError } from '../catalog';
 import type { ConstructionSettings, ProjectContent, SceneItem, Unit } from '../types';
+import { SCHEMA_VERSION } from './limits';
+
+type VersionErrorCode = 'unknownPlan' | 'newerGenerator';
 
 /** Why this release cannot build an item that satisfies `sceneItemSchema`. */
 export type ContentError = { itemId: string; itemName: string } & (
-  { code: 'unknownPlan' | 'newerGenerator' } | { code: 'invalidParams'; paramError: ParamError }
+  { code: VersionErrorCode } | { code: 'invalidParams'; paramError: ParamError }
 );
 
-function findItemError(item: SceneItem, construction: ConstructionSettings): ContentError | null {
+function findVersionErrorCode(item: SceneItem): VersionErrorCode | null {
   if (item.templateId === null) return null;
-  const subject = { itemId: item.id, itemName: item.name };
   const template = findPlanTemplate(item.templateId);
-  if (!template) return { ...subject, code: 'unknownPlan' };
-  if (item.generatorVersion !== null && item.generatorVersion > template.generatorVersion) {
-    return { ...subject, code: 'newerGenerator' };
-  }
+  if (!template) return 'unknownPlan';
+  return (item.generatorVersion ?? 0) > template.generatorVersion ? 'newerGenerator' : null;
+}
+
+function findItemError(item: SceneItem, construction: ConstructionSettings): ContentError | null {
+  const subject = { itemId: item.id, itemName: item.name };
+  const versionErrorCode = findVersionErrorCode(item);
+  if (versionErrorCode) return { ...subject, code: versionErrorCode };
+  const template = findPlanTemplate(item.templateId);
+  if (!template) return null;
   const [paramError] = validateParams(template, item.params, { construction });
   return paramError ? { ...subject, code: 'invalidParams', paramError } : null;
 }
@@ -24,6 +32,14 @@ export function findContentErrors({
   settings,
 }: Pick<ProjectContent, 'items' | 'settings'>): ContentError[] {
   return items.flatMap((item) => findItemError(item, settings.construction) ?? []);
+}
+
+/** Validates no params, and reads `items` only when `schemaVersion` is one that this release knows. */
+export function needsNewerApp(content: Pick<ProjectContent, 'schemaVersion' | 'items'>): boolean {
+  return (
+    content.schemaVersion > SCHEMA_VERSION ||
+    content.items.some((item) => findVersionErrorCode(item) !== null)
+  );
 }
 
 export function describeContentError(error: ContentError, unit: Unit): string {

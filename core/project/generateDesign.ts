@@ -1,4 +1,4 @@
-import { findPlanTemplate, findValidLayout, generateParts, resolveParams } from '../catalog';
+import { findPlanTemplate, findValidLayout, generateParts } from '../catalog';
 import type { ConstructionSettings, Design, ItemModel, ProjectContent, SceneItem } from '../types';
 import {
   classifyCustomBox,
@@ -38,7 +38,7 @@ function generateUncachedModel(item: SceneItem, construction: ConstructionSettin
   const { customBox, params } = item;
   if (customBox) return generateCustomBoxModel(item, customBox, construction);
   const template = findPlanTemplate(item.templateId);
-  if (template && findValidLayout(template, resolveParams(template, params), construction)) {
+  if (template && findValidLayout(template, params, construction)) {
     return generateParts(template, params, { ...item, itemId: item.id, construction });
   }
   return createPlaceholderModel({

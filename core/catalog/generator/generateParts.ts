@@ -1,6 +1,6 @@
 import type { AssemblyStep, Bounds, ItemModel, PlanParams } from '../../types';
 import type { CarcassLayout } from '../layout/types';
-import { resolveParams, type PlanTemplate } from '../planTemplate';
+import type { PlanTemplate } from '../planTemplate';
 import { ASSEMBLY_STEPS } from './assemblySteps';
 import { addBack } from './backPanels';
 import { addCarcass, addShelves } from './carcassPanels';
@@ -45,7 +45,7 @@ export function generateParts(
   options: GenerateOptions = {},
 ): ItemModel {
   const settings = options.construction ?? getDefaultConstructionSettings('mm');
-  const layout = findValidLayout(template, resolveParams(template, params), settings);
+  const layout = findValidLayout(template, params, settings);
   if (!layout) {
     throw new RangeError(`invalid params for template ${template.id}: ${JSON.stringify(params)}`);
   }

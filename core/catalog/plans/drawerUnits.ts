@@ -27,7 +27,7 @@ export const drawerUnitPlans: PlanDeclaration[] = [
     keywords: ['kitchen', 'workshop', 'garage', 'cabinet'],
     generatorVersion: 1,
     carcass: ['melamine', 'oak'],
-    fronts: ['melamine', 'graphite'],
+    fronts: ['melamine', 'white'],
     width: { min: 300, max: 1200, default: 600, inches: 24 },
     height: { min: 300, max: 1200, default: 720, inches: 30 },
     depth: { min: 300, max: 750, default: 560, inches: 22 },

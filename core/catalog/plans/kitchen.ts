@@ -69,6 +69,7 @@ export const kitchenPlans: PlanDeclaration[] = [
     description: 'A kitchen unit with a cutlery drawer above its cupboard.',
     keywords: ['lower', 'drawerline'],
     generatorVersion: 1,
+    width: { ...BASE_UNIT.width, default: 500, inches: 21 },
     shelfCount: { min: 0, max: 2, default: 1 },
     structure: { ...UNDER_WORKTOP, bays: [{ sections: [CUPBOARD, SINGLE_DRAWER] }] },
   },

@@ -22,7 +22,7 @@ export const shoeRackPlans: PlanDeclaration[] = [
     generatorVersion: 1,
     carcass: ['plywood', 'birch'],
     width: { min: 400, max: 1600, default: 800, inches: 32 },
-    height: { min: 450, max: 1500, default: 850, inches: 34 },
+    height: { min: 500, max: 1500, default: 850, inches: 34 },
     depth: { min: 280, max: 420, default: 330, inches: 13 },
     shelfCount: { min: 1, max: 7, default: 3 },
     bayCount: { min: 1, max: 3, default: 1 },

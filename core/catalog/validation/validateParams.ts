@@ -35,11 +35,12 @@ function findValueErrors(template: PlanTemplate, params: ResolvedParams): ParamE
 /** The plan's layout, or null when `validateParams` would return an error. */
 export function findValidLayout(
   template: PlanTemplate,
-  params: ResolvedParams,
+  params: PlanParams,
   settings: ConstructionSettings,
 ): PlanLayout | null {
-  if (findValueErrors(template, params).length > 0) return null;
-  const layout = layOutPlan(template, params, settings);
+  const resolved = resolveParams(template, params);
+  if (findValueErrors(template, resolved).length > 0) return null;
+  const layout = layOutPlan(template, resolved, settings);
   return layout.violations.length === 0 ? layout : null;
 }
 

@@ -1,0 +1,4 @@
+export * from './describeDesignCheck';
+export { applyDesignFix } from './findFix';
+export * from './runDesignChecks';
+export * from './types';
