@@ -1,13 +1,13 @@
-import { findPlanTemplate } from '@core/catalog';
 import {
   MAX_ITEM_COUNT,
   nameSchema,
+  needsNewerApp,
   projectContentSchema,
   projectSettingsSchema,
   SCHEMA_VERSION,
 } from '@core/project';
 import { pickProjectContent } from '@core/sync';
-import type { ProjectContent, SceneItem } from '@core/types';
+import type { ProjectContent } from '@core/types';
 
 /** `newerApp`: a later release wrote the project, and an edit here could drop what it added. */
 export type ReadOnlyReason = 'newerApp';
@@ -16,14 +16,7 @@ export const NEWER_APP_MESSAGE =
   'This project was made with a newer version of Kerfbench. Update the app to change it.';
 
 export function getReadOnlyReason(content: ProjectContent): ReadOnlyReason | null {
-  const isNewer = content.schemaVersion > SCHEMA_VERSION || content.items.some(hasNewerPlan);
-  return isNewer ? 'newerApp' : null;
-}
-
-function hasNewerPlan({ templateId, generatorVersion }: SceneItem): boolean {
-  if (templateId === null) return false;
-  const template = findPlanTemplate(templateId);
-  return !template || (generatorVersion ?? 0) > template.generatorVersion;
+  return needsNewerApp(content) ? 'newerApp' : null;
 }
 
 /**

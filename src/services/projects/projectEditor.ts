@@ -31,7 +31,7 @@ export interface ProjectEditor {
 /** Returns the record of a project that is not deleted, or throws an error for the user. */
 export function getLiveRecord(repository: ProjectRepository, projectId: string): ProjectRecord {
   const record = repository.getRecord(projectId);
-  if (!record || record.row.deleted) throw new Error('This project is no longer in your account.');
+  if (!record || record.row.deleted) throw new Error("This project isn't in your account.");
   return record;
 }
 

@@ -97,7 +97,7 @@ export function createSyncEngine(options: SyncEngineOptions): SyncEngine {
     await sendUnlessRefused(change.id, () => photoQueue.pushPhotoChange(projectId, change));
   }
 
-  /** A 5xx may be specific to one step, so it fails the run only after the other steps. */
+  /** A 5xx or a refusal may be specific to one step, so it fails the run only after the rest. */
   async function runSteps(): Promise<void> {
     const records = repository.getRecords();
     const dirtyIds = records.filter((record) => record.isDirty).map(({ row }) => row.id);
@@ -108,17 +108,17 @@ export function createSyncEngine(options: SyncEngineOptions): SyncEngine {
       ...tasks,
       ...photoIds.map((id) => () => pushPhoto(id)),
     ];
-    let serverError: ApiError | undefined;
+    let stepError: ApiError | undefined;
     for (const step of steps) {
       if (!isStarted) return;
       try {
         await step();
       } catch (error) {
-        if (!isServerError(error)) throw error;
-        serverError = error;
+        if (!isServerError(error) && !isRefusal(error)) throw error;
+        stepError = error;
       }
     }
-    if (serverError) throw serverError;
+    if (stepError) throw stepError;
   }
 
   async function runSync(): Promise<void> {

@@ -63,7 +63,12 @@ export function createProjectActions(
     },
 
     setPhoto: photoQueue.setPhoto,
-    pushProject: syncEngine.pushProject,
+
+    async pushProject(projectId) {
+      await syncEngine.pushProject(projectId);
+      // Throws if the project was never saved, or the push lost to a deletion.
+      getLiveRecord(repository, projectId);
+    },
 
     async syncNow() {
       syncEngine.clearRefusals();

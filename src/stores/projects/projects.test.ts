@@ -91,6 +91,11 @@ describe('actions', () => {
     expect(getProject(phone, id).isDirty).toBe(false);
   });
 
+  test('pushProject rejects for a draft that was never saved', async () => {
+    const draftId = phone.account.drafts.getState().createDraft(createContent());
+    await expect(actions.pushProject(draftId)).rejects.toThrow("isn't in your account");
+  });
+
   test("pushProject rejects with the server's refusal", async () => {
     interceptRequests(phone, /^PUT/, respondWithError('body_too_large'));
     await saveItem(phone, id, 'b');
