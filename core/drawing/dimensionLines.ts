@@ -3,6 +3,7 @@ import {
   encloseBounds,
   getCorners,
   ORIGIN,
+  rotateAboutY,
   transformBoundsToScene,
   transformToScene,
   type ItemTransform,
@@ -12,6 +13,7 @@ import { formatLengthValue, getPartPrecision } from '../units';
 import { projectPoint, type Projection } from './projection';
 import {
   areRectsOverlapping,
+  clampNumber,
   interpolatePoint,
   type ScreenInsets,
   type ScreenPoint,
@@ -27,6 +29,14 @@ export interface DimensionLine {
   labelRect: ScreenRect;
 }
 
+export interface DimensionOptions {
+  display: LengthDisplay;
+  /** A label that sticks out of the view's sides is moved back in. */
+  viewWidth: number;
+  /** Moves the height line to the rear, where doors and drawers do not cross it. */
+  hasOpenFronts: boolean;
+}
+
 interface MeasuredBox {
   bounds: Bounds;
   transform: ItemTransform;
@@ -40,7 +50,7 @@ interface OutlineEdge {
 }
 
 /** The space that dimension lines need around a fitted design. */
-export const DIMENSION_INSETS: ScreenInsets = { left: 38, top: 24, right: 38, bottom: 14 };
+export const DIMENSION_INSETS: ScreenInsets = { left: 38, top: 24, right: 38, bottom: 24 };
 
 const LINE_OFFSET = 16;
 const LABEL_HEIGHT = 24;
@@ -51,12 +61,20 @@ const LABEL_CLEARANCE = 6;
 /** An axis that is foreshortened below this share of its length gets no line. */
 const MIN_FORESHORTENING = 0.15;
 
-/** The side of the box's outline on which each dimension is drawn. */
-const PREFERRED_SIDES: Record<Axis, ScreenPoint> = {
-  x: { x: -0.01, y: -1 },
-  y: { x: -1, y: 0 },
-  z: { x: 0.01, y: 1 },
-};
+/** The screen direction in which each dimension lies from the box. */
+function getPreferredSides(
+  box: MeasuredBox,
+  projection: Projection,
+  hasOpenFronts: boolean,
+): Record<Axis, ScreenPoint> {
+  const isFrontOnLeft = rotateAboutY(projection.right, -box.transform.rotationY).z < 0;
+  // The small x components decide the side of a line that runs straight up the screen.
+  return {
+    x: { x: -0.01, y: -1 },
+    y: { x: hasOpenFronts && isFrontOnLeft ? 1 : -1, y: 0 },
+    z: { x: 0.01, y: 1 },
+  };
+}
 
 /** One item is measured by its carcass, as in the editor's fields; several by their extent. */
 function getMeasuredBox(items: readonly DesignItem[]): MeasuredBox {
@@ -70,16 +88,16 @@ function movePoint(point: ScreenPoint, direction: ScreenPoint, distance: number)
   return { x: point.x + direction.x * distance, y: point.y + direction.y * distance };
 }
 
-/** Of the four edges along `axis`, the outermost on the axis's preferred side. */
+/** Of the four edges along `axis`, the outermost toward `side`. */
 function findOutlineEdge(
   { bounds, transform }: MeasuredBox,
   axis: Axis,
+  side: ScreenPoint,
   projection: Projection,
 ): OutlineEdge | null {
   const project = (point: Vec3) => projectPoint(projection, transformToScene(point, transform));
   const corners = getCorners(bounds);
   const screenCorners = corners.map(project);
-  const side = PREFERRED_SIDES[axis];
 
   for (const corner of corners.filter((each) => each[axis] === bounds.position[axis])) {
     const start = project(corner);
@@ -99,17 +117,25 @@ function findOutlineEdge(
 }
 
 /** Centres the label on its line, or beside it when the line is short or the spot is taken. */
-function getLabelRect(label: string, line: OutlineEdge, occupiedRects: ScreenRect[]): ScreenRect {
+function getLabelRect(
+  label: string,
+  line: OutlineEdge,
+  occupiedRects: ScreenRect[],
+  viewWidth: number,
+): ScreenRect {
   const { start, end, outward } = line;
   const halfWidth = (label.length * LABEL_CHARACTER_WIDTH) / 2 + LABEL_PADDING;
   const halfHeight = LABEL_HEIGHT / 2;
+  const middle = interpolatePoint(start, end, 0.5);
   const fitsOnLine =
     Math.abs(end.x - start.x) / 2 > halfWidth + LABEL_CLEARANCE ||
     Math.abs(end.y - start.y) / 2 > halfHeight + LABEL_CLEARANCE;
   const besideOffset = Math.abs(outward.x) * (halfWidth - halfHeight) + halfHeight + 3;
 
   for (let offset = fitsOnLine ? 0 : besideOffset; ; offset += LABEL_CLEARANCE) {
-    const { x, y } = movePoint(interpolatePoint(start, end, 0.5), outward, offset);
+    const { x: centerX, y } = movePoint(middle, outward, offset);
+    const overflow = centerX - clampNumber(centerX, halfWidth + 1, viewWidth - halfWidth - 1);
+    const x = centerX - clampNumber(overflow, -halfWidth, halfWidth);
     const rect = {
       left: x - halfWidth,
       top: y - halfHeight,
@@ -124,18 +150,19 @@ function getLabelRect(label: string, line: OutlineEdge, occupiedRects: ScreenRec
 export function layOutDimensionLines(
   items: readonly DesignItem[],
   projection: Projection,
-  display: LengthDisplay,
+  { display, viewWidth, hasOpenFronts }: DimensionOptions,
 ): DimensionLine[] {
   const box = getMeasuredBox(items);
+  const sides = getPreferredSides(box, projection, hasOpenFronts);
   const lines: DimensionLine[] = [];
   for (const axis of AXES) {
-    const edge = findOutlineEdge(box, axis, projection);
+    const edge = findOutlineEdge(box, axis, sides[axis], projection);
     if (!edge) continue;
     const start = movePoint(edge.start, edge.outward, LINE_OFFSET);
     const end = movePoint(edge.end, edge.outward, LINE_OFFSET);
     const label = formatLengthValue(box.bounds.size[axis], display.unit, getPartPrecision(display));
     const occupiedRects = lines.map((line) => line.labelRect);
-    const labelRect = getLabelRect(label, { ...edge, start, end }, occupiedRects);
+    const labelRect = getLabelRect(label, { ...edge, start, end }, occupiedRects, viewWidth);
     lines.push({ axis, start, end, label, labelRect });
   }
   return lines;

@@ -1,5 +1,4 @@
 import { getCorners } from '../geometry';
-import { sceneColors } from '../theme';
 import type { Design, LengthDisplay, Vec3 } from '../types';
 import { DIMENSION_INSETS, layOutDimensionLines } from './dimensionLines';
 import { drawDimensionLines } from './drawDimensionLines';
@@ -24,9 +23,7 @@ export interface DrawingOptions {
 
 const MARGINS: ScreenInsets = { left: 16, top: 12, right: 16, bottom: 14 };
 const EDGE_LINE_STYLE = {
-  stroke: sceneColors.edgeLine,
-  'stroke-opacity': 0.3,
-  'stroke-width': 0.5,
+  'stroke-width': 0.55,
   'stroke-linejoin': 'round',
 };
 
@@ -64,7 +61,11 @@ export function drawDesign(design: Design, options: DrawingOptions = {}): string
     drawShadows(design.items, projection) +
     drawSolids(solids, projection, size);
   const dimensionLines = dimensions
-    ? layOutDimensionLines(design.items, projection, dimensions)
+    ? layOutDimensionLines(design.items, projection, {
+        display: dimensions,
+        viewWidth: width,
+        hasOpenFronts: fronts !== 'closed',
+      })
     : [];
   return createElement(
     'svg',

@@ -6,9 +6,9 @@ import { createElement, formatPoint } from './svgMarkup';
 import { hasContactShadow } from './views';
 
 /** How far the shadow reaches past an item, in screen points. */
-const SHADOW_REACH = 17;
-const MAX_SHADOW_REACH_MM = 170;
-const TOTAL_OPACITY = 0.26;
+const SHADOW_REACH = 24;
+const MAX_SHADOW_REACH_MM = 200;
+const TOTAL_OPACITY = 0.22;
 const MAX_RING_COUNT = 8;
 /** Bounds the path data: many items get fewer rings each. */
 const MAX_OUTLINE_COUNT = 60;

@@ -3,7 +3,14 @@ import { sceneColors } from '../theme';
 import type { Room, Vec3 } from '../types';
 import { CoverageMask } from './CoverageMask';
 import { sortBackToFront, type DepthNode } from './depthOrder';
-import { formatColor, getBrightness, getCavityBrightness, getLightDirection } from './lighting';
+import {
+  formatShadedColor,
+  getBrightness,
+  getCavityBrightness,
+  getLightDirection,
+  LIGHTING,
+  type Rgb,
+} from './lighting';
 import type { PictureSolid } from './pictureSolids';
 import { projectBox, type ProjectedBox, type ProjectedFace } from './projectedBox';
 import type { Projection } from './projection';
@@ -14,24 +21,39 @@ import { formatGrain } from './woodGrain';
 
 type ProjectedSolid = PictureSolid & ProjectedBox;
 
+type PathAttributes = Record<'d' | 'fill' | 'stroke', string>;
+
 /** Faces that do not cover each other, so that those of one colour can share a path. */
 interface Layer {
-  pathDataByFill: Map<string, string>;
+  pathsByFill: Map<string, PathAttributes>;
   grainPathData: string;
 }
 
-const GRAIN_OPACITY = 0.09;
+const GRAIN_OPACITY = 0.08;
 
-function getFill(face: ProjectedFace, { solid, item, box }: PictureSolid, light: Vec3): string {
+function createFacePath(face: ProjectedFace, color: Rgb, brightness: number): PathAttributes {
+  return {
+    d: formatPolygon(face.quad),
+    fill: formatShadedColor(color, brightness),
+    stroke: formatShadedColor(color, brightness * (1 - LIGHTING.edgeShade)),
+  };
+}
+
+function getFaceBrightness(
+  face: ProjectedFace,
+  { solid, item, box }: PictureSolid,
+  light: Vec3,
+): number {
+  // One shade on all its faces makes a thin box read as a rod.
+  if (solid.shape === 'cylinder') return 1;
   const pointAboveFace = addVectors(
     box.center,
     scaleVector(face.normal, box.size[face.axis] / 2 + 1),
   );
-  const cavityBrightness = getCavityBrightness(
-    transformToItem(pointAboveFace, item),
-    item.model.carcassBounds,
+  const itemPoint = transformToItem(pointAboveFace, item);
+  return (
+    getBrightness(face.normal, light) * getCavityBrightness(itemPoint, item.model.carcassBounds)
   );
-  return formatColor(solid.color, getBrightness(face.normal, light) * cavityBrightness);
 }
 
 function findVisibleFaces(nodes: DepthNode<ProjectedSolid>[], size: ScreenSize) {
@@ -40,8 +62,8 @@ function findVisibleFaces(nodes: DepthNode<ProjectedSolid>[], size: ScreenSize) 
   return new Set(frontToBack.filter((face) => mask.addQuad(face.quad)));
 }
 
-function drawLayer({ pathDataByFill, grainPathData }: Layer): string {
-  const paths = Array.from(pathDataByFill, ([fill, d]) => createElement('path', { d, fill }));
+function drawLayer({ pathsByFill, grainPathData }: Layer): string {
+  const paths = Array.from(pathsByFill.values(), (path) => createElement('path', path));
   if (grainPathData) {
     paths.push(
       createElement('path', {
@@ -76,11 +98,15 @@ export function drawSolids(
       0,
     );
     layerIndexes.set(node, layerIndex);
-    const layer = (layers[layerIndex] ??= { pathDataByFill: new Map(), grainPathData: '' });
+    const layer: Layer = (layers[layerIndex] ??= { pathsByFill: new Map(), grainPathData: '' });
     for (const face of faces) {
-      const fill = getFill(face, node.box, light);
-      const pathData = layer.pathDataByFill.get(fill) ?? '';
-      layer.pathDataByFill.set(fill, pathData + formatPolygon(face.quad));
+      const path = createFacePath(
+        face,
+        node.box.solid.color,
+        getFaceBrightness(face, node.box, light),
+      );
+      path.d += layer.pathsByFill.get(path.fill)?.d ?? '';
+      layer.pathsByFill.set(path.fill, path);
       layer.grainPathData += formatGrain(face, node.box.solid);
     }
   }
@@ -90,11 +116,8 @@ export function drawSolids(
 export function drawRoom(room: Room, projection: Projection): string {
   const light = getLightDirection(projection.azimuthDeg);
   const paths = createRoomSolids(room, projection).flatMap(({ box, color }) =>
-    projectBox(box, projection).faces.map(({ quad, normal }) =>
-      createElement('path', {
-        d: formatPolygon(quad),
-        fill: formatColor(color, getBrightness(normal, light)),
-      }),
+    projectBox(box, projection).faces.map((face) =>
+      createElement('path', createFacePath(face, color, getBrightness(face.normal, light))),
     ),
   );
   return paths.join('');

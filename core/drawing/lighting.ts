@@ -11,16 +11,19 @@ export type Rgb = readonly [red: number, green: number, blue: number];
  * sRGB values and sum to 1 on a front in the three-quarter view, so a front shows its swatch colour.
  */
 export const LIGHTING = {
-  ambient: 0.82,
+  ambient: 0.87,
   /** Added on faces that look up and subtracted on faces that look down. */
-  hemisphere: 0.04,
-  directional: 0.27,
-  /** The share of light that is lost `cavityDepthMm` or more behind a carcass's front. */
-  cavityShade: 0.2,
-  cavityDepthMm: 420,
+  hemisphere: 0.03,
+  directional: 0.19,
+  /** The share of light that is lost at the rear of a carcass. */
+  cavityShade: 0.15,
+  /** The share of light that is lost on an edge line. */
+  edgeShade: 0.29,
+  /** How much more black loses to shade than white, so that dark finishes keep their shape. */
+  darkContrast: 1.1,
 } as const;
 
-const LIGHT_DIRECTION_FROM_CAMERA: Vec3 = { x: -0.3, y: 0.72, z: 0.62 };
+const LIGHT_DIRECTION_FROM_CAMERA: Vec3 = { x: -0.33, y: 0.66, z: 0.6 };
 
 /** The light turns with the camera, so that no side of a design is dark. */
 export function getLightDirection(azimuthDeg: number): Vec3 {
@@ -41,7 +44,7 @@ export function getCavityBrightness({ x, y, z }: Vec3, { position, size }: Bound
     x < position.x + size.x &&
     y > position.y &&
     y < position.y + size.y;
-  return isInside ? 1 - LIGHTING.cavityShade * Math.min(depthMm / LIGHTING.cavityDepthMm, 1) : 1;
+  return isInside ? 1 - LIGHTING.cavityShade * Math.min(depthMm / size.z, 1) : 1;
 }
 
 /** `hexColor` has the form #RRGGBB. */
@@ -50,9 +53,12 @@ export function parseColor(hexColor: string): Rgb {
   return [(value >> 16) / 255, ((value >> 8) & 255) / 255, (value & 255) / 255];
 }
 
-export function formatColor(color: Rgb, brightness: number): string {
+/** `color` under `brightness`, as #RRGGBB. The solid shader's `shadeColor` does the same. */
+export function formatShadedColor(color: Rgb, brightness: number): string {
+  const lightness = (color[0] + color[1] + color[2]) / 3;
+  const factor = brightness ** (1 + LIGHTING.darkContrast * (1 - lightness));
   const formatComponent = (component: number) =>
-    Math.min(Math.round(component * brightness * 255), 255)
+    Math.min(Math.round(component * factor * 255), 255)
       .toString(16)
       .padStart(2, '0');
   return `#${color.map(formatComponent).join('')}`;

@@ -1,7 +1,7 @@
-import { transformToScene } from '../geometry';
+import { getMaxCorner, transformToScene } from '../geometry';
 import { finishes } from '../theme';
 import type { Bounds, DesignItem, ItemModel, Motion, Part } from '../types';
-import { getOpenBox } from './motion';
+import { getOpenAmounts, getOpenBox } from './motion';
 import { createPlainSolid, createSolids, isFront, type OrientedBox, type Solid } from './solids';
 
 /** `ajar` opens one door and one drawer of each item, to show what is inside. */
@@ -20,7 +20,6 @@ const MAX_ITEMS_WITH_PANELS = 30;
 const MAX_ITEMS_WITH_FRONTS = 120;
 
 const AJAR_DRAWER_AMOUNT = 0.6;
-const AJAR_DOOR_AMOUNT = 0.9;
 
 /** The camera stands to the right, where a door hinged on the left hides nothing when open. */
 function getAjarAmounts({ motions }: ItemModel): Map<Motion, number> {
@@ -29,18 +28,33 @@ function getAjarAmounts({ motions }: ItemModel): Map<Motion, number> {
   const door = doors.filter(({ angleDeg }) => angleDeg < 0).pop();
   const drawer = drawers[Math.floor(drawers.length / 2)];
   const amounts = new Map<Motion, number>();
-  if (door && doors.length > 1) amounts.set(door, AJAR_DOOR_AMOUNT);
+  if (door && doors.length > 1) amounts.set(door, 1);
   if (drawer) amounts.set(drawer, AJAR_DRAWER_AMOUNT);
   return amounts;
 }
 
-function getOpenAmounts(model: ItemModel, fronts: FrontsPose): Map<Motion, number> {
+function getRequestedAmounts(model: ItemModel, fronts: FrontsPose): Map<Motion, number> {
   if (fronts === 'ajar') return getAjarAmounts(model);
   return new Map(fronts === 'open' ? model.motions.map((motion) => [motion, 1]) : []);
 }
 
 function createBlock(bounds: Bounds, part: Part): Solid {
   return createPlainSolid(bounds, finishes[part.finishId].color);
+}
+
+/**
+ * Cuts `box` at the plane `z`. An open drawer covers the front below it, which covers the carcass
+ * side, which covers the drawer: no painting order is right until the drawer is in two pieces.
+ */
+function splitBox(box: OrientedBox, z: number): OrientedBox[] {
+  const minZ = box.center.z - box.size.z / 2;
+  const maxZ = box.center.z + box.size.z / 2;
+  if (z <= minZ || z >= maxZ) return [box];
+  return [minZ, maxZ].map((endZ) => ({
+    ...box,
+    center: { ...box.center, z: (z + endZ) / 2 },
+    size: { ...box.size, z: Math.abs(z - endZ) },
+  }));
 }
 
 /** The solids of `model`, in its coordinates, at the detail that suits `itemCount` items. */
@@ -54,14 +68,18 @@ function selectSolids(model: ItemModel, itemCount: number, fronts: FrontsPose): 
     return [createBlock(model.carcassBounds, carcassPart), ...solids.filter(isFront)];
   }
 
-  const openAmounts = getOpenAmounts(model, fronts);
+  const requestedAmounts = getRequestedAmounts(model, fronts);
+  const openAmounts = getOpenAmounts(solids, (motion) => requestedAmounts.get(motion) ?? 0);
   return solids.flatMap((solid) => {
-    const openAmount = (solid.motion && openAmounts.get(solid.motion)) ?? 0;
-    const isDrawerBox = solid.motion?.kind === 'slide' && solid.panel && !isFront(solid);
-    if (isDrawerBox && openAmount === 0) return [];
     const isHandlePost = solid.fittingKind === 'handle' && solid.lengthAxis === 'z';
     if (isHandlePost && itemCount > MAX_ITEMS_WITH_HANDLE_POSTS) return [];
-    return { ...solid, box: getOpenBox(solid, openAmount) };
+
+    const box = getOpenBox(solid, openAmounts);
+    const isDrawerBox = solid.motion?.kind === 'slide' && solid.panel && !isFront(solid);
+    const isClosed = box === solid.box;
+    if (isClosed) return isDrawerBox ? [] : solid;
+    const boxes = isDrawerBox ? splitBox(box, getMaxCorner(model.carcassBounds).z) : [box];
+    return boxes.map((piece) => ({ ...solid, box: piece }));
   });
 }
 

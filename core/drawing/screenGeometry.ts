@@ -47,6 +47,10 @@ export function areRectsOverlapping(a: ScreenRect, b: ScreenRect): boolean {
   return a.left < b.right && b.left < a.right && a.top < b.bottom && b.top < a.bottom;
 }
 
+export function clampNumber(value: number, min: number, max: number): number {
+  return Math.min(Math.max(value, min), max);
+}
+
 export function interpolateNumber(from: number, to: number, fraction: number): number {
   return from + (to - from) * fraction;
 }

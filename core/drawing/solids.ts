@@ -33,6 +33,7 @@ export interface Solid {
 /** How far a handle's posts are from its middle, as a share of its length. */
 const HANDLE_POST_OFFSET = 0.38;
 const MAX_HANDLE_DIAMETER_MM = 14;
+const MAX_DARK_COMPONENT = 0.5;
 
 /** Identifies the panel at `part.panelBounds[panelIndex]` within a project. */
 export function getPanelId(partId: string, panelIndex: number): string {
@@ -107,7 +108,18 @@ function createHandleSolids(handle: Solid): Solid[] {
   return [bar, createPost(-HANDLE_POST_OFFSET), createPost(HANDLE_POST_OFFSET)];
 }
 
-function createFittingSolids(fitting: Fitting, model: ItemModel): Solid[] {
+/** A dark handle would vanish on a dark front, which gets one in the rails' bright metal. */
+function getHandleColor(handle: Solid, panels: readonly Solid[]): Rgb {
+  const front = panels.find((panel) => panel.motion === handle.motion && isFront(panel));
+  const isFrontDark = front && Math.max(...front.color) < MAX_DARK_COMPONENT;
+  return isFrontDark ? parseColor(sceneColors.hangingRail) : handle.color;
+}
+
+function createFittingSolids(
+  fitting: Fitting,
+  model: ItemModel,
+  panels: readonly Solid[],
+): Solid[] {
   const { kind, finishId, size } = fitting;
   const finish = finishId && finishes[finishId];
   const defaultColor = sceneColors[kind === 'worktop' ? 'placeholder' : kind];
@@ -120,7 +132,7 @@ function createFittingSolids(fitting: Fitting, model: ItemModel): Solid[] {
   };
   switch (kind) {
     case 'handle':
-      return createHandleSolids(solid);
+      return createHandleSolids({ ...solid, color: getHandleColor(solid, panels) });
     case 'hangingRail':
       return [{ ...solid, shape: 'cylinder' }];
     case 'leg':
@@ -133,10 +145,10 @@ function createFittingSolids(fitting: Fitting, model: ItemModel): Solid[] {
 
 /** Everything that the 3D view and the drawings show of `model`. */
 export function createSolids(model: ItemModel): Solid[] {
-  return [
-    ...model.parts.flatMap((part) => createPanelSolids(part, model)),
-    ...model.fittings.flatMap((fitting) => createFittingSolids(fitting, model)),
-  ];
+  const panels = model.parts.flatMap((part) => createPanelSolids(part, model));
+  return panels.concat(
+    model.fittings.flatMap((fitting) => createFittingSolids(fitting, model, panels)),
+  );
 }
 
 /** The axis-aligned bounds of `boxes`. */

@@ -11,14 +11,23 @@ const ORIENTATIONS: Record<ViewName, Orientation> = {
   side: { azimuthDeg: 90, elevationDeg: 0, isParallel: true },
   top: { azimuthDeg: 0, elevationDeg: 90, isParallel: true },
 };
-/** A layout is seen from higher up than one piece of furniture, so that its floor plan reads. */
-const LAYOUT_ORIENTATION: Orientation = { azimuthDeg: 30, elevationDeg: 27, isParallel: false };
+/** A layout is seen from higher up, so that its floor plan reads. */
+const LAYOUT_ELEVATION_DEG = 27;
+/** Tall furniture is seen from lower down, so that its shelves do not hide the rails under them. */
+const TALL_ITEM_ELEVATION_DEG = 13;
+const MIN_TALL_HEIGHT_MM = 1500;
 const EMPTY_SCENE_SIZE: Vec3 = { x: 2400, y: 900, z: 1800 };
 const MAX_SHADOW_HEIGHT_MM = 200;
 
 export function getViewOrientation(viewName: ViewName, design: Design): Orientation {
-  const isLayout = design.room !== null || design.items.length !== 1;
-  return viewName === 'threeQuarter' && isLayout ? LAYOUT_ORIENTATION : ORIENTATIONS[viewName];
+  const orientation = ORIENTATIONS[viewName];
+  if (viewName !== 'threeQuarter') return orientation;
+  const [item] = design.items;
+  if (!item || design.items.length > 1 || design.room) {
+    return { ...orientation, elevationDeg: LAYOUT_ELEVATION_DEG };
+  }
+  const isTall = item.model.overallBounds.size.y >= MIN_TALL_HEIGHT_MM;
+  return isTall ? { ...orientation, elevationDeg: TALL_ITEM_ELEVATION_DEG } : orientation;
 }
 
 /** The corners, in scene coordinates, of `bounds` in an item's coordinates. */

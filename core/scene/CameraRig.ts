@@ -1,4 +1,5 @@
 import {
+  clampNumber,
   createProjection,
   fitCameraPose,
   getVectorLength,
@@ -26,10 +27,6 @@ const MIN_ELEVATION_DEG = -30;
 const MAX_ELEVATION_DEG = 90;
 const MIN_ZOOM = 0.3;
 const MAX_ZOOM = 20;
-
-function clampNumber(value: number, min: number, max: number): number {
-  return Math.min(Math.max(value, min), max);
-}
 
 function interpolateCameraPose(from: CameraPose, to: CameraPose, fraction: number): CameraPose {
   const fullTurnsDeg = Math.round((to.azimuthDeg - from.azimuthDeg) / 360) * 360;

@@ -169,14 +169,20 @@ export class SceneController {
     return findNearestPick(this.scene.getObjects(), this.getRay(screenPoint));
   }
 
-  /** The lines measure the selected items or, with no selection, all visible items. */
+  /** Measures the selected items or else all visible ones. An exploded view has no lines. */
   getDimensionLines(): DimensionLine[] {
     const { dimensions, viewState, size } = this.inputs;
-    if (!dimensions || size.width === 0) return [];
+    const { openAmount, motionAmounts, explodeAmount } = getModelPose(viewState);
+    if (!dimensions || size.width === 0 || explodeAmount > 0) return [];
+
     const items = this.scene.getObjects().map(({ item }) => item);
     const selectedItems = items.filter(({ id }) => viewState.selectedItemIds?.includes(id));
     const measuredItems = selectedItems.length > 0 ? selectedItems : items;
-    return layOutDimensionLines(measuredItems, this.rig.projection, dimensions);
+    return layOutDimensionLines(measuredItems, this.rig.projection, {
+      display: dimensions,
+      viewWidth: size.width,
+      hasOpenFronts: Math.max(openAmount, ...Object.values(motionAmounts)) > 0,
+    });
   }
 
   /** Calls `listener` after each change of the camera or the picture. Returns the unsubscriber. */

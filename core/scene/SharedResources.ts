@@ -5,6 +5,9 @@ import { sceneColors } from '../theme';
 import { SHADOW_FRAGMENT_SHADER, SHADOW_REACH_MM, SHADOW_VERTEX_SHADER } from './shadowShader';
 import { SOLID_FRAGMENT_SHADER, SOLID_VERTEX_SHADER } from './solidShader';
 
+const OPAQUE = { face: 1, edge: 1 };
+const TRANSLUCENT = { face: 0.08, edge: 0.4 };
+
 /** The materials and geometry that all items of one scene share. An edit never adds to them. */
 export class SharedResources {
   private readonly uniforms = {
@@ -14,17 +17,18 @@ export class SharedResources {
     hemisphere: { value: LIGHTING.hemisphere },
     directional: { value: LIGHTING.directional },
     cavityShade: { value: LIGHTING.cavityShade },
-    cavityDepthMm: { value: LIGHTING.cavityDepthMm },
-    edgeColor: { value: new Vector3(...parseColor(sceneColors.edgeLine)) },
+
+    edgeShade: { value: LIGHTING.edgeShade },
+    darkContrast: { value: LIGHTING.darkContrast },
   };
 
-  readonly solidMaterial = this.createSolidMaterial({ face: 1, edge: 0.3 }, {});
-  readonly ghostMaterial = this.createSolidMaterial(
-    { face: 0.1, edge: 0.2 },
-    { transparent: true, depthWrite: false },
-  );
+  readonly solidMaterial = this.createSolidMaterial(OPAQUE, {});
+  readonly ghostMaterial = this.createSolidMaterial(TRANSLUCENT, {
+    transparent: true,
+    depthWrite: false,
+  });
   /** The room is drawn first and leaves no depth, so it cannot hide furniture. */
-  readonly roomMaterial = this.createSolidMaterial({ face: 1, edge: 0.2 }, { depthWrite: false });
+  readonly roomMaterial = this.createSolidMaterial(OPAQUE, { depthWrite: false });
 
   readonly shadowGeometry = new PlaneGeometry().rotateX(-Math.PI / 2);
   readonly shadowMaterial = new ShaderMaterial({

@@ -1,4 +1,5 @@
 import {
+  getOpenAmounts,
   getOpenBox,
   isFront,
   mixColors,
@@ -9,7 +10,7 @@ import {
 } from '../drawing';
 import { addVectors, getCenter, scaleVector, subtractVectors } from '../geometry';
 import { sceneColors } from '../theme';
-import type { ItemModel, Vec3 } from '../types';
+import type { ItemModel, Motion, Vec3 } from '../types';
 import type { SolidInstance } from './SolidBatch';
 import { getMotionAmount, getMotionKey, type ModelPose, type SceneViewState } from './viewState';
 
@@ -56,11 +57,10 @@ function getExplodeOffset(solid: Solid, solids: readonly Solid[], model: ItemMod
 function getPosedBox(
   solid: Solid,
   solids: readonly Solid[],
-  { itemId, model, pose }: ItemAppearance,
+  openAmounts: ReadonlyMap<Motion, number>,
+  { model, pose }: ItemAppearance,
 ): OrientedBox {
-  const box = solid.motion
-    ? getOpenBox(solid, getMotionAmount(pose, getMotionKey(itemId, solid.motion.id)))
-    : solid.box;
+  const box = getOpenBox(solid, openAmounts);
   if (pose.explodeAmount === 0) return box;
   const offset = scaleVector(getExplodeOffset(solid, solids, model), pose.explodeAmount);
   return { ...box, center: addVectors(box.center, offset) };
@@ -98,9 +98,12 @@ export function createItemInstances(
   solids: readonly Solid[],
   appearance: ItemAppearance,
 ): ItemInstance[] {
+  const openAmounts = getOpenAmounts(solids, ({ id }) =>
+    getMotionAmount(appearance.pose, getMotionKey(appearance.itemId, id)),
+  );
   return solids.map((solid, index) => ({
     solid,
-    box: getPosedBox(solid, solids, appearance),
+    box: getPosedBox(solid, solids, openAmounts, appearance),
     color: getColor(solid, appearance),
     grainSeed: solid.hasWoodGrain ? index + 1 : 0,
     visibility: getVisibility(solid, appearance),

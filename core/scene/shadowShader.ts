@@ -20,13 +20,13 @@ export const SHADOW_FRAGMENT_SHADER = /* glsl */ `
   varying vec2 vPoint;
   varying vec2 vHalfSize;
 
-  const float OPACITY = 0.42;
-  const float INSET_MM = 40.0;
+  const float OPACITY = 0.3;
+  const float INSET_MM = 90.0;
 
   void main() {
     vec2 halfCore = vHalfSize - reachMm - INSET_MM;
     float distanceMm = length(max(abs(vPoint) - halfCore, 0.0));
-    float nearness = max(1.0 - distanceMm / (reachMm + INSET_MM), 0.0);
-    gl_FragColor = vec4(shadowColor, OPACITY * nearness * nearness * nearness);
+    float nearness = 1.0 - smoothstep(0.0, reachMm + INSET_MM, distanceMm);
+    gl_FragColor = vec4(shadowColor, OPACITY * nearness * nearness);
   }
 `;

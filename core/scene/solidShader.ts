@@ -21,6 +21,7 @@ export const SOLID_VERTEX_SHADER = /* glsl */ `
   attribute float cavityStrength;
 
   varying vec3 vColor;
+  varying float vBrightness;
   varying vec3 vPoint;
   varying vec3 vHalfSize;
   varying vec3 vFaceNormal;
@@ -51,7 +52,8 @@ export const SOLID_VERTEX_SHADER = /* glsl */ `
     vec3 sceneNormal = mat3(modelMatrix) * itemNormal;
     float incidence = max(dot(sceneNormal, lightDirection), 0.0);
 
-    vColor = baseColor * (ambient + hemisphere * sceneNormal.y + directional * incidence);
+    vColor = baseColor;
+    vBrightness = ambient + hemisphere * sceneNormal.y + directional * incidence;
     vHalfSize = convertToShapeAxes(size) / 2.0;
     vPoint = position * vHalfSize * 2.0;
     vFaceNormal = abs(normal);
@@ -65,14 +67,15 @@ export const SOLID_VERTEX_SHADER = /* glsl */ `
 `;
 
 export const SOLID_FRAGMENT_SHADER = /* glsl */ `
-  uniform vec3 edgeColor;
+  uniform float darkContrast;
+  uniform float edgeShade;
   uniform float edgeOpacity;
   uniform float faceOpacity;
   uniform float pixelRatio;
   uniform float cavityShade;
-  uniform float cavityDepthMm;
 
   varying vec3 vColor;
+  varying float vBrightness;
   varying vec3 vPoint;
   varying vec3 vHalfSize;
   varying vec3 vFaceNormal;
@@ -111,7 +114,7 @@ export const SOLID_FRAGMENT_SHADER = /* glsl */ `
 
   float getCavityBrightness() {
     vec3 inside = step(abs(vCavityPoint), vCavityHalfSize);
-    float depth = min((vCavityHalfSize.z - vCavityPoint.z) / cavityDepthMm, 1.0);
+    float depth = 0.5 - 0.5 * vCavityPoint.z / max(vCavityHalfSize.z, 1.0);
     return 1.0 - inside.x * inside.y * inside.z * depth * cavityShade * vCavityStrength;
   }
 
@@ -122,17 +125,21 @@ export const SOLID_FRAGMENT_SHADER = /* glsl */ `
     return clamp(EDGE_WIDTH_POINTS * pixelRatio + 0.3 - distancePx, 0.0, 1.0);
   }
 
+  vec3 shadeColor(vec3 color, float brightness) {
+    float lightness = (color.r + color.g + color.b) / 3.0;
+    return color * pow(max(brightness, 0.01), 1.0 + darkContrast * (1.0 - lightness));
+  }
+
   void main() {
-    vec3 color = vColor * getCavityBrightness();
+    float edge = getEdgeCoverage() * vEdgeStrength;
+    vec3 color = shadeColor(vColor, vBrightness * getCavityBrightness() * (1.0 - edge * edgeShade));
+
     float acrossMm = vPoint.x + vPoint.z;
     float pixelMm = fwidth(acrossMm);
     if (vGrainSeed > 0.5) {
       vec2 grainPoint = vec2(acrossMm, vPoint.y) + vGrainSeed * vec2(173.0, 311.0);
       color *= 1.0 + GRAIN_TINT * getGrain(grainPoint, pixelMm);
     }
-
-    float edge = getEdgeCoverage() * vEdgeStrength * edgeOpacity;
-    float opacity = mix(faceOpacity, 1.0, edge);
-    gl_FragColor = vec4(mix(min(color, 1.0), edgeColor, edge / opacity), opacity);
+    gl_FragColor = vec4(color, mix(faceOpacity, edgeOpacity, edge));
   }
 `;

@@ -61,7 +61,9 @@ export function useCameraGesture(
       .withTestId('scene-tap')
       .runOnJS(true)
       .maxDistance(DRAG_THRESHOLD)
-      .onStart(({ x, y }) => onTap?.(controller.pickAt({ x, y }), { x, y }));
+      .onEnd(({ x, y }, isSuccessful) => {
+        if (isSuccessful) onTap?.(controller.pickAt({ x, y }), { x, y });
+      });
     const builtIn = Gesture.Simultaneous(tap, ...createCameraGestures(controller, dragAction));
     return gesture ? Gesture.Race(gesture, builtIn) : builtIn;
   }, [controller, dragAction, gesture, onTap]);
