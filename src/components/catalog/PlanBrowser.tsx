@@ -1,0 +1,76 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import {
+  Button,
+  CardGrid,
+  ChipStrip,
+  EmptyState,
+  SearchField,
+  useColumnStyle,
+  type Option,
+} from '@/components/ui';
+import { categoryNames, searchPlanTemplates, type PlanTemplate } from '@core/catalog';
+import { spacing } from '@core/theme';
+import { PLAN_CATEGORIES, type PlanCategory } from '@core/types';
+
+import { PlanCard } from './PlanCard';
+
+const CATEGORY_OPTIONS: Option<PlanCategory | null>[] = [
+  { value: null, label: 'All' },
+  ...PLAN_CATEGORIES.map((value) => ({ value, label: categoryNames[value] })),
+];
+
+/** The search field, the category strip and the grid of matching plans. */
+export function PlanBrowser({ onSelect }: { onSelect: (template: PlanTemplate) => void }) {
+  const [query, setQuery] = useState('');
+  const [category, setCategory] = useState<PlanCategory | null>(null);
+  const columnStyle = useColumnStyle('grid');
+
+  const emptyState =
+    category !== null && searchPlanTemplates(query).length > 0 ? (
+      <EmptyState
+        icon="search-outline"
+        title={`No match in ${categoryNames[category]}`}
+        message="Other categories have plans that match your search."
+      >
+        <Button label="Search all plans" variant="secondary" onPress={() => setCategory(null)} />
+      </EmptyState>
+    ) : (
+      <EmptyState
+        icon="search-outline"
+        title="No plans found"
+        message="Try another word, such as wardrobe, drawers or kitchen."
+      >
+        <Button label="Browse plans" variant="secondary" onPress={() => setQuery('')} />
+      </EmptyState>
+    );
+
+  return (
+    <>
+      <View style={columnStyle}>
+        <SearchField label="Search plans" value={query} onChangeText={setQuery} />
+      </View>
+      <View style={[columnStyle, styles.categories]}>
+        <ChipStrip
+          label="Category"
+          options={CATEGORY_OPTIONS}
+          value={category}
+          onChange={setCategory}
+        />
+      </View>
+      <CardGrid
+        // The key shows each new result from its top.
+        key={`${category}/${query}`}
+        data={searchPlanTemplates(query, category)}
+        keyExtractor={(template) => template.id}
+        renderCard={(template) => <PlanCard template={template} onPress={onSelect} />}
+        emptyState={emptyState}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  categories: { paddingHorizontal: 0, paddingTop: spacing.md, paddingBottom: spacing.sm },
+});

@@ -1,0 +1,34 @@
+import memoize from 'lodash/memoize';
+
+import { DesignPicture } from '@/components/drawing';
+import { PictureCard, type BadgeProps } from '@/components/ui';
+import { useLengthDisplay } from '@/hooks/useLengthDisplay';
+import { getDefaultParams, resolveParams, type PlanTemplate } from '@core/catalog';
+import { createPlanProject, generateDesign } from '@core/project';
+import { formatSize } from '@core/units';
+
+const FREE_BADGE: BadgeProps = { label: 'Free', tone: 'success' };
+const PRO_BADGE: BadgeProps = { label: 'Pro', tone: 'accent' };
+
+const getDefaultDesign = memoize((template: PlanTemplate) =>
+  generateDesign(createPlanProject(template, { itemId: template.id, unit: 'mm' })),
+);
+
+interface PlanCardProps {
+  template: PlanTemplate;
+  onPress: (template: PlanTemplate) => void;
+}
+
+export function PlanCard({ template, onPress }: PlanCardProps) {
+  const { unit } = useLengthDisplay();
+  const { widthMm, heightMm, depthMm } = resolveParams(template, getDefaultParams(template, unit));
+  return (
+    <PictureCard
+      title={template.name}
+      subtitle={formatSize([widthMm, heightMm, depthMm], unit)}
+      picture={<DesignPicture design={getDefaultDesign(template)} fronts="ajar" />}
+      badges={[template.isFree ? FREE_BADGE : PRO_BADGE]}
+      onPress={() => onPress(template)}
+    />
+  );
+}
