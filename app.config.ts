@@ -7,24 +7,30 @@ const PAGE_COLOR = '#F2F2F7';
 
 type Plugins = NonNullable<ExpoConfig['plugins']>;
 
-const {
-  API_URL,
-  APPLE_SIGN_IN,
-  GOOGLE_IOS_CLIENT_ID,
-  GOOGLE_WEB_CLIENT_ID,
-  GOOGLE_SERVICES_JSON,
-  GOOGLE_SERVICES_PLIST,
-} = process.env;
+const usesAppleSignIn = process.env.APPLE_SIGN_IN === 'true';
+const googleIosClientId = process.env.GOOGLE_IOS_CLIENT_ID;
+const firebaseFiles = {
+  android: process.env.GOOGLE_SERVICES_JSON,
+  ios: process.env.GOOGLE_SERVICES_PLIST,
+};
 
-const usesAppleSignIn = APPLE_SIGN_IN === 'true';
+function getGoogleSignInPlugins(): Plugins {
+  if (!googleIosClientId) return [];
+  const iosUrlScheme = googleIosClientId.split('.').reverse().join('.');
+  return [['@react-native-google-signin/google-signin', { iosUrlScheme }]];
+}
 
-function getSignInPlugins(): Plugins {
-  const plugins: Plugins = [];
-  if (GOOGLE_IOS_CLIENT_ID) {
-    const iosUrlScheme = GOOGLE_IOS_CLIENT_ID.split('.').reverse().join('.');
-    plugins.push(['@react-native-google-signin/google-signin', { iosUrlScheme }]);
-  }
-  return plugins;
+/** Firebase's plugins throw when its configuration files are missing. */
+function getFirebasePlugins(): Plugins {
+  if (!firebaseFiles.android && !firebaseFiles.ios) return [];
+  return [
+    ['@react-native-firebase/app', { ios: { disableSPM: true } }],
+    '@react-native-firebase/crashlytics',
+    [
+      'expo-build-properties',
+      { ios: { useFrameworks: 'static', forceStaticLinking: ['RNFBApp', 'RNFBCrashlytics'] } },
+    ],
+  ];
 }
 
 const config: ExpoConfig = {
@@ -41,12 +47,12 @@ const config: ExpoConfig = {
     bundleIdentifier: APPLICATION_ID,
     supportsTablet: true,
     usesAppleSignIn,
-    googleServicesFile: GOOGLE_SERVICES_PLIST,
+    googleServicesFile: firebaseFiles.ios,
     config: { usesNonExemptEncryption: false },
   },
   android: {
     package: APPLICATION_ID,
-    googleServicesFile: GOOGLE_SERVICES_JSON,
+    googleServicesFile: firebaseFiles.android,
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       monochromeImage: './assets/adaptive-icon.png',
@@ -69,13 +75,15 @@ const config: ExpoConfig = {
       },
     ],
     './plugins/withAsyncStorageSize',
-    ...getSignInPlugins(),
+    ...getGoogleSignInPlugins(),
+    ...getFirebasePlugins(),
   ],
   extra: {
-    apiUrl: API_URL,
+    apiUrl: process.env.API_URL,
     usesAppleSignIn,
-    googleIosClientId: GOOGLE_IOS_CLIENT_ID,
-    googleWebClientId: GOOGLE_WEB_CLIENT_ID,
+    googleIosClientId,
+    googleWebClientId: process.env.GOOGLE_WEB_CLIENT_ID,
+    hasFirebaseFile: { android: Boolean(firebaseFiles.android), ios: Boolean(firebaseFiles.ios) },
   },
 };
 
