@@ -1,0 +1,6 @@
+export * from './createCutList';
+export * from './descriptions';
+export * from './edgeBands';
+export * from './formatSizes';
+export * from './partOverrides';
+export * from './types';
