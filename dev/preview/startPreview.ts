@@ -3,6 +3,7 @@ import type { Services } from '@/services/services';
 import { emulateFontScale } from './emulateFontScale';
 import { patchReactNativeWeb } from './patchReactNativeWeb';
 import { createPreviewConnectivity } from './previewConnectivity';
+import { previewFiles } from './previewFiles';
 import { previewPhotoFiles } from './previewPhotoFiles';
 import { previewTokenStorage } from './previewTokenStorage';
 
@@ -13,6 +14,7 @@ export function startPreview(): Partial<Services> {
   return {
     tokenStorage: previewTokenStorage,
     photoFiles: previewPhotoFiles,
+    files: previewFiles,
     connectivity: createPreviewConnectivity(),
   };
 }

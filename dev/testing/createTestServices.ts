@@ -7,6 +7,7 @@ import { createEmitter } from '@/services/device/emitter';
 import type { HapticEvent } from '@/services/haptics/haptics';
 import type { Services } from '@/services/services';
 
+import { createMemoryFiles } from './memoryFiles';
 import { createMemoryServer, type MemoryServer } from '../memoryServer';
 import { createManualClock } from './manualClock';
 import {
@@ -53,6 +54,7 @@ export function createTestServices(options: { server?: MemoryServer } = {}) {
     storage: createMemoryStorage(),
     tokenStorage: createMemoryTokenStorage(),
     photoFiles: createMemoryPhotoFiles(),
+    files: createMemoryFiles(),
     connectivity,
     appLifecycle: {
       subscribeToForeground: foregroundEvents.subscribe,

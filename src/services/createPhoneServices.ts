@@ -6,6 +6,7 @@ import {
   phoneAppLifecycle,
 } from './device/phoneDevice';
 import { systemClock } from './device/systemClock';
+import { phoneFiles } from './files/phoneFiles';
 import { phoneHaptics } from './haptics/phoneHaptics';
 import { phonePhotoFiles } from './photos/phonePhotoFiles';
 import type { Services } from './services';
@@ -27,5 +28,6 @@ export function createPhoneServices({ apiUrl }: { apiUrl: string }) {
     locale: getPhoneLocale(),
     createId: createRandomId,
     haptics: phoneHaptics,
+    files: phoneFiles,
   } satisfies Partial<Services>;
 }

@@ -1,6 +1,7 @@
 import type { Api } from './api/api';
 import type { CrashReporter } from './crashReporter/crashReporter';
 import type { AppLifecycle, Clock, Connectivity, DeviceLocale } from './device/device';
+import type { Files } from './files/files';
 import type { Haptics } from './haptics/haptics';
 import type { PhotoFiles } from './photos/photoFiles';
 import type { KeyValueStorage, TokenStorage } from './storage/storage';
@@ -21,4 +22,5 @@ export interface Services {
   createId: () => string;
   crashReporter: CrashReporter;
   haptics: Haptics;
+  files: Files;
 }
