@@ -37,7 +37,7 @@ export function SegmentedControl<Value>({
           <Touchable
             key={String(option.value)}
             role={role}
-            aria-label={option.label}
+            aria-label={option.badgeCount ? `${option.label}, ${option.badgeCount}` : option.label}
             {...ariaState}
             disabled={disabled}
             onPress={() => onChange(option.value)}
@@ -52,6 +52,13 @@ export function SegmentedControl<Value>({
               >
                 {option.label}
               </Text>
+              {option.badgeCount ? (
+                <View style={styles.badge}>
+                  <Text variant="micro" color="onAccent" align="center" numeric>
+                    {option.badgeCount}
+                  </Text>
+                </View>
+              ) : null}
             </View>
           </Touchable>
         );
@@ -74,6 +81,17 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     paddingHorizontal: spacing.xs,
     borderRadius: radii.control - SEGMENT_INSET,
+  },
+  badge: {
+    position: 'absolute',
+    top: -spacing.xs,
+    right: 0,
+    minWidth: sizes.iconSmall,
+    minHeight: sizes.iconSmall,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.xs,
+    borderRadius: radii.round,
+    backgroundColor: colors.warning,
   },
   selected: { backgroundColor: colors.card, boxShadow: shadows.control },
 });

@@ -2,6 +2,8 @@
 export interface Option<Value> {
   value: Value;
   label: string;
+  /** How many things need attention behind this choice. */
+  badgeCount?: number;
 }
 
 export interface SingleChoiceProps<Value> {
