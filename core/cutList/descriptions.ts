@@ -8,12 +8,14 @@ import {
   type EdgeKey,
   type Groove,
   type Hardware,
+  type LengthDisplay,
   type Part,
   type Unit,
 } from '../types';
 import { formatLength } from '../units';
-import { getBandedEdgeKeys, isLengthEdge } from './edgeBands';
-import type { CutPart } from './types';
+import { BAND_ALLOWANCE_MM, getBandedEdgeKeys, isLengthEdge } from './edgeBands';
+import { formatFinishedSize, ROUNDED_SIGN } from './formatSizes';
+import type { CutList, CutPart } from './types';
 
 const FACE_NAMES: Record<Axis, Record<'min' | 'max', string>> = {
   x: { min: 'Left', max: 'Right' },
@@ -62,14 +64,20 @@ export function describeEdgePosition(part: Pick<Part, 'edgeFaces'>, edgeKey: Edg
   return FACE_NAMES[axis][isFirstEdge ? side : OPPOSITE_SIDES[side]];
 }
 
-/** "6 mm wide, 8 mm deep, 18 mm from L2". */
-export function describeGroove({ edge, offsetMm, widthMm, depthMm }: Groove, unit: Unit): string {
-  const formatExactly = (lengthMm: number) => formatLength(lengthMm, unit, 'exact');
+export function formatGroove(
+  { edge, offsetMm, widthMm, depthMm }: Groove,
+  formatValue: (lengthMm: number) => string,
+): string {
   return [
-    `${formatExactly(widthMm)} wide`,
-    `${formatExactly(depthMm)} deep`,
-    `${formatExactly(offsetMm)} from ${getEdgeName(edge)}`,
+    `${formatValue(widthMm)} wide`,
+    `${formatValue(depthMm)} deep`,
+    `${formatValue(offsetMm)} from ${getEdgeName(edge)}`,
   ].join(', ');
+}
+
+/** "6 mm wide, 8 mm deep, 18 mm from L2". */
+export function describeGroove(groove: Groove, unit: Unit): string {
+  return formatGroove(groove, (lengthMm) => formatLength(lengthMm, unit, 'exact'));
 }
 
 /** "Handles", "Side-mount slides · 500 mm". */
@@ -95,4 +103,22 @@ export function describeItem({
 
 export function describeUncuttablePart({ code, label }: Pick<CutPart, 'code' | 'label'>): string {
   return `${code} “${label}” is too small for its edge bands. Remove a band, or make it larger.`;
+}
+
+/** How to read the sizes of `cutList`, for the foot of the screen and the head of the PDF's list. */
+export function describeSizeConvention(cutList: CutList, display: LengthDisplay): string {
+  const sentences = [
+    `Sizes are length × width in ${display.unit === 'in' ? 'inches' : display.unit}, with the length along the grain.`,
+    cutList.deductBands
+      ? 'Cut sizes have the edge bands taken off.'
+      : 'Edge bands are not taken off the cut sizes.',
+  ];
+  if (cutList.parts.some((part) => formatFinishedSize(part, display).startsWith(ROUNDED_SIGN))) {
+    sentences.push(`${ROUNDED_SIGN} marks a rounded finished size: saw to the cut size.`);
+  }
+  return sentences.join(' ');
+}
+
+export function describeBandAllowance(unit: Unit): string {
+  return `The length to order adds ${formatLength(BAND_ALLOWANCE_MM, unit)} to each edge for trimming.`;
 }

@@ -11,6 +11,10 @@ export function getBandedEdgeKeys(edges: BandedEdges): EdgeKey[] {
   return EDGE_KEYS.filter((edgeKey) => edges[edgeKey]);
 }
 
+export function hasBands({ edges }: Pick<Part, 'edges'>): boolean {
+  return getBandedEdgeKeys(edges).length > 0;
+}
+
 export function isLengthEdge(edgeKey: EdgeKey): boolean {
   return edgeKey === 'l1' || edgeKey === 'l2';
 }

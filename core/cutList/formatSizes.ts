@@ -16,6 +16,8 @@ import type { CutPart } from './types';
  */
 export const CUT_PRECISION: LengthPrecision = 'fine';
 
+export const ROUNDED_SIGN = '≈';
+
 /** "713 × 593", without the unit. */
 export function formatCutSize(
   part: Pick<CutPart, 'cutLengthMm' | 'cutWidthMm'>,
@@ -27,7 +29,9 @@ export function formatCutSize(
 /** Starts with "≈" when the display's precision shows other values than `CUT_PRECISION` would. */
 export function formatFinishedValues(lengthsMm: readonly number[], display: LengthDisplay): string {
   const text = formatSizeValues(lengthsMm, display.unit, getPartPrecision(display));
-  return text === formatSizeValues(lengthsMm, display.unit, CUT_PRECISION) ? text : `≈ ${text}`;
+  return text === formatSizeValues(lengthsMm, display.unit, CUT_PRECISION)
+    ? text
+    : `${ROUNDED_SIGN} ${text}`;
 }
 
 /** "717 × 597" or "≈ 478 × 300", without the unit. */

@@ -1,12 +1,7 @@
-/** In PostScript points. */
-export interface PdfPage {
-  widthPt: number;
-  heightPt: number;
-  marginPt: number;
-}
+import type { PdfDocument } from '@core/reports';
 
 export type ExportContent =
-  { format: 'csv' | 'json'; text: string } | { format: 'pdf'; html: string; page: PdfPage };
+  { format: 'csv' | 'json'; text: string } | ({ format: 'pdf' } & PdfDocument);
 
 export const FILE_TYPES: Record<ExportContent['format'], { mimeType: string; uti: string }> = {
   csv: { mimeType: 'text/csv', uti: 'public.comma-separated-values-text' },

@@ -1,0 +1,71 @@
+import { markup, type Markup } from './markup';
+import type { TextStyle } from './textStyles';
+import { colors } from '../../theme';
+
+/** In points, with y pointing down. */
+export interface Point {
+  x: number;
+  y: number;
+}
+
+export interface Rect extends Point {
+  width: number;
+  height: number;
+}
+
+export type TextAnchor = 'start' | 'middle' | 'end';
+
+interface Paint {
+  fill?: string;
+  stroke?: string;
+  strokeWidth?: number;
+}
+
+const HAIRLINE_PT = 0.5;
+/** From the middle of a line of text to its baseline, as a share of the font size. */
+const BASELINE_OFFSET_EM = 0.35;
+
+/** One line of text. `y` is the top of its line box. */
+export function drawText(
+  text: string,
+  { x, y }: Point,
+  { sizePt, lineHeightPt, isBold, color }: TextStyle,
+  anchor: TextAnchor = 'start',
+): Markup {
+  const baseline = y + lineHeightPt / 2 + sizePt * BASELINE_OFFSET_EM;
+  return markup`<text x="${x}" y="${baseline}" font-size="${sizePt}"
+font-weight="${isBold ? 700 : 400}" fill="${color}" text-anchor="${anchor}">${text}</text>`;
+}
+
+export function drawTextLines(
+  lines: string[],
+  { x, y }: Point,
+  style: TextStyle,
+  anchor?: TextAnchor,
+): Markup[] {
+  return lines.map((line, index) =>
+    drawText(line, { x, y: y + index * style.lineHeightPt }, style, anchor),
+  );
+}
+
+export function drawRect(
+  { x, y, width, height }: Rect,
+  { fill = 'none', stroke = 'none', strokeWidth = HAIRLINE_PT }: Paint,
+  cornerRadius = 0,
+): Markup {
+  return markup`<rect x="${x}" y="${y}" width="${width}" height="${height}" rx="${cornerRadius}"
+fill="${fill}" stroke="${stroke}" stroke-width="${strokeWidth}"/>`;
+}
+
+export function drawLine(
+  start: Point,
+  end: Point,
+  { stroke = colors.grabber, strokeWidth = HAIRLINE_PT }: Paint = {},
+): Markup {
+  return markup`<path d="M${start.x} ${start.y}L${end.x} ${end.y}" stroke="${stroke}"
+stroke-width="${strokeWidth}" stroke-linecap="square"/>`;
+}
+
+export function translateShapes(shapes: Markup | Markup[], { x, y }: Point, scale = 1): Markup {
+  return markup`<g transform="translate(${x} ${y}) scale(${scale})">${shapes}</g>`;
+}

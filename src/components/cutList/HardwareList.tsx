@@ -1,0 +1,47 @@
+import { EmptyState, ListGroup, ListRow, Text, type IconName } from '@/components/ui';
+import { describeHardwareQty, type HardwareTotal } from '@core/cutList';
+import type { HardwareKind, Unit } from '@core/types';
+import { formatLength } from '@core/units';
+
+const HARDWARE_ICONS: Record<HardwareKind, IconName> = {
+  hinge: 'book-outline',
+  slide: 'swap-horizontal-outline',
+  handle: 'hand-left-outline',
+  shelfPin: 'pin-outline',
+  hangingRail: 'shirt-outline',
+  railSupport: 'radio-button-on-outline',
+  leg: 'easel-outline',
+  screw: 'add-circle-outline',
+  wallAnchor: 'link-outline',
+  wallBracket: 'return-up-forward-outline',
+  worktop: 'layers-outline',
+};
+
+export function HardwareList({ hardware, unit }: { hardware: HardwareTotal[]; unit: Unit }) {
+  if (hardware.length === 0) {
+    return (
+      <EmptyState
+        icon="construct-outline"
+        title="No hardware"
+        message="Hinges, slides, handles and screws appear here when the design needs them."
+      />
+    );
+  }
+  return (
+    <ListGroup>
+      {hardware.map((total) => (
+        <ListRow
+          key={total.hardwareKey}
+          icon={HARDWARE_ICONS[total.kind]}
+          title={total.label}
+          subtitle={total.lengthMm ? `${formatLength(total.lengthMm, unit)} long` : undefined}
+          trailing={
+            <Text variant="subheading" numeric>
+              {describeHardwareQty(total)}
+            </Text>
+          }
+        />
+      ))}
+    </ListGroup>
+  );
+}

@@ -1,0 +1,67 @@
+import { StyleSheet, View } from 'react-native';
+
+import { MissingProject } from '@/components/app/MissingProject';
+import { PartControls } from '@/components/cutList/PartControls';
+import { PartFacts } from '@/components/cutList/PartFacts';
+import { PartOverview } from '@/components/cutList/PartOverview';
+import { Button, EmptyState, Screen, ScreenHeader, ScrollContent } from '@/components/ui';
+import { useCutList } from '@/hooks/useCutList';
+import { useLengthDisplay } from '@/hooks/useLengthDisplay';
+import { useWindowLayout } from '@/hooks/useWindowLayout';
+import type { RootScreenProps } from '@/navigation/routes';
+import { spacing } from '@core/theme';
+
+export function PartDetailScreen({ navigation, route }: RootScreenProps<'PartDetail'>) {
+  const { projectId, partId } = route.params;
+  const project = useCutList(projectId);
+  const { unit } = useLengthDisplay();
+  const { isTablet } = useWindowLayout();
+  if (!project) return <MissingProject />;
+
+  const part = project.cutList.parts.find(({ id }) => id === partId);
+  if (!part) {
+    return (
+      <Screen>
+        <ScrollContent>
+          <EmptyState
+            icon="layers-outline"
+            tone="neutral"
+            title="This part is gone"
+            message="The design has changed and no longer has it."
+          >
+            <Button label="Back to the cut list" onPress={navigation.goBack} />
+          </EmptyState>
+        </ScrollContent>
+      </Screen>
+    );
+  }
+
+  const facts = <PartFacts part={part} unit={unit} />;
+  const columnStyle = [styles.column, isTablet && styles.tabletColumn];
+  return (
+    <Screen>
+      <ScreenHeader
+        title={`${part.code} · ${part.label}`}
+        subtitle={`${part.itemName} · ${unit}`}
+        width="content"
+        onBack={navigation.goBack}
+      />
+      <ScrollContent width="content" contentContainerStyle={isTablet && styles.tabletContent}>
+        <View style={columnStyle}>
+          <PartOverview part={part} unit={unit} />
+          {isTablet && facts}
+        </View>
+        <View style={columnStyle}>
+          <PartControls projectId={projectId} project={project} part={part} unit={unit} />
+          {!isTablet && facts}
+        </View>
+      </ScrollContent>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  tabletContent: { flexDirection: 'row', gap: spacing.xl },
+  column: { gap: spacing.md },
+  tabletColumn: { flex: 1 },
+});
