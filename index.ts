@@ -1,11 +1,14 @@
 import { getApiUrl } from '@/config/apiUrl';
 import { isFirebaseConfigured } from '@/config/crashReports';
+import { getPlatformSignInConfig } from '@/config/platformSignIn';
 import { registerApp } from '@/registerApp';
 import { createFirebaseCrashReporter } from '@/services/crashReporter/firebaseCrashReporter';
 import { createPhoneServices } from '@/services/createPhoneServices';
+import { createPhonePlatformSignIn } from '@/services/platformSignIn/phonePlatformSignIn';
 
 registerApp({
   ...createPhoneServices({ apiUrl: getApiUrl() }),
+  platformSignIn: createPhonePlatformSignIn(getPlatformSignInConfig()),
   crashReporter: createFirebaseCrashReporter({
     isConfigured: isFirebaseConfigured(),
     loadCrashlytics: () => import('@react-native-firebase/crashlytics'),

@@ -5,6 +5,7 @@ import { patchReactNativeWeb } from './patchReactNativeWeb';
 import { createPreviewConnectivity } from './previewConnectivity';
 import { previewFiles } from './previewFiles';
 import { previewPhotoFiles } from './previewPhotoFiles';
+import { previewPickers } from './previewPickers';
 import { previewTokenStorage } from './previewTokenStorage';
 
 /** Prepares the browser, and returns stand-ins for the phone services that do not work in it. */
@@ -14,6 +15,7 @@ export function startPreview(): Partial<Services> {
   return {
     tokenStorage: previewTokenStorage,
     photoFiles: previewPhotoFiles,
+    pickers: previewPickers,
     files: previewFiles,
     connectivity: createPreviewConnectivity(),
   };

@@ -7,9 +7,11 @@ import { createEmitter } from '@/services/device/emitter';
 import type { HapticEvent } from '@/services/haptics/haptics';
 import type { Services } from '@/services/services';
 
-import { createMemoryFiles } from './memoryFiles';
+import { createMemoryPickers } from './memoryPickers';
+import { createFakePlatformSignIn } from '../fakePlatformSignIn';
 import { createMemoryServer, type MemoryServer } from '../memoryServer';
 import { createManualClock } from './manualClock';
+import { createMemoryFiles } from './memoryFiles';
 import {
   createMemoryPhotoFiles,
   createMemoryStorage,
@@ -54,6 +56,8 @@ export function createTestServices(options: { server?: MemoryServer } = {}) {
     storage: createMemoryStorage(),
     tokenStorage: createMemoryTokenStorage(),
     photoFiles: createMemoryPhotoFiles(),
+    platformSignIn: createFakePlatformSignIn('ios'),
+    pickers: createMemoryPickers(),
     files: createMemoryFiles(),
     connectivity,
     appLifecycle: {

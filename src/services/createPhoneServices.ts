@@ -9,6 +9,7 @@ import { systemClock } from './device/systemClock';
 import { phoneFiles } from './files/phoneFiles';
 import { phoneHaptics } from './haptics/phoneHaptics';
 import { phonePhotoFiles } from './photos/phonePhotoFiles';
+import { phonePickers } from './pickers/phonePickers';
 import type { Services } from './services';
 import { phoneStorage, phoneTokenStorage } from './storage/phoneStorage';
 
@@ -28,6 +29,7 @@ export function createPhoneServices({ apiUrl }: { apiUrl: string }) {
     locale: getPhoneLocale(),
     createId: createRandomId,
     haptics: phoneHaptics,
+    pickers: phonePickers,
     files: phoneFiles,
   } satisfies Partial<Services>;
 }

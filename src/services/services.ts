@@ -4,6 +4,8 @@ import type { AppLifecycle, Clock, Connectivity, DeviceLocale } from './device/d
 import type { Files } from './files/files';
 import type { Haptics } from './haptics/haptics';
 import type { PhotoFiles } from './photos/photoFiles';
+import type { Pickers } from './pickers/pickers';
+import type { PlatformSignIn } from './platformSignIn/platformSignIn';
 import type { KeyValueStorage, TokenStorage } from './storage/storage';
 
 /** Everything outside the JavaScript runtime. An entry point hands one of these to the app. */
@@ -22,5 +24,7 @@ export interface Services {
   createId: () => string;
   crashReporter: CrashReporter;
   haptics: Haptics;
+  platformSignIn: PlatformSignIn;
+  pickers: Pickers;
   files: Files;
 }
