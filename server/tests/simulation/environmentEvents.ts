@@ -20,6 +20,11 @@ export async function completeSync(world: World, device: SimulatedDevice) {
   }
 }
 
+/** Two rounds: one to push, and one to pull the others' pushes. */
+export async function syncAllDevices(world: World) {
+  for (const device of [...world.devices, ...world.devices]) await completeSync(world, device);
+}
+
 /** Fails the device's request, and returns it. */
 function failRequest(world: World, device: SimulatedDevice, eventName: string) {
   const pending = device.projectRequests.shift();

@@ -10,13 +10,20 @@ import type { SimulatedDevice } from './simulatedDevice';
 import type { World } from './world';
 
 /** Few enough that the devices often change the same project. */
-const ACTIVE_PROJECT_COUNT = 3;
+const ACTIVE_PROJECT_COUNT = 2;
 
-/** Sorts by content, since the ids of the server's conflict copies do not follow the seed. */
+/**
+ * Mostly picks one of the projects with the highest versions. Ties are sorted by content, since
+ * the ids of the server's conflict copies do not follow the seed.
+ */
 function pickProject({ random }: World, device: SimulatedDevice) {
   const getKey = ({ content }) => content.items.map((item) => item.id).join() + content.name;
-  const projects = getProjects(device).toSorted((a, b) => getKey(a).localeCompare(getKey(b)));
-  return random.pickItem(projects.slice(0, ACTIVE_PROJECT_COUNT));
+  const projects = getProjects(device).toSorted(
+    (left, right) =>
+      right.revision.version - left.revision.version || getKey(left).localeCompare(getKey(right)),
+  );
+  const activeProjects = projects.slice(0, ACTIVE_PROJECT_COUNT);
+  return random.pickItem(random.drawInteger(5) === 0 ? projects : activeProjects);
 }
 
 /** Returns false if `action` told the maker that it could not write. */

@@ -27,6 +27,14 @@ export function createOracle() {
     return listEdits(other).every((edit) => edits.includes(edit));
   }
 
+  /** `saved` must be part of one of `projects`, or of a project that its maker deleted. */
+  function checkContentKept(saved: ProjectContent, projects: ProjectContent[]) {
+    const contents = [...projects, ...deletions.map(({ content }) => content)];
+    if (!contents.some((content) => hasAllEdits(content, saved))) {
+      violations.push(`lost edit: ${listEdits(saved)}`);
+    }
+  }
+
   return {
     violations,
 
@@ -51,14 +59,10 @@ export function createOracle() {
       }
     },
 
-    /** Every save must be part of a final project, or of one that its maker deleted. */
-    checkFinalProjects(finalContents: ProjectContent[]) {
-      const contents = [...finalContents, ...deletions.map(({ content }) => content)];
-      for (const saved of savedContents) {
-        if (!contents.some((content) => hasAllEdits(content, saved))) {
-          violations.push(`lost edit: ${listEdits(saved)}`);
-        }
-      }
+    checkContentKept,
+
+    checkFinalProjects(projects: ProjectContent[]) {
+      for (const saved of savedContents) checkContentKept(saved, projects);
     },
   };
 }

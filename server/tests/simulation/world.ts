@@ -29,6 +29,10 @@ export async function createWorld(server: TestServer, seed: number) {
   const responses = new Map<Request, Promise<Response>>();
   let cursor = 0;
 
+  function getServerProjects() {
+    return [...serverRows.values()].filter((row): row is SyncedProject => !row.deleted);
+  }
+
   /** Follows the server's rows, and returns those that it had not seen before. */
   async function observeNewRows(): Promise<ProjectRow[]> {
     const page = await observerApi.request((client) =>
@@ -40,16 +44,18 @@ export async function createWorld(server: TestServer, seed: number) {
     return newRows;
   }
 
-  /** Sends `request`, and has the oracle check each conflict copy that the server makes for it. */
+  /** Sends `request`, and has the oracle check what the server copied and overwrote for it. */
   async function processRequest(request: Request): Promise<Response> {
     const response = await fetchWholeResponse(request);
     if (request.method === 'GET') return response;
+    const previous = getServerProjects().find(({ id }) => request.url.endsWith(id));
     for (const row of await observeNewRows()) {
       if (row.purged || !row.isConflictCopy || request.url.endsWith(row.id)) continue;
       const winner = serverRows.get(row.sourceProjectId);
       oracle.checkConflictCopy(row.sourceProjectId, row, winner.deleted ? null : winner);
       countEvent('server conflict copies');
     }
+    if (previous) oracle.checkContentKept(previous, getServerProjects());
     return response;
   }
 
@@ -78,7 +84,6 @@ export async function createWorld(server: TestServer, seed: number) {
     ),
     /** Requests that their device has given up on, and that can still reach the server. */
     delayedRequests: [] as Request[],
-    getServerProjects: () =>
-      [...serverRows.values()].filter((row): row is SyncedProject => !row.deleted),
+    getServerProjects,
   };
 }
