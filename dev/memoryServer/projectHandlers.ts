@@ -88,6 +88,7 @@ export function createProjectHandlers({ getNow, createId, pageSize }: ServerStat
 
       const source = getLiveProject(account, projectId);
       const copy = createDuplicate(source, request, createContext(account, projectId));
+      account.processedRevisionIds.add(copy.revisionId);
       return storeCopy(account, copy, source);
     },
 

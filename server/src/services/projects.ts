@@ -77,7 +77,10 @@ export function duplicateProject(
 
     const source = await getLiveProject(transaction, key);
     const context = createWriteContext(key, clock);
-    return storeCopy(transaction, createDuplicate(source, request, context), context);
+    const copy = createDuplicate(source, request, context);
+    // An app that loses the response pushes its own copy under the same revision.
+    await insertProcessedRevisions(transaction, key.ownerId, [copy.revisionId]);
+    return storeCopy(transaction, copy, context);
   });
 }
 

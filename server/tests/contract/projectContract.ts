@@ -40,6 +40,12 @@ export function describeProjectContract(server) {
       expect(await duplicateProject(response.body.id)).toEqual(response);
     });
 
+    it("ignores a push of the copy's first revision", async () => {
+      const { id } = (await duplicateProject()).body;
+      await maker.saveProject(id, createSaveRequest(null, { revisionId: id, name: 'Local copy' }));
+      expect(await maker.listLiveNames()).toEqual(['Kitchen', 'Kitchen (copy)']);
+    });
+
     it("returns 409 for another project's id", async () => {
       const { id } = await maker.createProject();
       expect(await duplicateProject(id)).toMatchObject(describeError(409, 'project_id_taken'));
