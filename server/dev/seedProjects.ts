@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { findPlanTemplate, type PlanTemplate } from '../../core/catalog';
+import { getPlanTemplate } from '../../core/catalog';
 import {
   createBuildProject,
   createCustomBoxItem,
@@ -9,19 +9,16 @@ import {
 } from '../../core/project';
 import type { ProjectContent, SceneItem, Vec3 } from '../../core/types';
 
-function getTemplate(templateId: string): PlanTemplate {
-  const template = findPlanTemplate(templateId);
-  if (!template) throw new Error(`no plan template has id "${templateId}"`);
-  return template;
-}
-
 export function createNamedProject(name: string, templateId: string): ProjectContent {
   const options = { itemId: randomUUID(), unit: 'mm' } as const;
-  return { ...createPlanProject(getTemplate(templateId), options), name };
+  return { ...createPlanProject(getPlanTemplate(templateId), options), name };
 }
 
 function createCabinet(templateId: string, position: Vec3): SceneItem {
-  return { ...createPlanItem(getTemplate(templateId), { id: randomUUID(), unit: 'mm' }), position };
+  return {
+    ...createPlanItem(getPlanTemplate(templateId), { id: randomUUID(), unit: 'mm' }),
+    position,
+  };
 }
 
 /** One run along the back wall. The positions follow from the plans' default sizes. */
@@ -34,15 +31,24 @@ function createKitchenProject(): ProjectContent {
     items: [
       createCabinet('pantry', { x: 0, y: 0, z: 0 }),
       createCabinet('kitchen-drawer-base', { x: 600, y: 0, z: 0 }),
-      createCabinet('sink-base', { x: 1200, y: 0, z: 0 }),
-      createCabinet('drawer-door-base', { x: 2000, y: 0, z: 0 }),
+      createCabinet('kitchen-base', { x: 1200, y: 0, z: 0 }),
+      createCabinet('drawer-door-base', { x: 1800, y: 0, z: 0 }),
       createCabinet('wall-cabinet', { x: 600, y: 1430, z: 0 }),
-      createCabinet('wall-cabinet', { x: 2000, y: 1430, z: 0 }),
+      createCabinet('wall-cabinet', { x: 1200, y: 1430, z: 0 }),
+      createCabinet('wall-cabinet', { x: 1800, y: 1430, z: 0 }),
+      createCustomBoxItem({
+        id: randomUUID(),
+        name: 'Plinth',
+        componentKind: 'plinth',
+        customBox: { w: 2400, h: 150, d: 18 },
+        position: { x: 0, y: 0, z: 510 },
+        finishId: 'sage',
+      }),
       createCustomBoxItem({
         id: randomUUID(),
         name: 'Worktop',
         componentKind: 'worktop',
-        customBox: { w: 2000, h: 30, d: 600 },
+        customBox: { w: 1800, h: 30, d: 600 },
         position: { x: 600, y: 870, z: 0 },
         material: 'plywood',
         finishId: 'oak',
