@@ -1,0 +1,3 @@
+export * from './fileFormat';
+export * from './importError';
+export * from './importProjectFile';

@@ -1,0 +1,2 @@
+export * from './credentialFields';
+export * from './FormField';

@@ -1,0 +1,42 @@
+import { Notice } from '@/components/ui';
+import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { useImportProject } from '@/hooks/useImportProject';
+import { useRootNavigation } from '@/hooks/useRootNavigation';
+
+import { ActionTiles, type TileAction } from './ActionTiles';
+
+/** The ways to start a project. */
+export function HomeActions() {
+  const navigation = useRootNavigation();
+  const projectImport = useAsyncAction(useImportProject());
+  const actions: TileAction[] = [
+    {
+      label: 'From catalog',
+      description: 'Start with a plan',
+      icon: 'add',
+      tone: 'accent',
+      onPress: () => navigation.navigate('Tabs', { screen: 'Catalog' }),
+    },
+    {
+      label: 'Import',
+      description: 'Open a project file',
+      icon: 'download-outline',
+      tone: 'violet',
+      onPress: projectImport.run,
+      disabled: projectImport.isRunning,
+    },
+  ];
+  return (
+    <>
+      <ActionTiles actions={actions} />
+      {projectImport.error && (
+        <Notice
+          tone="danger"
+          title="Nothing was imported"
+          message={projectImport.error}
+          action={{ label: 'Dismiss', onPress: projectImport.clearError }}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,63 @@
+import { Notice } from '@/components/ui';
+import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { useProjectActions } from '@/hooks/useProjects';
+import { useToast } from '@/hooks/useToast';
+
+import { useProjectFlags } from '../useProjectFlags';
+import type { MenuPageProps } from './menuPage';
+import { MenuRow } from './MenuRow';
+import { useProjectExport } from './useProjectExport';
+
+export function ActionsPage({ project, onOpenPage, onClose }: MenuPageProps) {
+  const { id, content, photoSource, readOnlyReason } = project;
+  const flags = useProjectFlags(project);
+  const { duplicateProject } = useProjectActions();
+  const showToast = useToast();
+  const projectExport = useProjectExport(content, onClose);
+  const duplication = useAsyncAction(async () => {
+    await duplicateProject(id);
+    onClose();
+    showToast('Project duplicated.');
+  });
+  const error = duplication.error ?? projectExport.error;
+
+  return (
+    <>
+      {flags.map(({ badge, explanation }) => (
+        <Notice key={badge.label} tone={badge.tone} title={badge.label} message={explanation} />
+      ))}
+      {error && <Notice tone="danger" message={error} />}
+      {/* This release may hold only part of a newer app's project, so it writes no copy of it. */}
+      {readOnlyReason !== 'newerApp' && (
+        <>
+          <MenuRow
+            title="Duplicate"
+            icon="copy-outline"
+            busy={duplication.isRunning}
+            onPress={duplication.run}
+          />
+          <MenuRow title="Rename" icon="create-outline" onPress={() => onOpenPage('rename')} />
+          <MenuRow
+            title="Export"
+            icon="share-outline"
+            busy={projectExport.isRunning}
+            onPress={() =>
+              content.quote ? onOpenPage('export') : projectExport.run({ includeQuote: false })
+            }
+          />
+        </>
+      )}
+      <MenuRow
+        title={photoSource ? 'Change photo' : 'Add a photo'}
+        icon="camera-outline"
+        onPress={() => onOpenPage('photo')}
+      />
+      <MenuRow
+        title="Delete"
+        icon="trash-outline"
+        tone="danger"
+        onPress={() => onOpenPage('delete')}
+      />
+    </>
+  );
+}

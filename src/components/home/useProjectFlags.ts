@@ -1,0 +1,53 @@
+import { useStore } from 'zustand';
+
+import type { BadgeProps } from '@/components/ui';
+import { NEWER_APP_MESSAGE } from '@/services/projects/projectContent';
+import type { ProjectSummary } from '@/stores/projects/projectSummary';
+import { useAccountStores } from '@/stores/StoresProvider';
+
+/** A state that needs the maker's attention. The card shows `badge`, and its menu `explanation`. */
+export interface ProjectFlag {
+  badge: BadgeProps;
+  explanation: string;
+}
+
+function describeConflictCopy(sourceName: string | undefined): string {
+  if (sourceName === undefined) {
+    return 'These changes belong to a project that has been deleted, and were kept so that nothing is lost. Rename this copy to keep it, or delete it.';
+  }
+  return `“${sourceName}” was changed on two devices before they could sync. Nothing is lost: this copy holds the other version. Rename it to keep it, or delete it.`;
+}
+
+export function useProjectFlags(project: ProjectSummary): ProjectFlag[] {
+  const { id, refusalMessage, conflictSourceId, readOnlyReason } = project;
+  const { drafts, projects } = useAccountStores();
+  const hasUnsavedChanges = useStore(drafts, (state) => id in state.editedDrafts);
+  const conflictSourceName = useStore(projects, (state) =>
+    conflictSourceId === null ? undefined : state.projectsById[conflictSourceId]?.content.name,
+  );
+
+  const flags: ProjectFlag[] = [];
+  if (refusalMessage !== null) {
+    flags.push({
+      badge: { label: 'Not synced', tone: 'danger' },
+      explanation: `${refusalMessage} Your latest changes are on this device only.`,
+    });
+  }
+  if (conflictSourceId !== null) {
+    flags.push({
+      badge: { label: 'Conflict copy', tone: 'warning' },
+      explanation: describeConflictCopy(conflictSourceName),
+    });
+  }
+  if (readOnlyReason !== null) {
+    flags.push({ badge: { label: 'View only', tone: 'neutral' }, explanation: NEWER_APP_MESSAGE });
+  }
+  if (hasUnsavedChanges) {
+    flags.push({
+      badge: { label: 'Unsaved', tone: 'accent' },
+      explanation:
+        "This project has changes that you haven't saved. Open it and save to include them in copies, exports and on your other devices.",
+    });
+  }
+  return flags;
+}

@@ -1,0 +1,2 @@
+export * from './ProjectPicture';
+export * from './useProjectSubtitle';

@@ -1,0 +1,15 @@
+import { useCallback } from 'react';
+
+import type { ProjectSummary } from '@/stores/projects/projectSummary';
+
+import { useRootNavigation } from './useRootNavigation';
+
+/** Returns a function that opens a saved project or a draft in its editor. */
+export function useOpenProject() {
+  const navigation = useRootNavigation();
+  return useCallback(
+    ({ id }: Pick<ProjectSummary, 'id' | 'content'>) =>
+      navigation.navigate('PlanEditor', { projectId: id }),
+    [navigation],
+  );
+}

@@ -1,0 +1,60 @@
+import { useMemo, useState } from 'react';
+
+import { EmptyProjectList } from '@/components/home/EmptyProjectList';
+import { HomeHeader } from '@/components/home/HomeHeader';
+import { HomeOverview } from '@/components/home/HomeOverview';
+import { ProjectMenu } from '@/components/home/menu/ProjectMenu';
+import { ProjectCard } from '@/components/home/ProjectCard';
+import { searchProjects } from '@/components/home/searchProjects';
+import { CardGrid, EmptyState, Screen } from '@/components/ui';
+import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { useOpenProject } from '@/hooks/useOpenProject';
+import { useProjectActions, useProjects } from '@/hooks/useProjects';
+
+export function HomeScreen() {
+  const { projects } = useProjects();
+  const refresh = useAsyncAction(useProjectActions().syncNow);
+  const openProject = useOpenProject();
+  const [query, setQuery] = useState<string | null>(null);
+  const [menuProjectId, setMenuProjectId] = useState<string | null>(null);
+  const matches = useMemo(
+    () => (query ? searchProjects(projects, query) : projects),
+    [projects, query],
+  );
+  const hasProjects = projects.length > 0;
+  const isSearching = query !== null;
+
+  return (
+    <Screen>
+      <HomeHeader canSearch={hasProjects} query={query} onChangeQuery={setQuery} />
+      <CardGrid
+        data={matches}
+        keyExtractor={(project) => project.id}
+        renderCard={(project) => (
+          <ProjectCard project={project} onOpen={openProject} onOpenMenu={setMenuProjectId} />
+        )}
+        header={isSearching ? undefined : <HomeOverview hasProjects={hasProjects} />}
+        emptyState={
+          isSearching ? (
+            <EmptyState
+              icon="search-outline"
+              title="No projects found"
+              message="Check the spelling, or try another word from the name."
+            />
+          ) : (
+            <EmptyProjectList />
+          )
+        }
+        refreshing={refresh.isRunning}
+        onRefresh={refresh.run}
+      />
+      {menuProjectId && (
+        <ProjectMenu
+          key={menuProjectId}
+          projectId={menuProjectId}
+          onClose={() => setMenuProjectId(null)}
+        />
+      )}
+    </Screen>
+  );
+}
