@@ -1,18 +1,24 @@
 import { MissingProject } from '@/components/app/MissingProject';
-import { ActionBar, Button, Screen, ScreenHeader } from '@/components/ui';
-import { useDraft } from '@/hooks/useDraft';
+import { LeaveGuard } from '@/components/editor/draft/LeaveGuard';
+import { UnsupportedProject } from '@/components/editor/draft/UnsupportedProject';
+import { PlanEditor } from '@/components/editor/plan/PlanEditor';
+import { useCommittedDraft } from '@/hooks/useCommittedDraft';
 import type { RootScreenProps } from '@/navigation/routes';
+import { findPlanTemplate } from '@core/catalog';
 
-export function PlanEditorScreen({ route, navigation }: RootScreenProps<'PlanEditor'>) {
+export function PlanEditorScreen({ route }: RootScreenProps<'PlanEditor'>) {
   const { projectId } = route.params;
-  const draft = useDraft(projectId);
-  if (!draft) return <MissingProject />;
+  const content = useCommittedDraft(projectId)?.content;
+  if (!content) return <MissingProject />;
+
+  const [item] = content.items;
+  if (!item || !findPlanTemplate(item.templateId)) {
+    return <UnsupportedProject name={content.name} />;
+  }
   return (
-    <Screen>
-      <ScreenHeader title={draft.content.name} onBack={navigation.goBack} />
-      <ActionBar>
-        <Button label="Cut list" onPress={() => navigation.navigate('CutList', { projectId })} />
-      </ActionBar>
-    </Screen>
+    <>
+      <PlanEditor key={projectId} projectId={projectId} itemId={item.id} content={content} />
+      <LeaveGuard projectId={projectId} />
+    </>
   );
 }

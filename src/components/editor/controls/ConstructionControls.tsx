@@ -1,0 +1,154 @@
+import clamp from 'lodash/clamp';
+import { useState } from 'react';
+
+import {
+  FieldMessage,
+  LengthField,
+  SegmentedControl,
+  SwitchRow,
+  type Option,
+} from '@/components/ui';
+import { useCommittedDraft } from '@/hooks/useCommittedDraft';
+import { useDraftActions } from '@/hooks/useDraft';
+import { useLengthDisplay } from '@/hooks/useLengthDisplay';
+import { useReadOnlyMessage } from '@/hooks/useReadOnlyMessage';
+import { constructionSettingLimits, defineFigure, getUnitSystem } from '@core/construction';
+import { describeContentError, findContentErrors } from '@core/project';
+import type { ConstructionSettings, ProjectContent } from '@core/types';
+import { formatLength } from '@core/units';
+
+import { PaneSection } from '../layout/PaneSection';
+
+type SettingKey = keyof ConstructionSettings;
+type LengthSettingKey = keyof typeof constructionSettingLimits;
+
+const INITIAL_DRAWER_BOX_THICKNESS_MM = defineFigure(16, 5 / 8);
+
+const SLIDE_MOUNT_OPTIONS: Option<ConstructionSettings['slideMount']>[] = [
+  { value: 'side', label: 'Side-mount' },
+  { value: 'undermount', label: 'Undermount' },
+];
+const SLIDE_LENGTH_OPTIONS: Option<ConstructionSettings['slideLengthSystem']>[] = [
+  { value: 'metric', label: 'Metric lengths' },
+  { value: 'inch', label: 'Inch lengths' },
+];
+
+function applySettings(
+  content: ProjectContent,
+  changes: Partial<ConstructionSettings>,
+): ProjectContent {
+  const construction = { ...content.settings.construction, ...changes };
+  return { ...content, settings: { ...content.settings, construction } };
+}
+
+/** The project's construction settings. A change that makes any item unbuildable is refused. */
+export function ConstructionControls({ projectId }: { projectId: string }) {
+  const content = useCommittedDraft(projectId)?.content;
+  const { edit, getContent } = useDraftActions(projectId);
+  const disabled = useReadOnlyMessage(projectId) !== null;
+  const { unit } = useLengthDisplay();
+  const [refusal, setRefusal] = useState<{
+    key: SettingKey;
+    message: string | null;
+    content: ProjectContent;
+  }>();
+  if (!content) return null;
+  const settings = content.settings.construction;
+
+  /** Returns why the value is refused, or null. */
+  const commitSetting = <Key extends SettingKey>(key: Key, value: ConstructionSettings[Key]) => {
+    const [error] = findContentErrors(applySettings(getContent() ?? content, { [key]: value }));
+    if (error) return `With that setting, ${describeContentError(error, unit)}`;
+    edit((current) => applySettings(current, { [key]: value }));
+    return null;
+  };
+
+  const chooseSetting = <Key extends SettingKey>(key: Key, value: ConstructionSettings[Key]) =>
+    setRefusal({ key, message: commitSetting(key, value), content });
+
+  const renderRefusal = (key: SettingKey) =>
+    refusal?.key === key && refusal.content === content && <FieldMessage error={refusal.message} />;
+
+  function renderLengthField(key: LengthSettingKey, label: string, hint: string) {
+    const { minMm, maxMm } = constructionSettingLimits[key];
+    const formatLimit = (limitMm: number) => formatLength(limitMm, unit, 'exact');
+    function commitLength(lengthMm: number) {
+      const limitedMm = clamp(lengthMm, minMm, maxMm);
+      // A limit is shown rounded, and is accepted when it is typed as shown.
+      if (formatLimit(lengthMm) === formatLimit(limitedMm)) return commitSetting(key, limitedMm);
+      return `${label} must be from ${formatLimit(minMm)} to ${formatLimit(maxMm)}.`;
+    }
+    const valueMm = settings[key];
+    if (valueMm === null) return null;
+    return (
+      <LengthField
+        label={label}
+        hint={hint}
+        valueMm={valueMm}
+        unit={unit}
+        precision="exact"
+        disabled={disabled}
+        onCommit={commitLength}
+      />
+    );
+  }
+
+  return (
+    <>
+      <PaneSection title="Construction" detail="For the whole project">
+        {renderLengthField('backThicknessMm', 'Back thickness', 'Drawer bottoms too')}
+        {renderLengthField('frontGapMm', 'Front gap', 'Between doors and drawers')}
+      </PaneSection>
+      <PaneSection title="Edge bands">
+        {renderLengthField('carcassBandMm', 'Carcass band', 'Sides, shelves and boxes')}
+        {renderLengthField('frontBandMm', 'Front band', 'Doors and drawer fronts')}
+        <SwitchRow
+          flush
+          title="Deduct bands from cut sizes"
+          subtitle="Turn off if your cutting service deducts them"
+          value={settings.deductBands}
+          disabled={disabled}
+          onChange={(value) => chooseSetting('deductBands', value)}
+        />
+        {renderRefusal('deductBands')}
+      </PaneSection>
+      <PaneSection title="Drawer boxes">
+        <SwitchRow
+          flush
+          title="Same board as the carcass"
+          value={settings.drawerBoxThicknessMm === null}
+          disabled={disabled}
+          onChange={(followsCarcass) =>
+            chooseSetting(
+              'drawerBoxThicknessMm',
+              followsCarcass ? null : INITIAL_DRAWER_BOX_THICKNESS_MM[getUnitSystem(unit)],
+            )
+          }
+        />
+        {renderRefusal('drawerBoxThicknessMm')}
+        {renderLengthField('drawerBoxThicknessMm', 'Box thickness', 'Sides, front and back')}
+      </PaneSection>
+      <PaneSection title="Drawer slides">
+        <SegmentedControl
+          label="Slide type"
+          options={SLIDE_MOUNT_OPTIONS}
+          value={settings.slideMount}
+          disabled={disabled}
+          onChange={(value) => chooseSetting('slideMount', value)}
+        />
+        {renderRefusal('slideMount')}
+        {settings.slideMount === 'undermount' && (
+          <FieldMessage hint="Boxes too thick for undermount slides are cut from thinner board." />
+        )}
+        <SegmentedControl
+          label="Slide lengths"
+          options={SLIDE_LENGTH_OPTIONS}
+          value={settings.slideLengthSystem}
+          disabled={disabled}
+          onChange={(value) => chooseSetting('slideLengthSystem', value)}
+        />
+        {renderRefusal('slideLengthSystem')}
+      </PaneSection>
+    </>
+  );
+}

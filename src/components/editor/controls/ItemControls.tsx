@@ -1,0 +1,68 @@
+import { Keyboard } from 'react-native';
+
+import { SegmentedControl, useCommitFields } from '@/components/ui';
+
+import { CheckList } from './CheckList';
+import { ConstructionControls } from './ConstructionControls';
+import type { ItemIds } from './editedItem';
+import { FinishControls } from './FinishControls';
+import { ParamFields } from './ParamFields';
+import { SizeControls } from './SizeControls';
+import type { DesignCheckResult } from './useDesignChecks';
+
+export type ItemTab = 'size' | 'interior' | 'finish' | 'checks';
+
+interface ItemTabsProps {
+  tab: ItemTab;
+  checkCount: number;
+  onChange: (tab: ItemTab) => void;
+}
+
+export function ItemTabs({ tab, checkCount, onChange }: ItemTabsProps) {
+  const commitFields = useCommitFields();
+
+  function changeTab(newTab: ItemTab) {
+    commitFields();
+    Keyboard.dismiss();
+    onChange(newTab);
+  }
+
+  return (
+    <SegmentedControl<ItemTab>
+      role="tab"
+      label="Controls"
+      options={[
+        { value: 'size', label: 'Size' },
+        { value: 'interior', label: 'Interior' },
+        { value: 'finish', label: 'Finish' },
+        { value: 'checks', label: 'Checks', badgeCount: checkCount },
+      ]}
+      value={tab}
+      onChange={changeTab}
+    />
+  );
+}
+
+interface ItemControlsProps extends ItemIds {
+  tab: ItemTab;
+  checkResult: DesignCheckResult;
+}
+
+/** The controls under one of the `ItemTabs`. */
+export function ItemControls({ tab, checkResult, ...itemIds }: ItemControlsProps) {
+  switch (tab) {
+    case 'size':
+      return <SizeControls {...itemIds} />;
+    case 'interior':
+      return (
+        <>
+          <ParamFields {...itemIds} kind="count" />
+          <ConstructionControls projectId={itemIds.projectId} />
+        </>
+      );
+    case 'finish':
+      return <FinishControls {...itemIds} />;
+    case 'checks':
+      return <CheckList {...itemIds} {...checkResult} />;
+  }
+}

@@ -1,0 +1,103 @@
+import { LengthField, Notice, Slider, Stepper } from '@/components/ui';
+import { useLengthDisplay } from '@/hooks/useLengthDisplay';
+import { getDefaultParams, getParamRange } from '@core/catalog';
+import { describeContentError, findContentErrors } from '@core/project';
+import type { ParamDef } from '@core/types';
+import { formatLength, formatLengthValue } from '@core/units';
+
+import { useEditedItem, type ItemIds } from './editedItem';
+import { useCommitParamEdit } from './useCommitParamEdit';
+import { useParamField, type ParamFieldProps } from './useParamField';
+
+function LengthParamField(props: ParamFieldProps) {
+  const { paramDef, disabled } = props;
+  const { unit } = useLengthDisplay();
+  const field = useParamField(props);
+  const precision = paramDef.key === 'thicknessMm' ? 'exact' : 'standard';
+  const { min, max } = getParamRange(paramDef, unit);
+  return (
+    <LengthField
+      label={paramDef.label}
+      hint={[min, max].map((limit) => formatLengthValue(limit, unit, precision)).join('–')}
+      valueMm={field.value}
+      unit={unit}
+      precision={precision}
+      error={field.limitMessage}
+      disabled={disabled}
+      onCommit={field.commitTypedValue}
+      accessory={
+        <Slider
+          label={paramDef.label}
+          value={field.value}
+          valueText={formatLength(field.value, unit, precision)}
+          min={min}
+          max={max}
+          step={field.stepMm}
+          disabled={disabled}
+          onPreview={field.previewSliderValue}
+          onCommit={field.commitSliderValue}
+        />
+      }
+    />
+  );
+}
+
+function CountParamField(props: ParamFieldProps) {
+  const { label, min, max } = props.paramDef;
+  const field = useParamField(props);
+  return (
+    <Stepper
+      label={label}
+      hint={`${min}–${max}`}
+      value={field.value}
+      min={min}
+      max={max}
+      error={field.limitMessage}
+      disabled={props.disabled}
+      onChange={field.commitCount}
+    />
+  );
+}
+
+/** A field for each of the item's params of `kind`. */
+export function ParamFields({ kind, ...itemIds }: ItemIds & Pick<ParamDef, 'kind'>) {
+  const edited = useEditedItem(itemIds);
+  if (!edited?.template) return null;
+
+  const { item, template, settings, isReadOnly } = edited;
+  const context = { template, params: item.params, construction: settings.construction };
+  const Field = kind === 'length' ? LengthParamField : CountParamField;
+  return template.params
+    .filter((paramDef) => paramDef.kind === kind)
+    .map((paramDef) => (
+      <Field
+        key={`${item.id}/${paramDef.key}`}
+        {...itemIds}
+        context={context}
+        paramDef={paramDef}
+        disabled={isReadOnly}
+      />
+    ));
+}
+
+/** For stored params that the plan refuses. No single field can correct several at once. */
+export function InvalidParamsNotice(itemIds: ItemIds) {
+  const edited = useEditedItem(itemIds);
+  const { unit } = useLengthDisplay();
+  const commitParamEdit = useCommitParamEdit(itemIds);
+  if (!edited?.template || edited.isReadOnly) return null;
+
+  const [error] = findContentErrors({ items: [edited.item], settings: edited.settings });
+  if (!error) return null;
+  const params = getDefaultParams(edited.template, unit);
+  return (
+    <Notice
+      tone="danger"
+      message={describeContentError(error, unit)}
+      action={{
+        label: "Use the plan's sizes",
+        onPress: () => commitParamEdit((item) => ({ ...item, params })),
+      }}
+    />
+  );
+}

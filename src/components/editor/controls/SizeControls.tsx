@@ -1,0 +1,51 @@
+import { StyleSheet } from 'react-native';
+
+import { FieldRow, SegmentedControl, Text, useCommitFields } from '@/components/ui';
+import { usePreferences } from '@/hooks/usePreferences';
+import { generateItemModel } from '@core/project';
+import { sizes } from '@core/theme';
+import { UNITS, type Unit } from '@core/types';
+import { formatSize } from '@core/units';
+
+import { useEditedItem, type ItemIds } from './editedItem';
+import { InvalidParamsNotice, ParamFields } from './ParamFields';
+
+const UNIT_OPTIONS = UNITS.map((unit) => ({ value: unit, label: unit }));
+
+/** The item's lengths, the unit picker and the overall size. */
+export function SizeControls(itemIds: ItemIds) {
+  const edited = useEditedItem(itemIds);
+  const { unit, setUnit } = usePreferences();
+  const commitFields = useCommitFields();
+  if (!edited) return null;
+
+  function changeUnit(newUnit: Unit) {
+    // Typed text belongs to the unit that it was typed in.
+    commitFields();
+    setUnit(newUnit);
+  }
+
+  const { size } = generateItemModel(edited.item, edited.settings.construction).overallBounds;
+  return (
+    <>
+      <InvalidParamsNotice {...itemIds} />
+      <ParamFields {...itemIds} kind="length" />
+      <FieldRow label="Unit">
+        <SegmentedControl
+          label="Unit"
+          options={UNIT_OPTIONS}
+          value={unit}
+          onChange={changeUnit}
+          style={styles.unitPicker}
+        />
+      </FieldRow>
+      <Text variant="caption" color="textMuted" numeric>
+        Overall {formatSize([size.x, size.y, size.z], unit)}, with any fronts and legs
+      </Text>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  unitPicker: { width: UNITS.length * sizes.button },
+});

@@ -1,0 +1,44 @@
+import { StyleSheet, View } from 'react-native';
+
+import { Button, LIMITED_FONT_SCALE, Text } from '@/components/ui';
+import { useRootNavigation } from '@/hooks/useRootNavigation';
+import { formatCount, type CutList } from '@core/cutList';
+import { spacing } from '@core/theme';
+
+import { useValidateFields } from './useValidateFields';
+
+/** The part count, an estimate of sheets, and the button that opens the cut list. */
+export function CutListFooter({ projectId, cutList }: { projectId: string; cutList: CutList }) {
+  const navigation = useRootNavigation();
+  const validateFields = useValidateFields();
+  const estimate = '';
+
+  function openCutList() {
+    if (validateFields()) navigation.navigate('CutList', { projectId });
+  }
+
+  return (
+    <View style={styles.footer}>
+      <View accessible style={styles.summary}>
+        <Text variant="subheading" maxFontSizeMultiplier={LIMITED_FONT_SCALE} numeric>
+          {formatCount(cutList.panelCount, 'part')}
+        </Text>
+        <Text variant="caption" color="textMuted" maxFontSizeMultiplier={LIMITED_FONT_SCALE}>
+          {estimate}
+        </Text>
+      </View>
+      <Button
+        label="Cut list"
+        trailingIcon="chevron-forward"
+        onPress={openCutList}
+        style={styles.button}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  footer: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  summary: { flex: 1 },
+  button: { minWidth: '48%' },
+});

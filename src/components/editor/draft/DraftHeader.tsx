@@ -1,0 +1,54 @@
+import type { ReactNode } from 'react';
+
+import { ScreenHeader } from '@/components/ui';
+import { useCommittedDraft } from '@/hooks/useCommittedDraft';
+import { useReadOnlyMessage } from '@/hooks/useReadOnlyMessage';
+import { useRootNavigation } from '@/hooks/useRootNavigation';
+import { useToast } from '@/hooks/useToast';
+
+import { SaveButton } from './SaveButton';
+import { useValidateFields } from './useValidateFields';
+
+interface DraftHeaderProps {
+  projectId: string;
+  /** Buttons before Save. A 320 pt screen has room for one. */
+  children?: ReactNode;
+}
+
+/** Back, the project's name, whether it is saved, and Save. */
+export function DraftHeader({ projectId, children }: DraftHeaderProps) {
+  const navigation = useRootNavigation();
+  const draft = useCommittedDraft(projectId);
+  const isReadOnly = useReadOnlyMessage(projectId) !== null;
+  const validateFields = useValidateFields();
+  const showToast = useToast();
+  if (!draft) return null;
+
+  const { content, isSaved, hasUnsavedChanges } = draft;
+  function describeStatus(): string {
+    if (isReadOnly) return 'View only';
+    if (!isSaved) return 'Not saved yet';
+    return hasUnsavedChanges ? 'Unsaved changes' : 'Saved';
+  }
+
+  return (
+    <ScreenHeader
+      title={content.name}
+      subtitle={describeStatus()}
+      width="full"
+      onBack={navigation.goBack}
+    >
+      {children}
+      {!isReadOnly && (
+        <SaveButton
+          projectId={projectId}
+          size="small"
+          // It stays enabled when all is saved, since a field may hold uncommitted text.
+          variant={isSaved && !hasUnsavedChanges ? 'secondary' : 'primary'}
+          onBeforeSave={validateFields}
+          onError={(message) => showToast(message, 'danger')}
+        />
+      )}
+    </ScreenHeader>
+  );
+}

@@ -1,0 +1,39 @@
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+
+import { useAccountStores } from '@/stores/StoresProvider';
+import type { ProjectContent } from '@core/types';
+
+import type { DraftView } from './useDraft';
+
+/** Like `useDraft`, but without the preview of a drag, which therefore causes no render. */
+export function useCommittedDraft(projectId: string): Omit<DraftView, 'readOnlyReason'> | null {
+  const { drafts, projects } = useAccountStores();
+  const savedContent = useStore(projects, (state) => state.projectsById[projectId]?.content);
+  return useStore(
+    drafts,
+    useShallow((state) => {
+      const draft = state.drafts[projectId];
+      const content = draft?.content ?? savedContent;
+      if (!content) return null;
+      return {
+        content,
+        isSaved: savedContent !== undefined,
+        hasUnsavedChanges: draft?.isEdited ?? false,
+        canUndo: Boolean(draft?.undoStack.length),
+        canRedo: Boolean(draft?.redoStack.length),
+      };
+    }),
+  );
+}
+
+/** A value from the preview of a drag, or undefined while nothing is dragged. */
+export function usePreviewValue<Value>(
+  projectId: string,
+  selectValue: (content: ProjectContent) => Value,
+): Value | undefined {
+  return useStore(useAccountStores().drafts, (state) => {
+    const previewContent = state.drafts[projectId]?.previewContent;
+    return previewContent ? selectValue(previewContent) : undefined;
+  });
+}
