@@ -6,6 +6,8 @@ import type { ScreenPoint } from './screenGeometry';
 
 /** Outlines that overlap by less than this many points only touch. */
 const TOUCH_TOLERANCE = 0.02;
+/** Bounds the time spent on many items in one spot, which have no exact order anyway. */
+const MAX_PAIR_COUNT = 20_000;
 
 /** The strip of the screen in which a box lies, measured along a unit normal. */
 interface Strip {
@@ -87,26 +89,55 @@ function isInFront(a: ProjectedBox, b: ProjectedBox, projection: Projection): bo
   return isEyeOnSideOfA;
 }
 
+/** The pairs whose screen rectangles overlap, or null when there are more than `MAX_PAIR_COUNT`. */
+function findNearbyPairs<Node extends { box: ProjectedBox }>(
+  nodes: readonly Node[],
+): [Node, Node][] | null {
+  const leftToRight = [...nodes].sort((a, b) => a.box.rect.left - b.box.rect.left);
+  const pairs: [Node, Node][] = [];
+  for (const [index, node] of leftToRight.entries()) {
+    const { top, right, bottom } = node.box.rect;
+    for (let otherIndex = index + 1; ; otherIndex++) {
+      const other = leftToRight[otherIndex];
+      if (!other || other.box.rect.left >= right) break;
+      if (other.box.rect.top < bottom && other.box.rect.bottom > top) pairs.push([node, other]);
+    }
+    if (pairs.length > MAX_PAIR_COUNT) return null;
+  }
+  return pairs;
+}
+
+/** An approximate order, in which each box is taken to cover the one before it. */
+function sortByCenterDepth<Box extends ProjectedBox>(
+  boxes: readonly Box[],
+  { backward }: Projection,
+): DepthNode<Box>[] {
+  const getNearness = ({ box }: Box) => getDotProduct(box.center, backward);
+  const nodes: DepthNode<Box>[] = [];
+  for (const box of [...boxes].sort((a, b) => getNearness(a) - getNearness(b))) {
+    nodes.push({ box, covered: nodes.slice(-1) });
+  }
+  return nodes;
+}
+
 /** Orders `boxes` for the painter's algorithm: each comes after every box that it covers. */
 export function sortBackToFront<Box extends ProjectedBox>(
   boxes: readonly Box[],
   projection: Projection,
 ): DepthNode<Box>[] {
-  const nodes: (DepthNode<Box> & { outline: Strip[] })[] = boxes
-    .map((box) => ({ box, covered: [], outline: createOutlineStrips(box) }))
-    .sort((a, b) => a.box.rect.left - b.box.rect.left);
+  const nodes: (DepthNode<Box> & { outline: Strip[] })[] = boxes.map((box) => ({
+    box,
+    covered: [],
+    outline: createOutlineStrips(box),
+  }));
+  const pairs = findNearbyPairs(nodes);
+  if (!pairs) return sortByCenterDepth(boxes, projection);
 
-  nodes.forEach((a, index) => {
-    const { top, right, bottom } = a.box.rect;
-    for (let otherIndex = index + 1; ; otherIndex++) {
-      const b = nodes[otherIndex];
-      if (!b || b.box.rect.left >= right) break;
-      if (b.box.rect.top >= bottom || b.box.rect.bottom <= top) continue;
-      if (isOutsideOutline(b.box, a.outline) || isOutsideOutline(a.box, b.outline)) continue;
-      if (isInFront(a.box, b.box, projection)) a.covered.push(b);
-      else b.covered.push(a);
-    }
-  });
+  for (const [a, b] of pairs) {
+    if (isOutsideOutline(b.box, a.outline) || isOutsideOutline(a.box, b.outline)) continue;
+    if (isInFront(a.box, b.box, projection)) a.covered.push(b);
+    else b.covered.push(a);
+  }
 
   const sorted: DepthNode<Box>[] = [];
   const visited = new Set<DepthNode<Box>>();

@@ -4,10 +4,10 @@ import { DIMENSION_INSETS, layOutDimensionLines } from './dimensionLines';
 import { drawDimensionLines } from './drawDimensionLines';
 import { drawShadows } from './drawShadows';
 import { drawRoom, drawSolids } from './drawSolids';
+import { encloseBoxes } from './orientedBox';
 import { createPictureSolids, type FrontsPose, type PictureSolid } from './pictureSolids';
 import { createProjection, fitCameraPose } from './projection';
 import { getInnerRect, type ScreenInsets } from './screenGeometry';
-import { encloseBoxes } from './solids';
 import { createElement } from './svgMarkup';
 import { getFramedPoints, getSceneCorners, getViewOrientation, type ViewName } from './views';
 

@@ -3,6 +3,7 @@ export * from './drawDesign';
 export * from './drawDimensionLines';
 export * from './lighting';
 export * from './motion';
+export { encloseBoxes, type OrientedBox } from './orientedBox';
 export type { FrontsPose } from './pictureSolids';
 export * from './projection';
 export * from './room';

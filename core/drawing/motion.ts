@@ -1,15 +1,12 @@
 import { addVectors, rotateAboutY, subtractVectors } from '../geometry';
-import type { Axis, Motion } from '../types';
-import { isFront, type OrientedBox, type Solid } from './solids';
+import type { Motion } from '../types';
+import { areBoxesOverlapping, type OrientedBox } from './orientedBox';
+import { isFront, type Solid } from './solids';
 
 /** Each open drawer below shortens a drawer's travel by this factor, so that all can be seen into. */
 const DRAWER_STAGGER = 0.8;
 /** A drawer behind a door starts to move when the door is this far open. */
 const DOOR_CLEAR_AMOUNT = 0.8;
-
-function areBoxesOverlapping(a: OrientedBox, b: OrientedBox, axis: Axis): boolean {
-  return Math.abs(a.center[axis] - b.center[axis]) < (a.size[axis] + b.size[axis]) / 2;
-}
 
 /** How far each door and drawer among `solids` is drawn open, from 0 to 1. */
 export function getOpenAmounts(

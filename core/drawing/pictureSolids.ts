@@ -1,8 +1,9 @@
-import { getMaxCorner, transformToScene } from '../geometry';
+import { AXES, getMaxCorner, transformToScene } from '../geometry';
 import { finishes } from '../theme';
 import type { Bounds, DesignItem, ItemModel, Motion, Part } from '../types';
 import { getOpenAmounts, getOpenBox } from './motion';
-import { createPlainSolid, createSolids, isFront, type OrientedBox, type Solid } from './solids';
+import { areBoxesOverlapping, clipBox, getBoxRange, type OrientedBox } from './orientedBox';
+import { createPlainSolid, createSolids, isFront, type Solid } from './solids';
 
 /** `ajar` opens one door and one drawer of each item, to show what is inside. */
 export type FrontsPose = 'closed' | 'ajar' | 'open';
@@ -43,18 +44,32 @@ function createBlock(bounds: Bounds, part: Part): Solid {
 }
 
 /**
- * Cuts `box` at the plane `z`. An open drawer covers the front below it, which covers the carcass
+ *  Splits `box` at the plane `z`. An open drawer covers the front below it, which covers the carcass
  * side, which covers the drawer: no painting order is right until the drawer is in two pieces.
  */
 function splitBox(box: OrientedBox, z: number): OrientedBox[] {
-  const minZ = box.center.z - box.size.z / 2;
-  const maxZ = box.center.z + box.size.z / 2;
+  const [minZ, maxZ] = getBoxRange(box, 'z');
   if (z <= minZ || z >= maxZ) return [box];
-  return [minZ, maxZ].map((endZ) => ({
-    ...box,
-    center: { ...box.center, z: (z + endZ) / 2 },
-    size: { ...box.size, z: Math.abs(z - endZ) },
-  }));
+  return [clipBox(box, 'z', minZ, z), clipBox(box, 'z', z, maxZ)];
+}
+
+/** Cuts off the edges of a back or a drawer bottom that are hidden in the grooves of `solids`. */
+function trimGroovedEdges(solid: Solid, solids: readonly Solid[]): Solid {
+  const role = solid.panel?.part.role;
+  if (role !== 'back' && role !== 'drawerBottom') return solid;
+
+  let { box } = solid;
+  for (const other of solids) {
+    if (other.motion !== solid.motion || !other.panel?.part.grooves.length) continue;
+    const { l1, w1 } = other.panel.part.edgeFaces;
+    const axis = AXES.find((each) => each !== l1.axis && each !== w1.axis);
+    if (!axis || !AXES.every((each) => areBoxesOverlapping(solid.box, other.box, each))) continue;
+    const [minMm, maxMm] = getBoxRange(other.box, axis);
+    const [startMm, endMm] = getBoxRange(box, axis);
+    if (startMm > minMm) box = clipBox(box, axis, maxMm, endMm);
+    else if (endMm < maxMm) box = clipBox(box, axis, startMm, minMm);
+  }
+  return { ...solid, box };
 }
 
 /** The solids of `model`, in its coordinates, at the detail that suits `itemCount` items. */
@@ -74,10 +89,11 @@ function selectSolids(model: ItemModel, itemCount: number, fronts: FrontsPose): 
     const isHandlePost = solid.fittingKind === 'handle' && solid.lengthAxis === 'z';
     if (isHandlePost && itemCount > MAX_ITEMS_WITH_HANDLE_POSTS) return [];
 
-    const box = getOpenBox(solid, openAmounts);
     const isDrawerBox = solid.motion?.kind === 'slide' && solid.panel && !isFront(solid);
-    const isClosed = box === solid.box;
-    if (isClosed) return isDrawerBox ? [] : solid;
+    const isOpen = solid.motion && openAmounts.get(solid.motion);
+    if (isDrawerBox && !isOpen) return [];
+
+    const box = getOpenBox(trimGroovedEdges(solid, solids), openAmounts);
     const boxes = isDrawerBox ? splitBox(box, getMaxCorner(model.carcassBounds).z) : [box];
     return boxes.map((piece) => ({ ...solid, box: piece }));
   });

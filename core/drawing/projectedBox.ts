@@ -1,8 +1,8 @@
 import { rotateAboutY, scaleVector } from '../geometry';
 import type { Axis, Vec3 } from '../types';
+import type { OrientedBox } from './orientedBox';
 import { getDotProduct, getEyeDirection, projectPoint, type Projection } from './projection';
 import { encloseScreenPoints, type ScreenPoint, type ScreenRect } from './screenGeometry';
-import type { OrientedBox } from './solids';
 
 export type Quad = readonly [ScreenPoint, ScreenPoint, ScreenPoint, ScreenPoint];
 

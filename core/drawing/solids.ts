@@ -1,20 +1,8 @@
-import {
-  addVectors,
-  convertToRadians,
-  enclosePoints,
-  getCenter,
-  subtractVectors,
-} from '../geometry';
+import { getCenter } from '../geometry';
 import { finishes, sceneColors } from '../theme';
-import type { Axis, Bounds, Fitting, ItemModel, Motion, Part, Vec3 } from '../types';
+import type { Axis, Bounds, Fitting, ItemModel, Motion, Part } from '../types';
 import { parseColor, type Rgb } from './lighting';
-
-/** A box turned about the vertical through its centre. */
-export interface OrientedBox {
-  center: Vec3;
-  size: Vec3;
-  rotationY: number;
-}
+import type { OrientedBox } from './orientedBox';
 
 /** One drawn body: a panel, a fitting or a piece of one, a floor or a wall. */
 export interface Solid {
@@ -149,20 +137,4 @@ export function createSolids(model: ItemModel): Solid[] {
   return panels.concat(
     model.fittings.flatMap((fitting) => createFittingSolids(fitting, model, panels)),
   );
-}
-
-/** The axis-aligned bounds of `boxes`. */
-export function encloseBoxes(boxes: readonly OrientedBox[]): Bounds {
-  const extremes: Vec3[] = [];
-  for (const { center, size, rotationY } of boxes) {
-    const sine = Math.abs(Math.sin(convertToRadians(rotationY)));
-    const cosine = Math.abs(Math.cos(convertToRadians(rotationY)));
-    const halfSize = {
-      x: (size.x * cosine + size.z * sine) / 2,
-      y: size.y / 2,
-      z: (size.x * sine + size.z * cosine) / 2,
-    };
-    extremes.push(subtractVectors(center, halfSize), addVectors(center, halfSize));
-  }
-  return enclosePoints(extremes);
 }

@@ -2,9 +2,11 @@ import {
   clampNumber,
   createProjection,
   fitCameraPose,
+  getDotProduct,
   getVectorLength,
   interpolateNumber,
   interpolatePoint,
+  projectPoint,
   type CameraPose,
   type Orientation,
   type Projection,
@@ -41,13 +43,15 @@ function interpolateCameraPose(from: CameraPose, to: CameraPose, fraction: numbe
 }
 
 /**
- * A fitted pose with the user's orbit, zoom and pan on top. Zoom magnifies and does not move the
- * eye, so the eye never enters the furniture and the depth range stays narrow.
+ * A fitted pose with the user's orbit, zoom and pan on top. Zoom and pan scale and shift the picture
+ * and do not move the eye, so the design follows the fingers exactly, the eye never enters the
+ * furniture, and the depth range stays narrow.
  */
 export class CameraRig {
   private fittedOrientation: Orientation;
   private fittedPose: CameraPose;
   private zoomFactor = 1;
+  /** From the fitted target to the pivot: the point that stays mid-screen during an orbit. */
   private panOffset = ORIGIN;
   private readonly transition: Transition<Projection>;
 
@@ -122,11 +126,13 @@ export class CameraRig {
     this.panBy((focus.x - screenTarget.x) * shift, (focus.y - screenTarget.y) * shift);
   }
 
-  /** Moves the picture by screen points. The target stays near the framed points. */
+  /** Moves the picture by screen points. The pivot stays near the framed points. */
   panBy(deltaX: number, deltaY: number): void {
-    const { right, up, pointsPerMm } = this.getGoal();
+    const { right, up, backward, pointsPerMm, inverseDistance } = this.getGoal();
+    const mmPerPoint =
+      (1 - getDotProduct(this.panOffset, backward) * inverseDistance) / pointsPerMm;
     const delta = addVectors(scaleVector(right, -deltaX), scaleVector(up, deltaY));
-    const offset = addVectors(this.panOffset, scaleVector(delta, 1 / pointsPerMm));
+    const offset = addVectors(this.panOffset, scaleVector(delta, mmPerPoint));
     const maxOffsetMm = getVectorLength(enclosePoints(this.framing.points).size);
     const offsetMm = getVectorLength(offset);
     this.panOffset = offsetMm > maxOffsetMm ? scaleVector(offset, maxOffsetMm / offsetMm) : offset;
@@ -140,12 +146,17 @@ export class CameraRig {
   }
 
   private getGoal(): Projection {
-    return createProjection({
+    const { target, screenTarget, pointsPerMm } = this.fittedPose;
+    const unpanned = createProjection({
       ...this.fittedPose,
       azimuthDeg: this.orientation.azimuthDeg,
       elevationDeg: this.orientation.elevationDeg,
-      target: addVectors(this.fittedPose.target, this.panOffset),
-      pointsPerMm: this.fittedPose.pointsPerMm * this.zoomFactor,
+      pointsPerMm: pointsPerMm * this.zoomFactor,
     });
+    const pivot = projectPoint(unpanned, addVectors(target, this.panOffset));
+    return {
+      ...unpanned,
+      screenTarget: { x: 2 * screenTarget.x - pivot.x, y: 2 * screenTarget.y - pivot.y },
+    };
   }
 }

@@ -1,7 +1,7 @@
 import { WebGLRenderer } from 'three';
 
-import { createSceneSurface, SceneController, type SceneInputs } from '../../core/scene';
 import { createFakeGlContext } from './fakeGlContext';
+import { createSceneSurface, SceneController, type SceneInputs } from '../../core/scene';
 
 const FRAME_MS = 16;
 
