@@ -16,6 +16,7 @@ import {
 } from '../types';
 import {
   MAX_ITEM_COUNT,
+  MAX_PART_OVERRIDE_COUNT,
   MAX_PROJECT_BYTES,
   MAX_SCENE_LENGTH_MM,
   MIN_ROOM_LENGTH_MM,
@@ -41,6 +42,18 @@ const partOverrideSchema = z.object({
   grainLocked: z.boolean().optional(),
 });
 
+/** Counts the keys first, so that an oversize record is refused before any entry is parsed. */
+const partOverridesSchema = z.preprocess(
+  (value, context) => {
+    const keyCount = typeof value === 'object' && value !== null ? Object.keys(value).length : 0;
+    if (keyCount > MAX_PART_OVERRIDE_COUNT) {
+      context.addIssue(`partOverrides must have at most ${MAX_PART_OVERRIDE_COUNT} keys`);
+    }
+    return value;
+  },
+  z.record(identifierSchema, partOverrideSchema),
+);
+
 export const sceneItemSchema = z
   .object({
     id: identifierSchema,
@@ -57,7 +70,7 @@ export const sceneItemSchema = z
     finishId: z.enum(FINISH_IDS),
     frontMaterial: z.enum(MATERIALS),
     frontFinishId: z.enum(FINISH_IDS),
-    partOverrides: z.record(identifierSchema, partOverrideSchema).default({}),
+    partOverrides: partOverridesSchema.default({}),
     hidden: z.boolean().default(false),
   })
   .refine(
