@@ -20,6 +20,8 @@ export const BACK_INSET_MM = defineFigure(18, 3 / 4);
 export const BACK_GROOVE_DEPTH_MM = defineFigure(8, 5 / 16);
 export const BACK_ENGAGEMENT_MM = defineFigure(7, 1 / 4);
 export const RAIL_WIDTH_MM = defineFigure(100, 4);
+/** A rail on edge behind a door must end above the top hinge. */
+export const UPRIGHT_RAIL_WIDTH_MM = defineFigure(60, 2.5);
 
 export const PLINTH_HEIGHT_MM = defineFigure(80, 3);
 export const PLINTH_SETBACK_MM = defineFigure(40, 1.5);

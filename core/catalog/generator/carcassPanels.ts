@@ -9,6 +9,7 @@ import {
   PINS_PER_SHELF,
   PLINTH_SETBACK_MM,
   RAIL_WIDTH_MM,
+  UPRIGHT_RAIL_WIDTH_MM,
 } from '../../construction';
 import { createIntervalFrom, createIntervalTo, type Interval } from '../../geometry';
 import type { BandedEdges, Groove } from '../../types';
@@ -53,7 +54,6 @@ function addSide(
 function addTop(draft: ModelDraft, layout: PlanLayout): void {
   const { outer, inner } = layout.carcass;
   const { thicknessMm, depthMm, bayCount } = layout.params;
-  const railWidthMm = RAIL_WIDTH_MM[layout.system];
   const { x } = inner;
   const y = createIntervalTo(outer.y.end, thicknessMm);
   const edges = getOuterEdges(layout);
@@ -72,6 +72,7 @@ function addTop(draft: ModelDraft, layout: PlanLayout): void {
       break;
     }
     case 'flatRails': {
+      const railWidthMm = RAIL_WIDTH_MM[layout.system];
       const front = { x, y, z: createIntervalTo(depthMm, railWidthMm) };
       const rear = { x, y, z: createIntervalFrom(0, railWidthMm) };
       addScrewedPanel(draft, { kind: 'frontRail', region: front, edges });
@@ -79,6 +80,7 @@ function addTop(draft: ModelDraft, layout: PlanLayout): void {
       break;
     }
     case 'uprightRail': {
+      const railWidthMm = UPRIGHT_RAIL_WIDTH_MM[layout.system];
       const z = createIntervalTo(depthMm, thicknessMm);
       const region = { x, y: createIntervalTo(outer.y.end, railWidthMm), z };
       addScrewedPanel(draft, { kind: 'uprightRail', region, edges: L2_EDGE });

@@ -52,7 +52,7 @@ export function createInputArbitrary(template: PlanTemplate) {
   );
 }
 
-/** Follows the limits in the errors, as a maker would. Null when they lead to no valid params. */
+/** Follows the limits in the errors, as a maker would. Throws when they lead to no valid params. */
 export function repairParams(
   template: PlanTemplate,
   params: PlanParams,
@@ -63,10 +63,10 @@ export function repairParams(
   for (let attempt = 0; attempt <= template.params.length; attempt++) {
     const [error] = validateParams(template, repaired, { construction });
     if (!error) return repaired as PlanCase['params'];
-    if (error[limitField] === null) return null;
+    if (error[limitField] === null) break;
     repaired = { ...repaired, [error.key]: error[limitField] };
   }
-  return null;
+  throw new Error(`no limit repairs params of ${template.id}: ${JSON.stringify(params)}`);
 }
 
 /** The defaults, and every combination of mins and maxes, each moved to its nearest valid value. */
@@ -81,7 +81,6 @@ export function listLimitCases(template: PlanTemplate, unit: Unit): PlanCase[] {
   }
   return [getDefaultParams(template, unit), ...corners].map((corner) => {
     const params = repairParams(template, corner, construction);
-    if (!params) throw new Error(`no limit repairs ${template.id} ${JSON.stringify(corner)}`);
     return { template, params, construction };
   });
 }

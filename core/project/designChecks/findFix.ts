@@ -11,7 +11,7 @@ const THICK_BOARD_MM = defineFigure(25, 1);
 /** `search` moves a param toward one of its bounds, as little as possible. */
 type Strategy =
   | { kind: 'search'; key: ParamKey; toward: LimitBound }
-  | { kind: 'carcassBoard'; material?: Material; minThicknessMm: Figure }
+  | { kind: 'carcassBoard'; material?: Material; minThicknessMm?: Figure }
   | { kind: 'frontMaterial'; material: Material };
 
 const MORE_BAYS: Strategy = { kind: 'search', key: 'bayCount', toward: 'max' };
@@ -23,6 +23,7 @@ const DEEPER: Strategy = { kind: 'search', key: 'depthMm', toward: 'max' };
 const STIFFER: Strategy[] = [
   { kind: 'carcassBoard', minThicknessMm: DEFAULT_THICKNESS_MM },
   { kind: 'carcassBoard', minThicknessMm: THICK_BOARD_MM },
+  { kind: 'carcassBoard', material: 'plywood' },
   { kind: 'carcassBoard', material: 'plywood', minThicknessMm: DEFAULT_THICKNESS_MM },
   { kind: 'carcassBoard', material: 'plywood', minThicknessMm: THICK_BOARD_MM },
 ];
@@ -88,10 +89,11 @@ function proposeFix(request: FixRequest, strategy: Strategy): DesignFix | null {
       return searchParamFix(request, strategy.key, strategy.toward);
     case 'carcassBoard': {
       const { item, layout } = request.design;
+      const minThicknessMm = strategy.minThicknessMm?.[layout.system] ?? 0;
       return {
         kind: 'carcassBoard',
         material: strategy.material ?? item.material,
-        thicknessMm: Math.max(layout.params.thicknessMm, strategy.minThicknessMm[layout.system]),
+        thicknessMm: Math.max(layout.params.thicknessMm, minThicknessMm),
       };
     }
     case 'frontMaterial':
