@@ -27,4 +27,6 @@ export const previewPhotoFiles: PhotoFiles = {
     return dataUrl === null ? null : fetchBlob(dataUrl);
   },
   deleteFile: async (fileId) => localStorage.removeItem(fileId),
+  // A page cannot clear the browser's cache.
+  clearDownloads: () => Promise.resolve(),
 };

@@ -69,5 +69,6 @@ export function createMemoryPhotoFiles(): PhotoFiles & { files: Map<string, stri
     readFile: async (fileId) =>
       files.has(fileId) ? new Blob([JPEG_SIGNATURE], { type: 'image/jpeg' }) : null,
     deleteFile: async (fileId) => void files.delete(fileId),
+    clearDownloads: () => Promise.resolve(),
   };
 }

@@ -1,4 +1,5 @@
 import { File, Paths } from 'expo-file-system';
+import { Image } from 'expo-image';
 
 import type { PhotoFiles } from './photoFiles';
 import { createRandomId } from '../device/phoneDevice';
@@ -23,5 +24,8 @@ export const phonePhotoFiles: PhotoFiles = {
   async deleteFile(fileId) {
     const file = getFile(fileId);
     if (file.exists) file.delete();
+  },
+  async clearDownloads() {
+    await Image.clearDiskCache();
   },
 };

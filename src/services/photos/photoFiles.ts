@@ -6,4 +6,6 @@ export interface PhotoFiles {
   /** Returns a multipart form part, or null if the file no longer exists. */
   readFile(fileId: string): Promise<Blob | null>;
   deleteFile(fileId: string): Promise<void>;
+  /** Removes the cached copies of the photos that were loaded from the server. */
+  clearDownloads(): Promise<void>;
 }

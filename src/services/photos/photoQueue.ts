@@ -87,6 +87,7 @@ export function createPhotoQueue(
       for (const { photoChange } of repository.getRecords()) {
         if (photoChange?.fileId) deleteFile(photoChange.fileId);
       }
+      photoFiles.clearDownloads().catch((error) => crashReporter.recordError(error));
     },
   };
 }

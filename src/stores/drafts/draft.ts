@@ -13,7 +13,7 @@ export type ContentUpdate = (content: ProjectContent) => ProjectContent;
 export interface Draft {
   /** The revision that the edits start from. null if the project was never saved. */
   base: RevisionBase | null;
-  /** The content before the edits. null if `base` was no longer on the device at launch. */
+  /** The content before the edits. null once `base` is stale and so no longer what is saved. */
   baseContent: ProjectContent | null;
   content: ProjectContent;
   /** Shown in place of `content` during a drag. */
@@ -54,6 +54,9 @@ export function editDraft(draft: Draft, update: ContentUpdate, mergeKey: string 
   const content = update(draft.content);
   if (isEqual(content, draft.content)) return { ...draft, previewContent: null };
   const isMerged = mergeKey !== null && mergeKey === draft.mergeKey;
+  if (isMerged && isEqual(content, draft.undoStack.at(-1))) {
+    return { ...undoEdit(draft), redoStack: [] };
+  }
   const undoStack = isMerged
     ? draft.undoStack
     : [...draft.undoStack, draft.content].slice(-MAX_UNDO_COUNT);
@@ -109,5 +112,6 @@ export function reconcileDraft(
   if (project && equivalent) {
     return rebaseDraft(draft, project.revision, project.content, equivalent.name);
   }
-  return draft.isEdited ? draft : undefined;
+  if (!draft.isEdited) return undefined;
+  return draft.baseContent ? { ...draft, baseContent: null } : draft;
 }

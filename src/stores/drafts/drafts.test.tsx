@@ -140,6 +140,12 @@ describe('undo and redo', () => {
     expect(getShownItemIds()).toEqual(['a', 'b', 'c']);
   });
 
+  test('merged edits that cancel out leave no step', () => {
+    actions.edit(addItem('b'), { mergeKey: 'shelves' });
+    actions.edit(() => createContent(), { mergeKey: 'shelves' });
+    expect(getView()).toMatchObject({ canUndo: false, canRedo: false });
+  });
+
   test('an edit that changes nothing adds no step', () => {
     actions.edit((content) => ({ ...content }));
     expect(getView().canUndo).toBe(false);
@@ -267,6 +273,14 @@ describe('when the saved project changes', () => {
       Kitchen: ['a', 'phone'],
       'Kitchen (conflict copy)': ['a', 'tablet'],
     });
+  });
+
+  test('a stale draft still has unsaved changes after undoing every edit', async () => {
+    actions.edit(addItem('phone'));
+    await saveItem(tablet, id, 'tablet');
+    await syncDevices(tablet, phone);
+    actions.undo();
+    expect(getView()).toMatchObject({ content: createContent(), hasUnsavedChanges: true });
   });
 
   test('an edited draft takes over a rename without a conflict', async () => {
