@@ -18,15 +18,26 @@ export interface FieldRowProps {
   error?: string | null;
   /** Fills the space between the label and the control, such as a slider. */
   accessory?: ReactNode;
+  /** Puts `accessory` on a line of its own, as large text does. */
+  stacksAccessory?: boolean;
   /** Shown under the row, such as fraction keys. */
   footer?: ReactNode;
   children: ReactNode;
 }
 
 /** A label on the left, its control on the right and its error underneath. */
-export function FieldRow({ label, hint, error, accessory, footer, children }: FieldRowProps) {
+export function FieldRow({
+  label,
+  hint,
+  error,
+  accessory,
+  stacksAccessory,
+  footer,
+  children,
+}: FieldRowProps) {
   const { fontScale, isCompact } = useWindowLayout();
-  const hasInlineAccessory = Boolean(accessory) && fontScale < STACKED_FONT_SCALE && !isCompact;
+  const hasInlineAccessory =
+    Boolean(accessory) && !stacksAccessory && fontScale < STACKED_FONT_SCALE && !isCompact;
   return (
     <View style={styles.field}>
       <View style={[styles.row, isCompact && styles.wrappingRow]}>

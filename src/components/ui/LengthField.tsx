@@ -13,7 +13,7 @@ import { usePendingText, type CommitResult } from './usePendingText';
 
 export interface LengthFieldProps extends Pick<
   FieldRowProps,
-  'label' | 'hint' | 'error' | 'accessory'
+  'label' | 'hint' | 'error' | 'accessory' | 'stacksAccessory'
 > {
   valueMm: number;
   unit: Unit;
@@ -36,6 +36,7 @@ function SingleUnitLengthField({
   hint,
   error,
   accessory,
+  stacksAccessory,
   valueMm,
   unit,
   precision,
@@ -63,6 +64,7 @@ function SingleUnitLengthField({
       hint={hint}
       error={visibleError}
       accessory={accessory}
+      stacksAccessory={stacksAccessory}
       footer={
         showsFractionKeys && <FractionKeys text={field.text} onChangeText={field.changeText} />
       }
