@@ -24,8 +24,8 @@ export function App({ services, stores, navigationRef }: AppProps) {
           <StoresProvider services={services} stores={stores}>
             <OfflineFrame>
               <AppNavigation navigationRef={navigationRef} />
+              <ToastHost />
             </OfflineFrame>
-            <ToastHost />
           </StoresProvider>
         </ErrorBoundary>
       </SafeAreaProvider>

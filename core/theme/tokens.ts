@@ -75,6 +75,7 @@ export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32, xxxl: 40
 export const radii = { tile: 12, control: 16, card: 24, sheet: 32, hero: 40, round: 999 } as const;
 
 export const typography = {
+  readout: { fontSize: 88, lineHeight: 96, fontWeight: '800', letterSpacing: -2 },
   display: { fontSize: 34, lineHeight: 41, fontWeight: '800', letterSpacing: -0.5 },
   title: { fontSize: 28, lineHeight: 34, fontWeight: '700', letterSpacing: -0.3 },
   heading: { fontSize: 22, lineHeight: 28, fontWeight: '700', letterSpacing: -0.2 },

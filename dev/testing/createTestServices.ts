@@ -7,6 +7,7 @@ import { createEmitter } from '@/services/device/emitter';
 import type { HapticEvent } from '@/services/haptics/haptics';
 import type { Services } from '@/services/services';
 
+import { createManualScheduler } from './manualScheduler';
 import { createMemoryPickers } from './memoryPickers';
 import { createFakePlatformSignIn } from '../fakePlatformSignIn';
 import { createMemoryServer, type MemoryServer } from '../memoryServer';
@@ -56,6 +57,7 @@ export function createTestServices(options: { server?: MemoryServer } = {}) {
     storage: createMemoryStorage(),
     tokenStorage: createMemoryTokenStorage(),
     photoFiles: createMemoryPhotoFiles(),
+    scheduler: createManualScheduler(),
     platformSignIn: createFakePlatformSignIn('ios'),
     pickers: createMemoryPickers(),
     files: createMemoryFiles(),

@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { ErrorBoundary } from '@/components/app/ErrorBoundary';
 import { FieldScope } from '@/components/ui';
 import { useSession } from '@/hooks/useSession';
+import { BuildEditorScreen } from '@/screens/BuildEditorScreen';
 import { CutListScreen } from '@/screens/CutListScreen';
 import { CutStepsScreen } from '@/screens/CutStepsScreen';
 import { OptimizeProjectScreen } from '@/screens/OptimizeProjectScreen';
@@ -48,6 +49,7 @@ export function RootNavigator() {
           {/* On these screens a horizontal drag moves the view, so it must not go back. */}
           <Stack.Group screenOptions={{ gestureEnabled: false }}>
             <Stack.Screen name="PlanEditor" component={PlanEditorScreen} />
+            <Stack.Screen name="BuildEditor" component={BuildEditorScreen} />
             <Stack.Screen name="SheetZoom" component={SheetZoomScreen} />
           </Stack.Group>
         </>

@@ -8,6 +8,7 @@ import type { TabParamList } from './routes';
 const TAB_ICONS: Record<keyof TabParamList, { idle: IconName; selected: IconName }> = {
   Home: { idle: 'home-outline', selected: 'home' },
   Catalog: { idle: 'grid-outline', selected: 'grid' },
+  Build: { idle: 'cube-outline', selected: 'cube' },
   Optimize: { idle: 'cut-outline', selected: 'cut' },
 };
 

@@ -5,6 +5,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 export type TabParamList = {
   Home: undefined;
   Catalog: undefined;
+  Build: undefined;
   Optimize: undefined;
 };
 
@@ -24,6 +25,7 @@ export type RootParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   Settings: undefined;
   PlanEditor: ProjectParams;
+  BuildEditor: ProjectParams;
   CutList: ProjectParams;
   PartDetail: ProjectParams & { partId: string };
   OptimizeProject: ProjectParams;

@@ -10,6 +10,7 @@ import { phoneFiles } from './files/phoneFiles';
 import { phoneHaptics } from './haptics/phoneHaptics';
 import { phonePhotoFiles } from './photos/phonePhotoFiles';
 import { phonePickers } from './pickers/phonePickers';
+import { systemScheduler } from './scheduler/systemScheduler';
 import type { Services } from './services';
 import { phoneStorage, phoneTokenStorage } from './storage/phoneStorage';
 
@@ -29,6 +30,7 @@ export function createPhoneServices({ apiUrl }: { apiUrl: string }) {
     locale: getPhoneLocale(),
     createId: createRandomId,
     haptics: phoneHaptics,
+    scheduler: systemScheduler,
     pickers: phonePickers,
     files: phoneFiles,
   } satisfies Partial<Services>;

@@ -6,6 +6,7 @@ import type { Haptics } from './haptics/haptics';
 import type { PhotoFiles } from './photos/photoFiles';
 import type { Pickers } from './pickers/pickers';
 import type { PlatformSignIn } from './platformSignIn/platformSignIn';
+import type { Scheduler } from './scheduler/scheduler';
 import type { KeyValueStorage, TokenStorage } from './storage/storage';
 
 /** Everything outside the JavaScript runtime. An entry point hands one of these to the app. */
@@ -24,6 +25,7 @@ export interface Services {
   createId: () => string;
   crashReporter: CrashReporter;
   haptics: Haptics;
+  scheduler: Scheduler;
   platformSignIn: PlatformSignIn;
   pickers: Pickers;
   files: Files;

@@ -1,8 +1,8 @@
-import { useMemo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Icon, LIMITED_FONT_SCALE, Text } from '@/components/ui';
+import { ClearedEdges, Icon, LIMITED_FONT_SCALE, Text } from '@/components/ui';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useSession } from '@/hooks/useSession';
 import { colors, sizes, spacing } from '@core/theme';
@@ -12,10 +12,6 @@ export function OfflineFrame({ children }: { children: ReactNode }) {
   const isOnline = useIsOnline();
   const isSignedIn = useSession((session) => session.status === 'signedIn');
   const insets = useSafeAreaInsets();
-  const remainingInsets = useMemo(
-    () => (isOnline ? insets : { ...insets, top: 0 }),
-    [insets, isOnline],
-  );
 
   return (
     <View style={styles.frame}>
@@ -39,7 +35,9 @@ export function OfflineFrame({ children }: { children: ReactNode }) {
           </Text>
         </View>
       )}
-      <SafeAreaInsetsContext value={remainingInsets}>{children}</SafeAreaInsetsContext>
+      <ClearedEdges top={!isOnline}>
+        <View style={styles.frame}>{children}</View>
+      </ClearedEdges>
     </View>
   );
 }

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useWindowLayout } from '@/hooks/useWindowLayout';
 import { colors, radii, sizes, spacing } from '@core/theme';
 
+import { useWindowInsets } from './ClearedEdges';
 import { Entrance } from './Entrance';
 import { IconButton } from './IconButton';
 import { DEFAULT_INPUT_CONTEXT, InputContext } from './InputBox';
@@ -36,7 +36,7 @@ export function ModalSheet({
   children,
 }: ModalSheetProps) {
   const { isTablet } = useWindowLayout();
-  const { top, bottom } = useSafeAreaInsets();
+  const { top, bottom } = useWindowInsets();
   return (
     <Modal
       transparent

@@ -43,3 +43,4 @@ export * from './useColumnStyle';
 export { FieldScope, useCommitFields } from './FieldScope';
 export { InputContext, type InputProps } from './InputBox';
 export type { CommitResult } from './usePendingText';
+export * from './ClearedEdges';

@@ -1,3 +1,5 @@
+import { UNITS, type Unit } from '@core/types';
+
 /** One choice of a single-choice control. */
 export interface Option<Value> {
   value: Value;
@@ -14,3 +16,5 @@ export interface SingleChoiceProps<Value> {
   onChange: (value: Value) => void;
   disabled?: boolean;
 }
+
+export const UNIT_OPTIONS: Option<Unit>[] = UNITS.map((unit) => ({ value: unit, label: unit }));
