@@ -1,7 +1,7 @@
 import { Box3, Matrix4, Ray, Vector3 } from 'three';
 
 import { planTemplates } from '../catalog';
-import { convertToRadians, getCorners } from '../geometry';
+import { convertToRadians, getCorners, ORIGIN } from '../geometry';
 import { layOutDimensionLines } from './dimensionLines';
 import { drawDesign } from './drawDesign';
 import { drawSolids } from './drawSolids';
@@ -149,6 +149,11 @@ describe('drawDesign', () => {
 
   it('draws no path for an empty design', () => {
     expect(drawDesign(createSampleDesign([]), { dimensions: MILLIMETRES })).not.toContain('<path');
+  });
+
+  it('draws 500 items in one spot as one block', () => {
+    const items = createCabinetGrid(500).map((item) => ({ ...item, position: ORIGIN }));
+    expect(parseFaces(drawDesign(createSampleDesign(items)))).toHaveLength(3);
   });
 
   it('draws 500 items in fewer than 300 elements', () => {

@@ -1,6 +1,6 @@
 import { AXES, getMaxCorner, transformToScene } from '../geometry';
 import { finishes } from '../theme';
-import type { Bounds, DesignItem, ItemModel, Motion, Part } from '../types';
+import type { DesignItem, ItemModel, Motion } from '../types';
 import { getOpenAmounts, getOpenBox } from './motion';
 import { areBoxesOverlapping, clipBox, getBoxRange, type OrientedBox } from './orientedBox';
 import { createPlainSolid, createSolids, isFront, type Solid } from './solids';
@@ -15,10 +15,10 @@ export interface PictureSolid {
   box: OrientedBox;
 }
 
-/** Above these item counts a picture drops the details that are too small to see. */
-const MAX_ITEMS_WITH_HANDLE_POSTS = 2;
-const MAX_ITEMS_WITH_PANELS = 30;
-const MAX_ITEMS_WITH_FRONTS = 120;
+/** A picture drops detail until it has at most this many solids, or one for each item. */
+const MAX_SOLID_COUNT = 700;
+/** With more solids than this, handle posts are too small to see. */
+const MAX_SOLID_COUNT_WITH_POSTS = 80;
 
 const AJAR_DRAWER_AMOUNT = 0.6;
 
@@ -39,12 +39,8 @@ function getRequestedAmounts(model: ItemModel, fronts: FrontsPose): Map<Motion, 
   return new Map(fronts === 'open' ? model.motions.map((motion) => [motion, 1]) : []);
 }
 
-function createBlock(bounds: Bounds, part: Part): Solid {
-  return createPlainSolid(bounds, finishes[part.finishId].color);
-}
-
 /**
- *  Splits `box` at the plane `z`. An open drawer covers the front below it, which covers the carcass
+ * Splits `box` at the plane `z`. An open drawer covers the front below it, which covers the carcass
  * side, which covers the drawer: no painting order is right until the drawer is in two pieces.
  */
 function splitBox(box: OrientedBox, z: number): OrientedBox[] {
@@ -72,23 +68,12 @@ function trimGroovedEdges(solid: Solid, solids: readonly Solid[]): Solid {
   return { ...solid, box };
 }
 
-/** The solids of `model`, in its coordinates, at the detail that suits `itemCount` items. */
-function selectSolids(model: ItemModel, itemCount: number, fronts: FrontsPose): Solid[] {
-  const [carcassPart] = model.parts;
-  if (carcassPart && itemCount > MAX_ITEMS_WITH_FRONTS) {
-    return [createBlock(model.overallBounds, carcassPart)];
-  }
+/** The panels and fittings of `model` that can show, in its coordinates. */
+function createDetailedSolids(model: ItemModel, fronts: FrontsPose): Solid[] {
   const solids = createSolids(model);
-  if (carcassPart && itemCount > MAX_ITEMS_WITH_PANELS) {
-    return [createBlock(model.carcassBounds, carcassPart), ...solids.filter(isFront)];
-  }
-
   const requestedAmounts = getRequestedAmounts(model, fronts);
   const openAmounts = getOpenAmounts(solids, (motion) => requestedAmounts.get(motion) ?? 0);
   return solids.flatMap((solid) => {
-    const isHandlePost = solid.fittingKind === 'handle' && solid.lengthAxis === 'z';
-    if (isHandlePost && itemCount > MAX_ITEMS_WITH_HANDLE_POSTS) return [];
-
     const isDrawerBox = solid.motion?.kind === 'slide' && solid.panel && !isFront(solid);
     const isOpen = solid.motion && openAmounts.get(solid.motion);
     if (isDrawerBox && !isOpen) return [];
@@ -99,19 +84,54 @@ function selectSolids(model: ItemModel, itemCount: number, fronts: FrontsPose): 
   });
 }
 
+/** One box in the carcass's colour. An item without parts is one box already. */
+function createBlockSolids(model: ItemModel, bounds = model.overallBounds): Solid[] {
+  const [part] = model.parts;
+  return part ? [createPlainSolid(bounds, finishes[part.finishId].color)] : createSolids(model);
+}
+
+function createBlockAndFrontSolids(model: ItemModel): Solid[] {
+  return [...createBlockSolids(model, model.carcassBounds), ...createSolids(model).filter(isFront)];
+}
+
+function transformSolid(solid: Solid, item: DesignItem): PictureSolid {
+  const { center, size, rotationY } = solid.box;
+  const box = {
+    center: transformToScene(center, item),
+    size,
+    rotationY: rotationY + item.rotationY,
+  };
+  return { solid, item, box };
+}
+
+/** Returns null as soon as there are more than `MAX_SOLID_COUNT`. */
+function collectSolids(
+  items: readonly DesignItem[],
+  createItemSolids: (model: ItemModel) => Solid[],
+): PictureSolid[] | null {
+  const solids: PictureSolid[] = [];
+  for (const item of items) {
+    solids.push(...createItemSolids(item.model).map((solid) => transformSolid(solid, item)));
+    if (solids.length > MAX_SOLID_COUNT) return null;
+  }
+  return solids;
+}
+
+function isHandlePost({ fittingKind, lengthAxis }: Solid): boolean {
+  return fittingKind === 'handle' && lengthAxis === 'z';
+}
+
+/** What a drawing shows of `items`, in as much detail as their number allows. */
 export function createPictureSolids(
   items: readonly DesignItem[],
   fronts: FrontsPose,
 ): PictureSolid[] {
-  return items.flatMap((item) =>
-    selectSolids(item.model, items.length, fronts).map((solid) => {
-      const { center, size, rotationY } = solid.box;
-      const box = {
-        center: transformToScene(center, item),
-        size,
-        rotationY: rotationY + item.rotationY,
-      };
-      return { solid, item, box };
-    }),
-  );
+  const solids =
+    collectSolids(items, (model) => createDetailedSolids(model, fronts)) ??
+    collectSolids(items, createBlockAndFrontSolids) ??
+    items.flatMap((item) =>
+      createBlockSolids(item.model).map((solid) => transformSolid(solid, item)),
+    );
+  if (solids.length <= MAX_SOLID_COUNT_WITH_POSTS) return solids;
+  return solids.filter(({ solid }) => !isHandlePost(solid));
 }

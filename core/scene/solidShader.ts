@@ -1,3 +1,16 @@
+const VARYINGS = /* glsl */ `
+  varying vec3 vColor;
+  varying float vBrightness;
+  varying vec3 vPoint;
+  varying vec3 vHalfSize;
+  varying vec3 vFaceNormal;
+  varying vec3 vCavityPoint;
+  varying vec3 vCavityHalfSize;
+  varying float vCavityStrength;
+  varying float vGrainSeed;
+  varying float vEdgeStrength;
+`;
+
 /**
  * Draws instances of a unit box or cylinder whose length runs along y. Grain and edge lines are
  * computed per pixel: they need no texture and no second pass, they are smooth without MSAA, and
@@ -20,16 +33,7 @@ export const SOLID_VERTEX_SHADER = /* glsl */ `
   attribute vec3 cavitySize;
   attribute float cavityStrength;
 
-  varying vec3 vColor;
-  varying float vBrightness;
-  varying vec3 vPoint;
-  varying vec3 vHalfSize;
-  varying vec3 vFaceNormal;
-  varying vec3 vCavityPoint;
-  varying vec3 vCavityHalfSize;
-  varying float vCavityStrength;
-  varying float vGrainSeed;
-  varying float vEdgeStrength;
+  ${VARYINGS}
 
   // Cyclic swizzles, which keep the winding, between the unit shape's y and lengthAxis.
   vec3 convertToItemAxes(vec3 v) {
@@ -74,16 +78,7 @@ export const SOLID_FRAGMENT_SHADER = /* glsl */ `
   uniform float pixelRatio;
   uniform float cavityShade;
 
-  varying vec3 vColor;
-  varying float vBrightness;
-  varying vec3 vPoint;
-  varying vec3 vHalfSize;
-  varying vec3 vFaceNormal;
-  varying vec3 vCavityPoint;
-  varying vec3 vCavityHalfSize;
-  varying float vCavityStrength;
-  varying float vGrainSeed;
-  varying float vEdgeStrength;
+  ${VARYINGS}
 
   const float EDGE_WIDTH_POINTS = 0.45;
   // Dark grain is also warmer.

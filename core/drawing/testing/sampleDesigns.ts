@@ -1,4 +1,4 @@
-import { findPlanTemplate } from '../../catalog';
+import { getPlanTemplate } from '../../catalog';
 import {
   createBuildProject,
   createCustomBoxItem,
@@ -10,9 +10,7 @@ import type { CustomBox, Design, Room, SceneItem } from '../../types';
 const GRID_PITCH_MM = { x: 600, z: 1500 };
 
 export function createSampleItem(templateId: string, changes: Partial<SceneItem> = {}): SceneItem {
-  const template = findPlanTemplate(templateId);
-  if (!template) throw new Error(`templateId must name a plan, got ${templateId}`);
-  const item = createPlanItem(template, { id: templateId, unit: 'mm' });
+  const item = createPlanItem(getPlanTemplate(templateId), { id: templateId, unit: 'mm' });
   return { ...item, ...changes, params: { ...item.params, ...changes.params } };
 }
 

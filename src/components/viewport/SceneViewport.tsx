@@ -19,7 +19,7 @@ import { DesignPicture } from '@/components/drawing';
 import { useServices } from '@/stores/StoresProvider';
 import type { ScreenInsets, ViewName } from '@core/drawing';
 import type { SceneController, SceneViewState } from '@core/scene';
-import { colors } from '@core/theme';
+import { colors, spacing } from '@core/theme';
 import type { Design, LengthDisplay } from '@core/types';
 
 import { CAMERA_ACTIONS } from './cameraActions';
@@ -50,6 +50,12 @@ interface SceneViewportProps extends GestureOptions {
 }
 
 const ACCESSIBILITY_ACTIONS = CAMERA_ACTIONS.map(({ name, label }) => ({ name, label }));
+
+/** Keeps a header's text legible when the design is zoomed in behind it. */
+const HEADER_SCRIM = {
+  colors: [colors.viewportTop, `${colors.viewportTop}E0`, `${colors.viewportTop}00`],
+  locations: [0, 0.75, 1],
+} as const;
 
 /** The 3D view of a design. It fills its parent, and shows a drawing where GL fails. */
 export function SceneViewport({
@@ -118,6 +124,10 @@ export function SceneViewport({
         </View>
       </GestureDetector>
       {dimensions && !hasGlFailed && <DimensionOverlay controller={controller} />}
+      <LinearGradient
+        {...HEADER_SCRIM}
+        style={[styles.scrim, { height: (insets.top ?? 0) + spacing.md }]}
+      />
       <SceneControllerContext value={controller}>{children}</SceneControllerContext>
     </LinearGradient>
   );
@@ -125,4 +135,5 @@ export function SceneViewport({
 
 const styles = StyleSheet.create({
   backdrop: { ...StyleSheet.absoluteFill, overflow: 'hidden' },
+  scrim: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'none' },
 });

@@ -15,9 +15,9 @@ export interface GestureOptions {
 
 /** A finger that moves further than this many points drags and does not tap. */
 const DRAG_THRESHOLD = 10;
-const DOUBLE_TAP_DELAY_MS = 250;
+const DOUBLE_TAP_DELAY_MS = 200;
 
-function createCameraGestures(controller: SceneController, dragAction: 'orbit' | 'pan') {
+function createMoveGestures(controller: SceneController, dragAction: 'orbit' | 'pan') {
   const drag = Gesture.Pan()
     .withTestId('scene-drag')
     .runOnJS(true)
@@ -41,30 +41,39 @@ function createCameraGestures(controller: SceneController, dragAction: 'orbit' |
     .onChange(({ scaleChange, focalX, focalY }) =>
       controller.zoomBy(scaleChange, { x: focalX, y: focalY }),
     );
+  return [drag, twoFingerPan, pinch];
+}
+
+function createTapGestures(controller: SceneController, onTap: GestureOptions['onTap']) {
   const doubleTap = Gesture.Tap()
     .withTestId('scene-double-tap')
     .runOnJS(true)
     .numberOfTaps(2)
     .maxDelay(DOUBLE_TAP_DELAY_MS)
-    .maxDistance(2 * DRAG_THRESHOLD)
+    .maxDistance(3 * DRAG_THRESHOLD)
     .onStart(() => controller.fitView());
-  return [drag, twoFingerPan, pinch, doubleTap];
+  const tap = Gesture.Tap()
+    .withTestId('scene-tap')
+    .runOnJS(true)
+    .maxDistance(DRAG_THRESHOLD)
+    .onEnd(({ x, y }, isSuccessful) => {
+      if (isSuccessful) onTap?.(controller.pickAt({ x, y }), { x, y });
+    });
+  return [doubleTap, tap];
 }
 
-/** Callbacks run on the JS thread, where three draws. A tap does not wait for a double tap. */
+/** Callbacks run on the JS thread, where three draws. */
 export function useCameraGesture(
   controller: SceneController,
   { dragAction = 'orbit', gesture, onTap }: GestureOptions,
 ): ComposedGesture {
   return useMemo(() => {
-    const tap = Gesture.Tap()
-      .withTestId('scene-tap')
-      .runOnJS(true)
-      .maxDistance(DRAG_THRESHOLD)
-      .onEnd(({ x, y }, isSuccessful) => {
-        if (isSuccessful) onTap?.(controller.pickAt({ x, y }), { x, y });
-      });
-    const builtIn = Gesture.Simultaneous(tap, ...createCameraGestures(controller, dragAction));
-    return gesture ? Gesture.Race(gesture, builtIn) : builtIn;
+    const moves = Gesture.Simultaneous(...createMoveGestures(controller, dragAction));
+    const taps = createTapGestures(controller, onTap);
+    // Beside `gesture`, a tap must not wait for a double tap: it would activate during the next
+    // touch and cancel a hold that has begun.
+    return gesture
+      ? Gesture.Race(gesture, moves, Gesture.Simultaneous(...taps))
+      : Gesture.Race(moves, Gesture.Exclusive(...taps));
   }, [controller, dragAction, gesture, onTap]);
 }
