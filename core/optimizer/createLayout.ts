@@ -1,29 +1,31 @@
 import { createCutSequence } from './cutSequence';
-import { listPanels } from './cutTree';
-import type { PackedSheet } from './packedSheet';
-import type { Problem } from './problem';
+import type { Solution } from './cutTree';
+import type { PanelType, Problem } from './problem';
+import { selectSawingPlan } from './sawingCost';
 import { sumBy } from './sumBy';
-import type { Layout, LayoutInput, LayoutSheet, Placement } from './types';
+import type { Layout, LayoutInput, LayoutPart, LayoutSheet, Placement } from './types';
 
 /** Converts the search's trees into the public result. */
-export function createLayout(
-  problem: Problem,
-  packedSheets: readonly PackedSheet[],
-  lowerBound: number,
-): Layout {
-  const fullestFirst = packedSheets
-    .map(({ root }) => ({ root, area: sumBy(listPanels(root), (panel) => panel.area) }))
-    .sort((a, b) => b.area - a.area);
+export function createLayout(problem: Problem, solution: Solution, lowerBound: number): Layout {
+  const placedCounts = new Map<PanelType, number>();
+  function takePart(panelType: PanelType): LayoutPart {
+    const index = placedCounts.get(panelType) ?? 0;
+    const part = panelType.parts[index];
+    if (!part) throw new RangeError(`solution has more than ${index} panels of one type`);
+    placedCounts.set(panelType, index + 1);
+    return part;
+  }
 
   const sheets: LayoutSheet[] = [];
   const placements: Placement[] = [];
-  for (const { root } of fullestFirst) {
+  for (const root of [...solution].sort((a, b) => b.panelArea - a.panelArea)) {
     const sequence = createCutSequence({
       problem,
       root,
-      firstAxis: root.axis ?? 'y',
+      firstAxis: selectSawingPlan(root, problem).firstAxis,
       sheetIndex: sheets.length,
       firstPlacementIndex: placements.length,
+      takePart,
     });
     sheets.push(sequence.sheet);
     placements.push(...sequence.placements);

@@ -2,8 +2,8 @@ import { getCrossAxis, getSizeAlong } from './cutTree';
 import type { CutNode, PanelNode } from './cutTree';
 import { convertUnitsToMm } from './fixedPoint';
 import { MIN_OFFCUT_LONG_SIDE_MM, MIN_OFFCUT_SHORT_SIDE_MM } from './limits';
-import type { Problem } from './problem';
-import type { Cut, LayoutSheet, Placement, SheetAxis, SheetRectangle } from './types';
+import type { PanelType, Problem } from './problem';
+import type { Cut, LayoutPart, LayoutSheet, Placement, SheetAxis, SheetRectangle } from './types';
 
 type Point = Record<SheetAxis, number>;
 
@@ -22,6 +22,8 @@ interface SheetCutOptions {
   firstAxis: SheetAxis;
   sheetIndex: number;
   firstPlacementIndex: number;
+  /** Returns the part that the next panel of this type belongs to. */
+  takePart: (panelType: PanelType) => LayoutPart;
 }
 
 /** Saws one sheet's tree: returns its cuts in order, and where its panels and offcuts lie. */
@@ -29,7 +31,7 @@ export function createCutSequence(options: SheetCutOptions): {
   sheet: LayoutSheet;
   placements: Placement[];
 } {
-  const { problem, root, firstAxis, sheetIndex, firstPlacementIndex } = options;
+  const { problem, root, firstAxis, sheetIndex, firstPlacementIndex, takePart } = options;
   const { kerf, trim, usableSize } = problem;
   const usableMax = { x: trim + usableSize.sizeX - kerf, y: trim + usableSize.sizeY - kerf };
   const cuts: Cut[] = [];
@@ -62,7 +64,8 @@ export function createCutSequence(options: SheetCutOptions): {
     return { min: { ...piece.min, [axis]: trim }, max: piece.max, lastCut };
   }
 
-  function placePanel({ panel: { part }, rotated }: PanelNode, piece: Piece) {
+  function placePanel({ panelType, rotated }: PanelNode, piece: Piece) {
+    const part = takePart(panelType);
     piece.lastCut?.finishedPlacementIndexes.push(firstPlacementIndex + placements.length);
     placements.push({
       sheetIndex,
@@ -93,7 +96,7 @@ export function createCutSequence(options: SheetCutOptions): {
     const strips: [CutNode, Piece][] = [];
     let remainder = piece;
     let hasLeftover = true;
-    for (const child of node.axis === axis ? node.children : [node]) {
+    for (const child of listStrips(node, axis)) {
       if (hasExcess(child, remainder, axis)) {
         const { min, max } = remainder;
         const position = getEndPosition(child, remainder, axis);
@@ -115,6 +118,12 @@ export function createCutSequence(options: SheetCutOptions): {
 
   const stageCount = cuts.reduce((max, cut) => Math.max(max, cut.stage), 0);
   return { sheet: { cuts, offcuts: selectOffcuts(leftovers, usableMax), stageCount }, placements };
+}
+
+/** Widest first, so that the fence only moves inward and equal widths share a setting. */
+function listStrips(node: CutNode, axis: SheetAxis): CutNode[] {
+  if (node.axis !== axis) return [node];
+  return [...node.children].sort((a, b) => getSizeAlong(b, axis) - getSizeAlong(a, axis));
 }
 
 function selectOffcuts(leftovers: Piece[], usableMax: Point): SheetRectangle[] {

@@ -1,4 +1,4 @@
-import type { Orientation, Panel, Size } from './problem';
+import type { Orientation, PanelType, Size } from './problem';
 import type { SheetAxis } from './types';
 
 /**
@@ -10,21 +10,25 @@ export type CutNode = PanelNode | GroupNode;
 interface NodeMetrics extends Size {
   /** The number of group levels in this subtree. */
   stageCount: number;
-  panelCount: number;
+  /** The total area of its panels. */
+  panelArea: number;
 }
 
 export interface PanelNode extends NodeMetrics {
   axis: null;
-  panel: Panel;
+  panelType: PanelType;
   rotated: boolean;
 }
 
 /** Two or more nodes side by side along `axis`. A child group always has the other axis. */
 export interface GroupNode extends NodeMetrics {
   axis: SheetAxis;
-  /** Largest cross size first, which puts equal panels side by side and the leftovers together. */
+  /** Largest cross size first, so that the space above the last ones forms one rectangle. */
   children: readonly CutNode[];
 }
+
+/** One tree per sheet, with every panel placed. */
+export type Solution = readonly CutNode[];
 
 export function getCrossAxis(axis: SheetAxis): SheetAxis {
   return axis === 'x' ? 'y' : 'x';
@@ -34,34 +38,52 @@ export function getSizeAlong(size: Size, axis: SheetAxis): number {
   return axis === 'x' ? size.sizeX : size.sizeY;
 }
 
-export function createPanelNode(panel: Panel, { sizeX, sizeY, rotated }: Orientation): PanelNode {
-  return { axis: null, sizeX, sizeY, stageCount: 0, panelCount: 1, panel, rotated };
+export function createPanelNode(panelType: PanelType, orientation: Orientation): PanelNode {
+  const { sizeX, sizeY, rotated } = orientation;
+  return { axis: null, sizeX, sizeY, stageCount: 0, panelArea: panelType.area, panelType, rotated };
 }
-
-const CHILD_COMPARATORS: Record<SheetAxis, (a: CutNode, b: CutNode) => number> = {
-  x: (a, b) => b.sizeY - a.sizeY || b.sizeX - a.sizeX,
-  y: (a, b) => b.sizeX - a.sizeX || b.sizeY - a.sizeY,
-};
 
 /** Joins one or more nodes side by side along `axis`. */
 export function joinNodes(axis: SheetAxis, nodes: readonly CutNode[]): CutNode {
   if (nodes.length === 1 && nodes[0]) return nodes[0];
 
-  const children: CutNode[] = [];
-  let sizeX = 0;
-  let sizeY = 0;
+  const isAlongX = axis === 'x';
+  let size = 0;
+  let crossSize = 0;
   let stageCount = 0;
-  let panelCount = 0;
+  let panelArea = 0;
+  let isNormalized = true;
+  let previousCrossSize = Infinity;
+  for (let index = 0; index < nodes.length; index++) {
+    const node = nodes[index];
+    if (!node) continue;
+    const nodeCrossSize = isAlongX ? node.sizeY : node.sizeX;
+    const nodeStageCount = node.axis === axis ? node.stageCount : node.stageCount + 1;
+    size += isAlongX ? node.sizeX : node.sizeY;
+    panelArea += node.panelArea;
+    if (nodeCrossSize > crossSize) crossSize = nodeCrossSize;
+    if (nodeStageCount > stageCount) stageCount = nodeStageCount;
+    if (node.axis === axis || nodeCrossSize > previousCrossSize) isNormalized = false;
+    previousCrossSize = nodeCrossSize;
+  }
+
+  return {
+    axis,
+    sizeX: isAlongX ? size : crossSize,
+    sizeY: isAlongX ? crossSize : size,
+    stageCount,
+    panelArea,
+    children: isNormalized ? nodes : normalizeChildren(axis, nodes),
+  };
+}
+
+function normalizeChildren(axis: SheetAxis, nodes: readonly CutNode[]): CutNode[] {
+  const children: CutNode[] = [];
   for (const node of nodes) {
     if (node.axis === axis) children.push(...node.children);
     else children.push(node);
-    sizeX = axis === 'x' ? sizeX + node.sizeX : Math.max(sizeX, node.sizeX);
-    sizeY = axis === 'y' ? sizeY + node.sizeY : Math.max(sizeY, node.sizeY);
-    stageCount = Math.max(stageCount, node.axis === axis ? node.stageCount : node.stageCount + 1);
-    panelCount += node.panelCount;
   }
-  children.sort(CHILD_COMPARATORS[axis]);
-  return { axis, sizeX, sizeY, stageCount, panelCount, children };
+  return children.sort(axis === 'x' ? (a, b) => b.sizeY - a.sizeY : (a, b) => b.sizeX - a.sizeX);
 }
 
 /** A node, and the way from it up to the root. */
@@ -89,6 +111,7 @@ export function removeNode({ node, parent }: NodePath): CutNode | null {
   return replaceNode(parent, joinNodes(parent.node.axis, siblings));
 }
 
-export function listPanels(node: CutNode): Panel[] {
-  return node.axis === null ? [node.panel] : node.children.flatMap(listPanels);
+/** One entry per panel. */
+export function listPanels(node: CutNode): PanelType[] {
+  return node.axis === null ? [node.panelType] : node.children.flatMap(listPanels);
 }

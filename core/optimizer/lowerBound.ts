@@ -1,6 +1,86 @@
-import type { Panel, Problem } from './problem';
-import { sumBy } from './sumBy';
+import { getSizeAlong } from './cutTree';
+import type { Problem } from './problem';
+import type { SheetAxis } from './types';
 
+/** Caps function pairs times panel types, which gives large jobs fewer functions. */
+const WORK_LIMIT = 40_000;
+/** Keeps floating-point error in a sum from raising the bound. */
+const SUM_TOLERANCE = 1e-9;
+
+/**
+ * Maps a size to a share of the sheet's side, such that sizes which fit side by side never total
+ * more than 1. The area bound therefore still holds after both axes are mapped.
+ */
+type DualFeasibleFunction = (size: number) => number;
+
+/** The best area bound over pairs of dual feasible functions. It holds for any kind of layout. */
 export function computeLowerBound(problem: Problem): number {
-  return Math.max(0, Math.ceil(sumBy(problem.panels, (panel: Panel) => panel.area) - 1e-9));
+  if (problem.panelCount === 0) return 0;
+
+  const counts = problem.panelTypes.map((panelType) => panelType.parts.length);
+  const mappingsY = mapSizes(problem, 'y');
+  let maxArea = 1;
+  for (const { first: firstX, last: lastX } of mapSizes(problem, 'x')) {
+    for (const { first: firstY, last: lastY } of mappingsY) {
+      let area = 0;
+      for (let index = 0; index < counts.length; index++) {
+        const firstArea = (firstX[index] ?? 0) * (firstY[index] ?? 0);
+        const lastArea = (lastX[index] ?? 0) * (lastY[index] ?? 0);
+        area += (counts[index] ?? 0) * (firstArea < lastArea ? firstArea : lastArea);
+      }
+      maxArea = Math.max(maxArea, area);
+    }
+  }
+  return Math.ceil(maxArea - SUM_TOLERANCE);
+}
+
+/** For each function, the mapped size of each panel type in its first and last orientation. */
+function mapSizes(problem: Problem, axis: SheetAxis): { first: number[]; last: number[] }[] {
+  const sizesByType = problem.panelTypes.map(({ orientations }) =>
+    orientations.map((orientation) => getSizeAlong(orientation, axis)),
+  );
+  const firstSizes = sizesByType.map((sizes) => sizes[0] ?? 0);
+  const lastSizes = sizesByType.map((sizes) => sizes[sizes.length - 1] ?? 0);
+
+  const capacity = getSizeAlong(problem.usableSize, axis);
+  const thresholdCount = Math.floor(Math.sqrt(WORK_LIMIT / sizesByType.length) / 2);
+  const thresholds = selectThresholds([...firstSizes, ...lastSizes], capacity, thresholdCount);
+  const functions: DualFeasibleFunction[] = [
+    (size) => size / capacity,
+    ...thresholds.map((threshold) => createThresholdFunction(capacity, threshold)),
+    ...thresholds.map((threshold) => createStepFunction(capacity, threshold)),
+  ];
+  return functions.map((mapSize) => ({
+    first: firstSizes.map(mapSize),
+    last: lastSizes.map(mapSize),
+  }));
+}
+
+/** An even sample of the small sizes, and of the gaps that the large sizes leave. */
+function selectThresholds(sizes: number[], capacity: number, maxCount: number): number[] {
+  const candidates = sizes.map((size) => Math.min(size, capacity - size + 1));
+  const thresholds = [...new Set(candidates)]
+    .filter((threshold) => 2 * threshold <= capacity)
+    .sort((a, b) => b - a);
+  const stride = Math.ceil(thresholds.length / maxCount);
+  return thresholds.filter((_, index) => index % stride === 0);
+}
+
+/** Drops sizes below the threshold, and gives the full side to sizes that leave less than it. */
+function createThresholdFunction(capacity: number, threshold: number): DualFeasibleFunction {
+  return (size) => {
+    if (size > capacity - threshold) return 1;
+    return size < threshold ? 0 : size / capacity;
+  };
+}
+
+/** Measures sizes in whole multiples of the threshold (Carlier, Clautiaux and Moukrim). */
+function createStepFunction(capacity: number, threshold: number): DualFeasibleFunction {
+  const stepCount = Math.floor(capacity / threshold);
+  return (size) => {
+    if (2 * size === capacity) return 0.5;
+    return 2 * size > capacity
+      ? 1 - Math.floor((capacity - size) / threshold) / stepCount
+      : Math.floor(size / threshold) / stepCount;
+  };
 }

@@ -1,41 +1,104 @@
+import { constructQuickSolution, improveConstruction } from './constructSolution';
 import { createLayout } from './createLayout';
-import { createPanelNode } from './cutTree';
+import { DEFAULT_STAGE_LIMIT, SIMPLE_CUTS_STAGE_LIMIT } from './limits';
 import { computeLowerBound } from './lowerBound';
-import { createPackedSheet, fillRectangle, type PackedSheet } from './packedSheet';
 import { createProblem } from './problem';
+import { createRandom } from './random';
+import { reduceSheetCount } from './reduceSheetCount';
+import type { Search, Steps } from './search';
+import { simplifyCuts } from './simplifyCuts';
+import { createSliceTimer } from './sliceTimer';
 import type { Layout, LayoutInput, SearchOptions } from './types';
 import { assertValidLayoutInput } from './validateLayoutInput';
 
+const DEFAULT_TIMEOUT_MS = 2000;
+const DEFAULT_SEED = 1;
+const PROGRESS_INTERVAL_MS = 100;
+
+/**
+ * Lays out the parts of one board: fewest sheets first, then simple cuts and a large offcut.
+ * It works in time slices, and rejects with a `LayoutInputError` when the input is invalid.
+ */
 export async function optimizeLayout(request: LayoutInput & SearchOptions): Promise<Layout> {
-  const layout = createQuickLayout(request);
-  request.onProgress?.({ layout, fraction: 1 });
-  return layout;
+  const { iterationLimit, signal, onProgress } = request;
+  const timeoutMs =
+    request.timeoutMs ?? (iterationLimit === undefined ? DEFAULT_TIMEOUT_MS : Infinity);
+  const timer = createSliceTimer(request);
+
+  assertValidLayoutInput(request);
+  const problem = createProblem(request);
+  const lowerBound = computeLowerBound(problem);
+
+  const construction = constructQuickSolution(problem);
+  let step = construction.next();
+  for (; !step.done; step = construction.next()) {
+    if (timer.isSliceOver(timer.getElapsedMs())) await timer.startNextSlice();
+  }
+
+  const search: Search = {
+    problem,
+    lowerBound,
+    random: createRandom(request.seed ?? DEFAULT_SEED),
+    stageLimit: request.simpleCuts ? SIMPLE_CUTS_STAGE_LIMIT : DEFAULT_STAGE_LIMIT,
+    budgetFraction: 0,
+    bestSolution: step.value,
+  };
+  const getBestLayout = createLayoutCache(search);
+  onProgress?.({ layout: getBestLayout(), fraction: 0 });
+
+  const steps = improveSolution(search);
+  let nextProgressMs = PROGRESS_INTERVAL_MS;
+  for (let iteration = 0; iteration < (iterationLimit ?? Infinity); iteration++) {
+    const elapsedMs = timer.getElapsedMs();
+    if (elapsedMs >= timeoutMs) break;
+    const timeFraction = elapsedMs / timeoutMs;
+    search.budgetFraction = iterationLimit ? iteration / iterationLimit : timeFraction;
+
+    if (timer.isSliceOver(elapsedMs)) {
+      await timer.startNextSlice();
+      if (elapsedMs >= nextProgressMs) {
+        nextProgressMs = elapsedMs + PROGRESS_INTERVAL_MS;
+        const fraction = Math.max(search.budgetFraction, timeFraction);
+        onProgress?.({ layout: getBestLayout(), fraction });
+      }
+    }
+    if (signal?.aborted || steps.next().done) break;
+  }
+
+  onProgress?.({ layout: getBestLayout(), fraction: 1 });
+  return getBestLayout();
 }
 
+/** The first layout of `optimizeLayout`, synchronously. A full run never needs more sheets. */
 export function createQuickLayout(input: LayoutInput): Layout {
   assertValidLayoutInput(input);
   const problem = createProblem(input);
-  const sheets: PackedSheet[] = [];
-  for (const panel of [...problem.panels].sort((a, b) => b.area - a.area)) {
-    let best;
-    for (const [index, sheet] of sheets.entries()) {
-      for (const rectangle of sheet.freeRectangles) {
-        for (const size of panel.orientations) {
-          const score = Math.min(rectangle.sizeX - size.sizeX, rectangle.sizeY - size.sizeY);
-          if (score >= 0 && (!best || score < best.score)) best = { index, rectangle, size, score };
-        }
-      }
-    }
-    const size = best?.size ?? panel.orientations[0];
-    if (!size) throw new Error(`part ${panel.part.id} has no orientation`);
-    const node = createPanelNode(panel, size);
-    const root = best ? fillRectangle(best.rectangle, node) : node;
-    sheets[best?.index ?? sheets.length] = createPackedSheet(root, problem, 3);
-  }
-  return createLayout(problem, sheets, computeLowerBound(problem));
+  const construction = constructQuickSolution(problem);
+  let step = construction.next();
+  while (!step.done) step = construction.next();
+  return createLayout(problem, step.value, computeLowerBound(problem));
 }
 
+/** A sheet count that no layout of these parts can beat. */
 export function getSheetLowerBound(input: LayoutInput): number {
   assertValidLayoutInput(input);
   return computeLowerBound(createProblem(input));
+}
+
+function* improveSolution(search: Search): Steps {
+  yield* improveConstruction(search);
+  yield* reduceSheetCount(search);
+  yield* simplifyCuts(search);
+}
+
+function createLayoutCache(search: Search): () => Layout {
+  let cachedSolution = search.bestSolution;
+  let layout: Layout | null = null;
+  return () => {
+    if (!layout || cachedSolution !== search.bestSolution) {
+      cachedSolution = search.bestSolution;
+      layout = createLayout(search.problem, cachedSolution, search.lowerBound);
+    }
+    return layout;
+  };
 }

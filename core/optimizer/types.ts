@@ -25,6 +25,7 @@ export interface LayoutInput {
 export interface SearchOptions {
   /** Default: 2000, or none when `iterationLimit` is set. The first layout is always completed. */
   timeoutMs?: number;
+  /** Counted after the first layout. The same input, seed and limit give the same layout. */
   iterationLimit?: number;
   seed?: number;
   /** Limits every sheet to three cut stages. */

@@ -1,7 +1,7 @@
 import { normalizeMm } from '../units';
 import { ceilToUnits, floorToUnits } from './fixedPoint';
 import { MAX_KERF_MM, MAX_PANEL_COUNT, MAX_SHEET_SIZE_MM } from './limits';
-import { createPanel } from './problem';
+import { listOrientations } from './problem';
 import { sumBy } from './sumBy';
 import type { LayoutInput, LayoutInputIssue, LayoutPart } from './types';
 
@@ -78,7 +78,7 @@ function isValidPart({ lengthMm, widthMm, qty }: LayoutPart): boolean {
 }
 
 function fitsSheet(part: LayoutPart, input: LayoutInput): boolean {
-  return createPanel(part, input).orientations.length > 0;
+  return listOrientations(part, input).length > 0;
 }
 
 function formatIssue(issue: LayoutInputIssue, input: LayoutInput): string {
