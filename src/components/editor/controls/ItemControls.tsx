@@ -4,9 +4,9 @@ import { SegmentedControl, useCommitFields } from '@/components/ui';
 
 import { CheckList } from './CheckList';
 import { ConstructionControls } from './ConstructionControls';
+import { CountControls } from './CountControls';
 import type { ItemIds } from './editedItem';
 import { FinishControls } from './FinishControls';
-import { ParamFields } from './ParamFields';
 import { SizeControls } from './SizeControls';
 import type { DesignCheckResult } from './useDesignChecks';
 
@@ -56,7 +56,7 @@ export function ItemControls({ tab, checkResult, ...itemIds }: ItemControlsProps
     case 'interior':
       return (
         <>
-          <ParamFields {...itemIds} kind="count" />
+          <CountControls {...itemIds} />
           <ConstructionControls projectId={itemIds.projectId} />
         </>
       );

@@ -8,11 +8,16 @@ import { formatLength, formatLengthValue } from '@core/units';
 import { useEditedItem, type ItemIds } from './editedItem';
 import { useCommitParamEdit } from './useCommitParamEdit';
 import { useParamField, type ParamFieldProps } from './useParamField';
+import { usePaneLayout } from '../layout/usePaneLayout';
+
+/** In a narrower pane, a slider beside its field is too short to be set accurately. */
+const INLINE_SLIDER_MIN_PANE_WIDTH = 360;
 
 function LengthParamField(props: ParamFieldProps) {
   const { paramDef, disabled } = props;
   const { unit } = useLengthDisplay();
   const field = useParamField(props);
+  const { paneWidth, isLargeWindow } = usePaneLayout();
   const precision = paramDef.key === 'thicknessMm' ? 'exact' : 'standard';
   const { min, max } = getParamRange(paramDef, unit);
   return (
@@ -25,6 +30,7 @@ function LengthParamField(props: ParamFieldProps) {
       error={field.limitMessage}
       disabled={disabled}
       onCommit={field.commitTypedValue}
+      stacksAccessory={isLargeWindow || paneWidth < INLINE_SLIDER_MIN_PANE_WIDTH}
       accessory={
         <Slider
           label={paramDef.label}

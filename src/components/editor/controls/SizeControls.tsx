@@ -1,16 +1,14 @@
 import { StyleSheet } from 'react-native';
 
-import { FieldRow, SegmentedControl, Text, useCommitFields } from '@/components/ui';
+import { FieldRow, SegmentedControl, Text, UNIT_OPTIONS, useCommitFields } from '@/components/ui';
 import { usePreferences } from '@/hooks/usePreferences';
 import { generateItemModel } from '@core/project';
 import { sizes } from '@core/theme';
-import { UNITS, type Unit } from '@core/types';
+import type { Unit } from '@core/types';
 import { formatSize } from '@core/units';
 
 import { useEditedItem, type ItemIds } from './editedItem';
 import { InvalidParamsNotice, ParamFields } from './ParamFields';
-
-const UNIT_OPTIONS = UNITS.map((unit) => ({ value: unit, label: unit }));
 
 /** The item's lengths, the unit picker and the overall size. */
 export function SizeControls(itemIds: ItemIds) {
@@ -39,13 +37,15 @@ export function SizeControls(itemIds: ItemIds) {
           style={styles.unitPicker}
         />
       </FieldRow>
-      <Text variant="caption" color="textMuted" numeric>
-        Overall {formatSize([size.x, size.y, size.z], unit)}, with any fronts and legs
-      </Text>
+      <FieldRow label="Overall" hint="With any fronts and legs">
+        <Text variant="label" color="textSecondary" numeric>
+          {formatSize([size.x, size.y, size.z], unit)}
+        </Text>
+      </FieldRow>
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  unitPicker: { width: UNITS.length * sizes.button },
+  unitPicker: { width: UNIT_OPTIONS.length * sizes.button },
 });

@@ -7,10 +7,11 @@ import type { ScreenInsets } from '@core/drawing';
 import { colors, sizes, spacing } from '@core/theme';
 
 import { ControlSheet } from './ControlSheet';
-import { getSidePanelWidth, HEADER_HEIGHT, TOOLBAR_HEIGHT } from './layoutMetrics';
+import { HEADER_HEIGHT, TOOLBAR_HEIGHT } from './layoutMetrics';
 import type { PaneSlots } from './PaneBody';
 import { SidePanel } from './SidePanel';
 import { useCommitOnRotation } from './useCommitOnRotation';
+import { usePaneLayout } from './usePaneLayout';
 
 interface EditorLayoutProps extends PaneSlots {
   /** `insets` is what the other slots cover. */
@@ -36,13 +37,13 @@ export function EditorLayout({
   toolbar,
   ...paneSlots
 }: EditorLayoutProps) {
-  const { width, isTablet, isLandscape, gutter } = useWindowLayout();
+  const { gutter } = useWindowLayout();
+  const { hasSidePanel, paneWidth } = usePaneLayout();
   const safeArea = useSafeAreaInsets();
   const [sheetInset, setSheetInset] = useState(0);
   useCommitOnRotation();
 
-  const hasSidePanel = isTablet || isLandscape;
-  const panelWidth = hasSidePanel ? getSidePanelWidth(width) + safeArea.right : 0;
+  const panelWidth = hasSidePanel ? paneWidth + safeArea.right : 0;
   const headerBottom = safeArea.top + HEADER_HEIGHT;
   const { top, left, bottom } = safeArea;
 

@@ -41,6 +41,7 @@ export function PaneFooter(props: Pick<ViewProps, 'children' | 'onLayout'>) {
 const styles = StyleSheet.create({
   header: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
   content: {
+    flexGrow: 1,
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,
     paddingTop: spacing.xs,

@@ -3,7 +3,7 @@ import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useWindowLayout } from '@/hooks/useWindowLayout';
-import { colors, radii, shadows, spacing } from '@core/theme';
+import { colors, spacing } from '@core/theme';
 
 import { PaneBody, PaneFooter, type PaneSlots } from './PaneBody';
 
@@ -34,9 +34,9 @@ const styles = StyleSheet.create({
   panel: {
     flex: 1,
     alignSelf: 'flex-end',
-    borderTopLeftRadius: radii.sheet,
+    borderLeftWidth: 1,
+    borderLeftColor: colors.divider,
     backgroundColor: colors.card,
-    boxShadow: shadows.floating,
   },
   body: { flex: 1 },
 });

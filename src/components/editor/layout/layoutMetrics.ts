@@ -15,7 +15,7 @@ const MEDIUM_CONTENT_HEIGHT = 190;
 const MAX_MEDIUM_FRACTION = 0.46;
 const EXPANDED_FRACTION = 0.72;
 
-const SIDE_PANEL_FRACTION = 0.42;
+const SIDE_PANEL_FRACTION = 0.43;
 const MIN_SIDE_PANEL_WIDTH = 288;
 
 /** The sheet's height at each `SHEET_INDEX`. `availableHeight` runs from header to footer. */

@@ -1,7 +1,15 @@
 import { StyleSheet, View } from 'react-native';
 
 import { PART_TILE_WIDTH, PartTile } from '@/components/cutList/PartTile';
-import { Button, IconTile, LIMITED_FONT_SCALE, ListRow, ProgressBar, Text } from '@/components/ui';
+import {
+  Button,
+  IconTile,
+  LIMITED_FONT_SCALE,
+  ListRow,
+  OptionCard,
+  ProgressBar,
+  Text,
+} from '@/components/ui';
 import { useLengthDisplay } from '@/hooks/useLengthDisplay';
 import {
   describeHardware,
@@ -13,6 +21,7 @@ import { spacing } from '@core/theme';
 import type { AssemblyStep } from '@core/types';
 
 import type { PlanView } from './usePlanView';
+import { PaneSection } from '../layout/PaneSection';
 
 const HARDWARE_TILE_SIZE = 36;
 
@@ -61,6 +70,24 @@ export function AssemblyStepDetails({ step, parts }: { step: AssemblyStep; parts
   );
 }
 
+/** Every step, for going straight to one. */
+export function AssemblyStepList({ view }: { view: PlanView }) {
+  return (
+    <View role="radiogroup" aria-label="All steps" style={styles.stepList}>
+      <PaneSection title="All steps">
+        {view.steps.map(({ title }, index) => (
+          <OptionCard
+            key={title}
+            title={`${index + 1}. ${title}`}
+            checked={index === view.stepIndex}
+            onPress={() => view.setStepIndex(index)}
+          />
+        ))}
+      </PaneSection>
+    </View>
+  );
+}
+
 export function AssemblyNavigation({ view }: { view: PlanView }) {
   const { steps, stepIndex, setStepIndex } = view;
 
@@ -96,6 +123,8 @@ export function AssemblyNavigation({ view }: { view: PlanView }) {
 
 const styles = StyleSheet.create({
   hardwareTile: { width: PART_TILE_WIDTH, alignItems: 'center' },
+  // Stays at the bottom of a tall pane, so that the rows do not move from step to step.
+  stepList: { marginTop: 'auto', paddingTop: spacing.lg },
   navigation: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   progress: { flex: 1, gap: spacing.xs, paddingRight: spacing.sm },
 });

@@ -1,4 +1,5 @@
 import { FactRow } from '@/components/cutList/FactRow';
+import { PartDrawing } from '@/components/cutList/PartDrawing';
 import { getPartTexts } from '@/components/cutList/partTexts';
 import { useLengthDisplay } from '@/hooks/useLengthDisplay';
 import { describeBoard, describeGroove, isCuttable, type CutPart } from '@core/cutList';
@@ -16,6 +17,7 @@ export function PanelDetails({ part }: { part: CutPart }) {
       {part.grooves.map((groove, index) => (
         <FactRow key={index} label="Groove" value={describeGroove(groove, unit)} />
       ))}
+      <PartDrawing part={part} unit={unit} />
     </>
   );
 }

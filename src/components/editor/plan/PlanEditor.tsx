@@ -22,17 +22,17 @@ import { DraftHeader } from '../draft/DraftHeader';
 import { DraftNotices } from '../draft/DraftNotices';
 import { HistoryButtons } from '../draft/HistoryButtons';
 import { EditorLayout } from '../layout/EditorLayout';
+import { usePaneLayout } from '../layout/usePaneLayout';
+import { CameraControls } from '../view/CameraControls';
 import { DraftViewport } from '../view/DraftViewport';
 import { ViewPicker } from '../view/ViewPicker';
-
-/** In a smaller window the view picker shows only together with the camera controls. */
-const VIEW_PICKER_MIN_WINDOW_SIZE = 600;
 
 export function PlanEditor({ content, ...itemIds }: ItemIds & { content: ProjectContent }) {
   const { projectId } = itemIds;
   const navigation = useRootNavigation();
   const display = useLengthDisplay();
-  const { width, height, isDesktop } = useWindowLayout();
+  const { isDesktop } = useWindowLayout();
+  const { isLargeWindow } = usePaneLayout();
   const [viewport, setViewport] = useState<SceneViewportHandle | null>(null);
   const [viewName, setViewName] = useState<ViewName>('threeQuarter');
   const [tab, setTab] = useState<ItemTab>('size');
@@ -62,9 +62,11 @@ export function PlanEditor({ content, ...itemIds }: ItemIds & { content: Project
     view.selectPanel(Keyboard.isVisible() ? null : (pick?.panel?.id ?? null));
   }
 
+  const viewPicker = <ViewPicker value={viewName} onChange={(name) => viewport?.setView(name)} />;
   const slots = getInspectorSlots({
     view,
-    viewport,
+    viewPicker: !isLargeWindow && viewPicker,
+    cameraControls: <CameraControls viewport={viewport} />,
     onOpenPart: (partId) => navigation.navigate('PartDetail', { projectId, partId }),
   }) ?? {
     contentKey: tab,
@@ -76,8 +78,6 @@ export function PlanEditor({ content, ...itemIds }: ItemIds & { content: Project
       </>
     ),
   };
-  const showsViewPicker =
-    mode === 'camera' || Math.min(width, height) >= VIEW_PICKER_MIN_WINDOW_SIZE;
 
   return (
     <EditorLayout
@@ -89,7 +89,7 @@ export function PlanEditor({ content, ...itemIds }: ItemIds & { content: Project
           accessibilityLabel={`3D model of ${content.name}`}
           viewState={viewState}
           insets={insets}
-          dimensions={view.showsDimensions && mode !== 'assembly' ? display : null}
+          dimensions={view.showsDimensions ? display : null}
           onTap={handleTap}
           onViewChange={setViewName}
         />
@@ -99,11 +99,7 @@ export function PlanEditor({ content, ...itemIds }: ItemIds & { content: Project
           {isDesktop && <HistoryButtons projectId={projectId} />}
         </DraftHeader>
       }
-      topControls={
-        showsViewPicker && (
-          <ViewPicker value={viewName} onChange={(name) => viewport?.setView(name)} />
-        )
-      }
+      topControls={isLargeWindow && viewPicker}
       edgeControls={!isDesktop && <HistoryButtons projectId={projectId} vertical />}
       toolbar={<PlanToolbar view={view} onFit={() => viewport?.fitView()} />}
       footer={<CutListFooter projectId={projectId} cutList={projectCutList.cutList} />}

@@ -18,7 +18,8 @@ export function PlanToolbar({ view, onFit }: { view: PlanView; onFit: () => void
         icon="resize-outline"
         label="Dimension lines"
         variant="plain"
-        checked={view.showsDimensions}
+        checked={view.showsDimensions && !view.isExploded}
+        disabled={view.isExploded}
         onPress={() => view.toggleSetting('showsDimensions')}
       />
       {view.canOpen && (

@@ -1,24 +1,25 @@
+import type { ReactNode } from 'react';
+
 import { PartTile } from '@/components/cutList/PartTile';
 import { Button, ButtonRow } from '@/components/ui';
-import type { SceneViewportHandle } from '@/components/viewport';
 import { formatCount } from '@core/cutList';
 import type { AssemblyStep } from '@core/types';
 
-import { AssemblyNavigation, AssemblyStepDetails } from './AssemblyStepper';
+import { AssemblyNavigation, AssemblyStepDetails, AssemblyStepList } from './AssemblyStepper';
 import { PanelDetails } from './PanelDetails';
 import type { PanelEntry } from './panelEntries';
 import { PanelList } from './PanelList';
 import type { PlanView } from './usePlanView';
 import type { PaneSlots } from '../layout/PaneBody';
 import { PaneTitle } from '../layout/PaneTitle';
-import { CameraControls } from '../view/CameraControls';
 
 /** Without a `footer`, the editor keeps its own. */
 type InspectorSlots = Omit<PaneSlots, 'footer'> & Partial<PaneSlots>;
 
 interface InspectorOptions {
   view: PlanView;
-  viewport: SceneViewportHandle | null;
+  viewPicker: ReactNode;
+  cameraControls: ReactNode;
   onOpenPart: (partId: string) => void;
 }
 
@@ -39,7 +40,7 @@ function getSelectionSlots(
     children: <PanelDetails part={part} />,
     footer: (
       <ButtonRow>
-        <Button label="Drawing" variant="secondary" onPress={() => onOpenPart(part.id)} />
+        <Button label="Edit bands" variant="secondary" onPress={() => onOpenPart(part.id)} />
         <Button
           label={isHidden ? 'Show' : 'Hide'}
           icon={isHidden ? 'eye-outline' : 'eye-off-outline'}
@@ -70,16 +71,25 @@ function getAssemblySlots(step: AssemblyStep, { view }: InspectorOptions): Inspe
   return {
     contentKey: step.title,
     paneHeader: <PaneTitle title={step.title} onClose={view.goBack} />,
-    children: <AssemblyStepDetails step={step} parts={view.parts} />,
+    children: (
+      <>
+        <AssemblyStepDetails step={step} parts={view.parts} />
+        <AssemblyStepList view={view} />
+      </>
+    ),
     footer: <AssemblyNavigation view={view} />,
   };
 }
 
-function getCameraSlots({ view, viewport }: InspectorOptions): InspectorSlots {
+function getCameraSlots({ view, viewPicker, cameraControls }: InspectorOptions): InspectorSlots {
   return {
     contentKey: 'camera',
-    paneHeader: <PaneTitle title="Camera" onClose={view.goBack} />,
-    children: <CameraControls viewport={viewport} />,
+    paneHeader: (
+      <PaneTitle title="View" onClose={view.goBack}>
+        {viewPicker}
+      </PaneTitle>
+    ),
+    children: cameraControls,
   };
 }
 

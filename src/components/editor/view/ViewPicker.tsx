@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { SegmentedControl, type Option } from '@/components/ui';
 import type { ViewName } from '@core/drawing';
 
-const MAX_WIDTH = 248;
+const PICKER_WIDTH = 240;
 
 const VIEW_OPTIONS: Option<ViewName>[] = [
   { value: 'threeQuarter', label: '3D' },
@@ -17,5 +17,5 @@ export function ViewPicker(props: { value: ViewName; onChange: (viewName: ViewNa
 }
 
 const styles = StyleSheet.create({
-  picker: { maxWidth: MAX_WIDTH },
+  picker: { width: PICKER_WIDTH, maxWidth: '66%' },
 });

@@ -1,0 +1,26 @@
+import { StyleSheet, View } from 'react-native';
+
+import { colors, spacing } from '@core/theme';
+
+import { useEditedItem, type ItemIds } from './editedItem';
+import { ParamFields } from './ParamFields';
+
+/** Steppers for the drawers, shelves and bays that the item's plan offers, above a divider. */
+export function CountControls(itemIds: ItemIds) {
+  const template = useEditedItem(itemIds)?.template;
+  if (!template?.params.some(({ kind }) => kind === 'count')) return null;
+  return (
+    <View style={styles.counts}>
+      <ParamFields {...itemIds} kind="count" />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  counts: {
+    gap: spacing.sm,
+    paddingBottom: spacing.lg,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.divider,
+  },
+});
