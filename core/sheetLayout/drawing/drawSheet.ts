@@ -1,0 +1,146 @@
+import { CUT_PRECISION, formatCutSize, getBandedEdgeKeys } from '../../cutList';
+import { createElement, formatLine } from '../../drawing/svgMarkup';
+import { colors } from '../../theme';
+import type { EdgeKey, Unit } from '../../types';
+import { formatLengthValue, formatSizeValues } from '../../units';
+import { getLayoutSheet, getSheetPanels, type RunSheet, type SheetPanel } from '../sheets';
+import { drawCutHighlight, drawPanelHighlight } from './highlights';
+import { drawOffcutLabel, drawPanelLabels, type PanelTexts } from './labels';
+import { drawPath, formatBox, formatSide, insetBox, turnSide, type BoxSide } from './shapes';
+import { createSheetProjection, type DrawingBox, type SheetView } from './sheetProjection';
+
+const OUTLINE_WIDTH = 0.6;
+const BAND_WIDTH = 2;
+const BAND_INSET = 1.8;
+const LABEL_PADDING = 5;
+const HATCH_SPACING = 7;
+const GRAIN_SPACING = 7;
+
+/** Where each edge lies while the part's length runs from left to right. */
+const EDGE_SIDES: Record<EdgeKey, BoxSide> = { l1: 'bottom', l2: 'top', w1: 'left', w2: 'right' };
+
+export interface SheetDrawingOptions extends SheetView {
+  unit: Unit;
+  /** In points. A text that does not fit its panel at this size is left out. */
+  minFontSize: number;
+  /** Default: inherited. */
+  fontFamily?: string;
+  /** The region to show. Default: the whole sheet. */
+  crop?: DrawingBox;
+  highlightedPlacementIndex?: number;
+  highlightedCutIndex?: number;
+}
+
+interface DrawnPanel extends SheetPanel {
+  box: DrawingBox;
+  /** Clockwise, from the part's length running left to right. */
+  quarterTurnCount: number;
+}
+
+function formatHatching({ width, height }: DrawingBox): string[] {
+  return Array.from({ length: Math.floor((width + height) / HATCH_SPACING) }, (_, index) => {
+    const offset = (index + 1) * HATCH_SPACING;
+    return formatLine(
+      { x: Math.max(0, offset - height), y: Math.min(offset, height) },
+      { x: Math.min(offset, width), y: Math.max(0, offset - width) },
+    );
+  });
+}
+
+function formatGrain({ x, y, width, height }: DrawingBox, isVertical: boolean): string[] {
+  const breadth = isVertical ? width : height;
+  const lineCount = Math.floor(breadth / GRAIN_SPACING);
+  return Array.from({ length: lineCount }, (_, index) => {
+    const offset = (breadth * (index + 1)) / (lineCount + 1);
+    const start = isVertical ? { x: x + offset, y } : { x, y: y + offset };
+    const end = isVertical ? { ...start, y: y + height } : { ...start, x: x + width };
+    // Alternate directions stagger the dashes.
+    return index % 2 === 0 ? formatLine(start, end) : formatLine(end, start);
+  });
+}
+
+function formatBands({ part, box, quarterTurnCount }: DrawnPanel): string[] {
+  // On a narrow strip the full inset would put the mark in the middle, on neither edge.
+  const bandBox = insetBox(box, Math.min(BAND_INSET, box.width / 5, box.height / 5));
+  return getBandedEdgeKeys(part.edges).map((edgeKey) =>
+    formatSide(bandBox, turnSide(EDGE_SIDES[edgeKey], quarterTurnCount)),
+  );
+}
+
+function getPanelTexts({ part, quarterTurnCount }: DrawnPanel, unit: Unit): PanelTexts {
+  const length = formatLengthValue(part.cutLengthMm, unit, CUT_PRECISION);
+  const width = formatLengthValue(part.cutWidthMm, unit, CUT_PRECISION);
+  const isLengthHorizontal = quarterTurnCount % 2 === 0;
+  return {
+    code: part.code,
+    cutSize: formatCutSize(part, unit),
+    horizontalSize: isLengthHorizontal ? length : width,
+    verticalSize: isLengthHorizontal ? width : length,
+  };
+}
+
+/** An `<svg>` in which one unit is one point. It has no ids, patterns, CSS or text of the user's. */
+export function drawSheet(sheet: RunSheet, options: SheetDrawingOptions): string {
+  const { unit, minFontSize, fontFamily } = options;
+  const projection = createSheetProjection(sheet.boardLayout, options);
+  const { isUpright, projectRectangle } = projection;
+  const sheetBox = { x: 0, y: 0, width: projection.width, height: projection.height };
+  const { offcuts, cuts } = getLayoutSheet(sheet);
+  const panels = getSheetPanels(sheet).map((panel) => ({
+    ...panel,
+    box: projectRectangle(panel.placement),
+    quarterTurnCount: Number(panel.placement.rotated) + Number(isUpright),
+  }));
+  const grainLines = panels
+    .filter(({ part }) => sheet.boardLayout.grain && part.grainLocked)
+    .flatMap(({ box }) => formatGrain(box, isUpright));
+  const panelOutlines = panels.map(({ box }) => formatBox(box));
+
+  const layers = [
+    drawPath([formatBox(sheetBox)], { fill: colors.card }),
+    drawPath(formatHatching(sheetBox), { stroke: colors.grabber, 'stroke-width': OUTLINE_WIDTH }),
+    drawPath(offcuts.map(projectRectangle).map(formatBox), { fill: colors.successTint }),
+    drawPath([formatBox(insetBox(sheetBox, OUTLINE_WIDTH / 2))], {
+      stroke: colors.fieldBorder,
+      'stroke-width': OUTLINE_WIDTH,
+    }),
+    drawPath(panelOutlines, {
+      fill: colors.panelFill,
+      stroke: colors.panelStroke,
+      'stroke-width': OUTLINE_WIDTH,
+    }),
+    drawPath(grainLines, {
+      stroke: colors.panelStroke,
+      'stroke-opacity': 0.25,
+      'stroke-width': OUTLINE_WIDTH,
+      'stroke-dasharray': '26 5 11 7',
+    }),
+    drawPath(panels.flatMap(formatBands), { stroke: colors.accent, 'stroke-width': BAND_WIDTH }),
+    ...panels
+      .filter(({ placementIndex }) => placementIndex === options.highlightedPlacementIndex)
+      .map(({ box }) => drawPanelHighlight(box)),
+    ...panels.map((panel) =>
+      drawPanelLabels(getPanelTexts(panel, unit), panel.box, {
+        minFontSize,
+        padding: LABEL_PADDING,
+      }),
+    ),
+    ...offcuts.map((offcut) => {
+      const size = formatSizeValues([offcut.sizeXMm, offcut.sizeYMm], unit);
+      return drawOffcutLabel(size, projectRectangle(offcut), minFontSize);
+    }),
+    ...cuts
+      .filter((_, cutIndex) => cutIndex === options.highlightedCutIndex)
+      .map((cut) => drawCutHighlight(cut, projection)),
+  ];
+
+  const { x, y, width, height } = options.crop ?? sheetBox;
+  const attributes = {
+    xmlns: 'http://www.w3.org/2000/svg',
+    width,
+    height,
+    viewBox: [x, y, width, height].map((value) => Number(value.toFixed(3))).join(' '),
+    ...(fontFamily && { 'font-family': fontFamily }),
+  };
+  return createElement('svg', attributes, layers.join(''));
+}

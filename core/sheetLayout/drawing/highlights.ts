@@ -1,0 +1,45 @@
+import { drawPath, formatBox, formatSide, insetBox, turnSide } from './shapes';
+import type { DrawingBox, SheetProjection } from './sheetProjection';
+import type { Cut } from '../../optimizer';
+import { colors } from '../../theme';
+
+const HIGHLIGHT_WIDTH = 4;
+const TINT_OPACITY = 0.18;
+const VEIL_OPACITY = 0.75;
+
+export function drawPanelHighlight(box: DrawingBox): string {
+  return drawPath([formatBox(box)], {
+    fill: colors.accent,
+    'fill-opacity': TINT_OPACITY,
+    stroke: colors.text,
+    'stroke-width': HIGHLIGHT_WIDTH / 2,
+  });
+}
+
+/** Fades all but the piece on the saw, and marks the blade's path and the edge at the fence. */
+export function drawCutHighlight(cut: Cut, projection: SheetProjection): string {
+  const { width, height, isUpright, projectRectangle } = projection;
+  const isRip = cut.direction === 'rip';
+  const pieceOutline = formatBox(projectRectangle(cut.piece));
+  const fenceToBlade = projectRectangle({
+    ...cut.piece,
+    [isRip ? 'sizeYMm' : 'sizeXMm']: cut.fenceMm,
+  });
+  const fenceSide = turnSide(isRip ? 'top' : 'left', Number(isUpright));
+  const fenceLine = formatSide(insetBox(fenceToBlade, HIGHLIGHT_WIDTH / 2), fenceSide);
+  const lineStyle = { 'stroke-width': HIGHLIGHT_WIDTH, 'stroke-linecap': 'square' };
+
+  return [
+    drawPath([formatBox({ x: 0, y: 0, width, height }), pieceOutline], {
+      fill: colors.card,
+      'fill-opacity': VEIL_OPACITY,
+      'fill-rule': 'evenodd',
+    }),
+    drawPath([pieceOutline], { stroke: colors.text, 'stroke-width': 1 }),
+    drawPath(cut.kind === 'trim' ? [] : [fenceLine], { ...lineStyle, stroke: colors.text }),
+    drawPath([formatSide(fenceToBlade, turnSide(fenceSide, 2))], {
+      ...lineStyle,
+      stroke: colors.danger,
+    }),
+  ].join('');
+}

@@ -1,0 +1,41 @@
+import type { DrawingBox } from './sheetProjection';
+import type { ScreenPoint } from '../../drawing';
+import { createElement, formatLine, formatPolygon } from '../../drawing/svgMarkup';
+
+/** Clockwise, so that a quarter turn moves each side to the next. */
+export const BOX_SIDES = ['top', 'right', 'bottom', 'left'] as const;
+export type BoxSide = (typeof BOX_SIDES)[number];
+
+export function turnSide(side: BoxSide, quarterTurnCount: number): BoxSide {
+  return BOX_SIDES[(BOX_SIDES.indexOf(side) + quarterTurnCount) % BOX_SIDES.length] ?? side;
+}
+
+/** Shrinks `box` on every side, at most to a line. */
+export function insetBox({ x, y, width, height }: DrawingBox, distance: number): DrawingBox {
+  const inset = Math.min(distance, width / 2, height / 2);
+  return { x: x + inset, y: y + inset, width: width - 2 * inset, height: height - 2 * inset };
+}
+
+function getSideStart({ x, y, width, height }: DrawingBox, side: BoxSide): ScreenPoint {
+  return {
+    x: side === 'right' || side === 'bottom' ? x + width : x,
+    y: side === 'bottom' || side === 'left' ? y + height : y,
+  };
+}
+
+export function formatSide(box: DrawingBox, side: BoxSide): string {
+  return formatLine(getSideStart(box, side), getSideStart(box, turnSide(side, 1)));
+}
+
+export function formatBox(box: DrawingBox): string {
+  return formatPolygon(BOX_SIDES.map((side) => getSideStart(box, side)));
+}
+
+/** One element for all `subpaths`, since each element is a native view on a phone. */
+export function drawPath(
+  subpaths: readonly string[],
+  attributes: Record<string, string | number>,
+): string {
+  if (subpaths.length === 0) return '';
+  return createElement('path', { d: subpaths.join(''), fill: 'none', ...attributes });
+}

@@ -1,0 +1,13 @@
+export * from './cutSteps';
+export * from './describeRunProblem';
+export * from './drawing/drawSheet';
+export * from './drawing/sheetProjection';
+export { optimizeCutList } from './optimizeCutList';
+export * from './packedRun';
+export * from './problems';
+export * from './quickRun';
+export { formatWastePct, hasFewestSheets, isRunCurrent } from './run';
+export * from './settings';
+export * from './sheets';
+export * from './suggestions';
+export type * from './types';
