@@ -101,6 +101,11 @@ export function describeItem({
   return `${itemCode} · ${itemName}`;
 }
 
+/** null when it adds nothing: the list has one item, or the part bears its item's name. */
+export function getDistinctItemName(cutList: CutList, part: CutPart): string | null {
+  return cutList.items.length > 1 && part.itemName !== part.label ? part.itemName : null;
+}
+
 export function describeUncuttablePart({ code, label }: Pick<CutPart, 'code' | 'label'>): string {
   return `${code} “${label}” is too small for its edge bands. Remove a band, or make it larger.`;
 }

@@ -1,6 +1,7 @@
 export * from './createCutList';
 export * from './descriptions';
 export * from './edgeBands';
+export * from './edgeStrip';
 export * from './formatSizes';
 export * from './partOverrides';
 export * from './types';

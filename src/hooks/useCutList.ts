@@ -2,7 +2,8 @@ import { createCutList, type CutList } from '@core/cutList';
 import { findContentErrors, generateDesign, type ContentError } from '@core/project';
 import type { Design, ProjectContent } from '@core/types';
 
-import { useDraft, type DraftView } from './useDraft';
+import { useCommittedDraft } from './useCommittedDraft';
+import { useReadOnlyMessage } from './useReadOnlyMessage';
 
 export interface ProjectCutList {
   design: Design;
@@ -11,7 +12,10 @@ export interface ProjectCutList {
   contentErrors: ContentError[];
 }
 
-export type DraftCutList = DraftView & ProjectCutList;
+export interface DraftCutList extends ProjectCutList {
+  content: ProjectContent;
+  readOnlyMessage: string | null;
+}
 
 const cache = new WeakMap<ProjectContent, ProjectCutList>();
 
@@ -29,6 +33,7 @@ export function getProjectCutList(content: ProjectContent): ProjectCutList {
 
 /** The project's draft with its cut list, or null if the project is gone. */
 export function useCutList(projectId: string): DraftCutList | null {
-  const draft = useDraft(projectId);
-  return draft && { ...draft, ...getProjectCutList(draft.content) };
+  const content = useCommittedDraft(projectId)?.content;
+  const readOnlyMessage = useReadOnlyMessage(projectId);
+  return content ? { ...getProjectCutList(content), content, readOnlyMessage } : null;
 }

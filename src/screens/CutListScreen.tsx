@@ -5,6 +5,9 @@ import { MissingProject } from '@/components/app/MissingProject';
 import { CutListActions } from '@/components/cutList/CutListActions';
 import { CUT_LIST_TABS, CutListBody, type CutListTab } from '@/components/cutList/CutListBody';
 import { CutListOptionsSheet } from '@/components/cutList/CutListOptionsSheet';
+import { SaveChangesButton } from '@/components/cutList/SaveChangesButton';
+import { useHasEditor } from '@/components/cutList/useHasEditor';
+import { LeaveGuard } from '@/components/editor/draft/LeaveGuard';
 import {
   IconButton,
   Screen,
@@ -24,6 +27,7 @@ export function CutListScreen({ navigation, route }: RootScreenProps<'CutList'>)
   const { unit } = useLengthDisplay();
   const { isTablet } = useWindowLayout();
   const columnStyle = useColumnStyle('content');
+  const hasEditor = useHasEditor(projectId);
   const [tab, setTab] = useState<CutListTab>('parts');
   const [areOptionsOpen, setAreOptionsOpen] = useState(false);
   if (!project) return <MissingProject />;
@@ -45,6 +49,7 @@ export function CutListScreen({ navigation, route }: RootScreenProps<'CutList'>)
         width="content"
         onBack={navigation.goBack}
       >
+        {!hasEditor && <SaveChangesButton projectId={projectId} />}
         {isTablet && <View style={styles.headerTabs}>{tabs}</View>}
         <IconButton
           icon="options-outline"
@@ -62,11 +67,12 @@ export function CutListScreen({ navigation, route }: RootScreenProps<'CutList'>)
         project={project}
         onOptimize={() => navigation.navigate('OptimizeProject', { projectId })}
       />
+      {!hasEditor && <LeaveGuard projectId={projectId} />}
       {areOptionsOpen && (
         <CutListOptionsSheet
           projectId={projectId}
           deductBands={project.cutList.deductBands}
-          isReadOnly={project.readOnlyReason !== null}
+          isReadOnly={project.readOnlyMessage !== null}
           onClose={() => setAreOptionsOpen(false)}
         />
       )}

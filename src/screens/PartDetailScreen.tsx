@@ -4,6 +4,8 @@ import { MissingProject } from '@/components/app/MissingProject';
 import { PartControls } from '@/components/cutList/PartControls';
 import { PartFacts } from '@/components/cutList/PartFacts';
 import { PartOverview } from '@/components/cutList/PartOverview';
+import { SaveChangesButton } from '@/components/cutList/SaveChangesButton';
+import { useHasEditor } from '@/components/cutList/useHasEditor';
 import { Button, EmptyState, Screen, ScreenHeader, ScrollContent } from '@/components/ui';
 import { useCutList } from '@/hooks/useCutList';
 import { useLengthDisplay } from '@/hooks/useLengthDisplay';
@@ -16,6 +18,7 @@ export function PartDetailScreen({ navigation, route }: RootScreenProps<'PartDet
   const project = useCutList(projectId);
   const { unit } = useLengthDisplay();
   const { isTablet } = useWindowLayout();
+  const hasEditor = useHasEditor(projectId);
   if (!project) return <MissingProject />;
 
   const part = project.cutList.parts.find(({ id }) => id === partId);
@@ -45,7 +48,9 @@ export function PartDetailScreen({ navigation, route }: RootScreenProps<'PartDet
         subtitle={`${part.itemName} · ${unit}`}
         width="content"
         onBack={navigation.goBack}
-      />
+      >
+        {!hasEditor && <SaveChangesButton projectId={projectId} />}
+      </ScreenHeader>
       <ScrollContent width="content" contentContainerStyle={isTablet && styles.tabletContent}>
         <View style={columnStyle}>
           <PartOverview part={part} unit={unit} />

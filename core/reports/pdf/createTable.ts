@@ -1,7 +1,6 @@
 import sumBy from 'lodash/sumBy';
 
 import { createTextBlock, prependHeading, stackBlocks, type Block } from './blocks';
-import type { Markup } from './markup';
 import { drawLine, drawRect, drawText, drawTextLines, translateShapes } from './shapes';
 import { truncateText, wrapText } from './textLayout';
 import { textStyles, type TextStyle } from './textStyles';
@@ -72,26 +71,19 @@ function createHeaderRow<Row>(layouts: ColumnLayout<Row>[], widthPt: number): Bl
   return { heightPt: HEADER_HEIGHT_PT, shapes, gapPt: TABLE_GAP_PT };
 }
 
-/** Its shapes are positioned in the row. */
-function createCell<Row>(layout: ColumnLayout<Row>, row: Row): Block {
-  const { column, widthPt } = layout;
-  const origin = { x: getAnchorX(layout), y: ROW_PADDING_PT };
-  if ('drawCell' in column) {
-    const { heightPt, shapes } = column.drawCell(row);
-    return { heightPt, shapes: [translateShapes(shapes, origin)] };
-  }
+/** Drawn from the column's anchor. */
+function createCell<Row>({ column, widthPt }: ColumnLayout<Row>, row: Row): Block {
+  if ('drawCell' in column) return column.drawCell(row);
 
   const { style = textStyles.body, align } = column;
   const lines = wrapText(column.getText(row), style, widthPt);
-  const shapes = drawTextLines(lines, origin, style, align);
+  const shapes = drawTextLines(lines, { x: 0, y: 0 }, style, align);
   const heightPt = lines.length * style.lineHeightPt;
   const detail = column.getDetail?.(row);
   if (!detail) return { heightPt, shapes };
 
   const detailLine = truncateText(detail, textStyles.note, widthPt);
-  shapes.push(
-    drawText(detailLine, { x: origin.x, y: origin.y + heightPt }, textStyles.note, align),
-  );
+  shapes.push(drawText(detailLine, { x: 0, y: heightPt }, textStyles.note, align));
   return { heightPt: heightPt + textStyles.note.lineHeightPt, shapes };
 }
 
@@ -101,9 +93,13 @@ function createBodyRow<Row>(
   note: string | null,
   widthPt: number,
 ): Block {
-  const cells = layouts.map((layout) => createCell(layout, row));
-  const shapes: Markup[] = cells.flatMap((cell) => cell.shapes);
-  let heightPt = ROW_PADDING_PT + Math.max(...cells.map((cell) => cell.heightPt));
+  const cells = layouts.map((layout) => ({ ...createCell(layout, row), x: getAnchorX(layout) }));
+  const cellHeightPt = Math.max(...cells.map((cell) => cell.heightPt));
+  const shapes = cells.map((cell) => {
+    const y = ROW_PADDING_PT + (cellHeightPt - cell.heightPt) / 2;
+    return translateShapes(cell.shapes, { x: cell.x, y });
+  });
+  let heightPt = ROW_PADDING_PT + cellHeightPt;
   if (note) {
     const x = layouts.find(({ column }) => column.widthPt === undefined)?.x ?? 0;
     const noteBlock = createTextBlock(note, textStyles.note, widthPt - x);

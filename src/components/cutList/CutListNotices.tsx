@@ -1,27 +1,22 @@
 import { Notice } from '@/components/ui';
 import type { DraftCutList } from '@/hooks/useCutList';
 import { useLengthDisplay } from '@/hooks/useLengthDisplay';
-import { NEWER_APP_MESSAGE } from '@/services/projects/projectContent';
 import { describeUncuttablePart, isCuttable } from '@core/cutList';
-import { describeContentError } from '@core/project';
+import { describeContentError, needsNewerApp } from '@core/project';
 
-/** False in each case that `CutListNotices` explains. */
-export function isCutListComplete(project: DraftCutList): boolean {
-  const { cutList, contentErrors, readOnlyReason } = project;
-  return (
-    readOnlyReason !== 'newerApp' && contentErrors.length === 0 && cutList.parts.every(isCuttable)
-  );
+/** False when a part may be missing or cannot be cut. `CutListNotices` then says why. */
+export function isCutListComplete({ content, cutList, contentErrors }: DraftCutList): boolean {
+  return !needsNewerApp(content) && contentErrors.length === 0 && cutList.parts.every(isCuttable);
 }
 
-/** Says why the list cannot be taken to the saw. */
 export function CutListNotices({ project }: { project: DraftCutList }) {
   const { unit } = useLengthDisplay();
-  const { cutList, contentErrors, readOnlyReason } = project;
+  const { cutList, contentErrors, readOnlyMessage } = project;
   const uncuttableParts = cutList.parts.filter((part) => !isCuttable(part));
   return (
     <>
-      {readOnlyReason === 'newerApp' && (
-        <Notice tone="warning" icon="lock-closed" title="Read-only" message={NEWER_APP_MESSAGE} />
+      {readOnlyMessage && (
+        <Notice tone="warning" icon="lock-closed" title="Read-only" message={readOnlyMessage} />
       )}
       {contentErrors.length > 0 && (
         <Notice

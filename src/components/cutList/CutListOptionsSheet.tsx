@@ -1,9 +1,8 @@
-import { ModalSheet, SegmentedControl, SwitchRow } from '@/components/ui';
+import { ModalSheet, SegmentedControl, SwitchRow, UNIT_OPTIONS } from '@/components/ui';
 import { useDraftActions } from '@/hooks/useDraft';
 import { usePreferences } from '@/hooks/usePreferences';
-import { UNITS, type Unit } from '@core/types';
+import type { Unit } from '@core/types';
 
-const UNIT_OPTIONS = UNITS.map((unit) => ({ value: unit, label: unit }));
 const FINE_STEPS: Record<Unit, string> = { mm: '0.1 mm', cm: '0.01 cm', in: '1/32 in' };
 
 interface CutListOptionsSheetProps {

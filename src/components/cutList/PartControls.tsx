@@ -1,7 +1,6 @@
 import { Button, ListGroup, Notice, SectionHeader, SwitchRow } from '@/components/ui';
 import type { DraftCutList } from '@/hooks/useCutList';
 import { useDraftActions } from '@/hooks/useDraft';
-import { NEWER_APP_MESSAGE } from '@/services/projects/projectContent';
 import {
   describeEdgeBand,
   describeEdgePosition,
@@ -26,13 +25,18 @@ export function PartControls({ projectId, project, part, unit }: PartControlsPro
   const { edit } = useDraftActions(projectId);
   const changePart = (change: PartOverride) =>
     edit((content) => overridePart(content, part, change));
-  const isReadOnly = project.readOnlyReason !== null;
+  const isReadOnly = project.readOnlyMessage !== null;
   const linkedCodes = findLinkedParts(project.cutList.parts, part).map(({ code }) => code);
 
   return (
     <>
-      {isReadOnly && (
-        <Notice tone="warning" icon="lock-closed" title="Read-only" message={NEWER_APP_MESSAGE} />
+      {project.readOnlyMessage && (
+        <Notice
+          tone="warning"
+          icon="lock-closed"
+          title="Read-only"
+          message={project.readOnlyMessage}
+        />
       )}
       <SectionHeader title="Edge bands" detail={describeEdgeBand(part.edgeBand, unit)} />
       <ListGroup>

@@ -2,19 +2,20 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle, G, Path, Rect, Text as SvgText } from 'react-native-svg';
 
-import { CUT_PRECISION, describeEdges, getBandedEdgeKeys, getEdgeName } from '@core/cutList';
+import {
+  CUT_PRECISION,
+  describeEdges,
+  getBandedEdgeKeys,
+  getEdgeName,
+  getEdgeStrip,
+  type DrawingRect,
+} from '@core/cutList';
 import type { ScreenPoint } from '@core/drawing';
 import { colors, typography } from '@core/theme';
 import { EDGE_KEYS, type Part, type Unit } from '@core/types';
 import { formatLengthValue, formatSize } from '@core/units';
 
-import {
-  DRAWING_INSETS,
-  getEdgeStrip,
-  getGrooveRect,
-  getPanelRect,
-  type DrawingRect,
-} from './partDrawingLayout';
+import { DRAWING_INSETS, getGrooveRect, getPanelRect } from './partDrawingLayout';
 
 const INITIAL_WIDTH = 320;
 const BAND_WIDTH = 5;

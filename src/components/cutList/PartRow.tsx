@@ -20,25 +20,21 @@ interface PartRowProps {
 
 function PartSummary({ part, context, texts, isStacked }: PartCellsProps & { isStacked: boolean }) {
   const { finishedSize, cutSize, features } = texts;
+  const leadingStyle = !isStacked && styles.fill;
   return (
-    <View style={[styles.summary, !isStacked && styles.splitSummary]}>
-      <View style={!isStacked && styles.name}>
-        <Text variant="bodyStrong" numberOfLines={3}>
+    <View style={styles.fill}>
+      <View style={!isStacked && styles.line}>
+        <Text variant="bodyStrong" numberOfLines={3} style={leadingStyle}>
           {part.label}
           <Text variant="label" color="textMuted">{`\u00A0×\u00A0${part.qty}`}</Text>
         </Text>
-        {context && (
-          <Text variant="caption" color="textSecondary" numberOfLines={2}>
-            {context}
-          </Text>
-        )}
-        <Text variant="caption" color="textMuted">
-          {features}
-        </Text>
-      </View>
-      <View style={!isStacked && styles.sizes}>
         <Text variant="bodyStrong" numeric>
           {finishedSize}
+        </Text>
+      </View>
+      <View style={isStacked ? styles.reversedStack : styles.line}>
+        <Text variant="caption" color="textMuted" style={leadingStyle}>
+          {features}
         </Text>
         {cutSize !== finishedSize && (
           <Text variant="caption" color={isCuttable(part) ? 'textSecondary' : 'danger'} numeric>
@@ -46,6 +42,11 @@ function PartSummary({ part, context, texts, isStacked }: PartCellsProps & { isS
           </Text>
         )}
       </View>
+      {context && (
+        <Text variant="caption" color="textMuted" numberOfLines={isStacked ? 2 : 1}>
+          {context}
+        </Text>
+      )}
     </View>
   );
 }
@@ -97,8 +98,8 @@ const styles = StyleSheet.create({
   first: { borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card },
   last: { borderBottomLeftRadius: radii.card, borderBottomRightRadius: radii.card },
   divided: { borderTopWidth: 1, borderTopColor: colors.divider },
-  summary: { flex: 1, gap: spacing.xs },
-  splitSummary: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  name: { flex: 1 },
-  sizes: { alignItems: 'flex-end' },
+  fill: { flex: 1 },
+  line: { flexDirection: 'row', gap: spacing.sm },
+  // Keeps the cut size directly under the finished size.
+  reversedStack: { flexDirection: 'column-reverse' },
 });

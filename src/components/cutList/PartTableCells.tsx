@@ -35,7 +35,7 @@ function Cell({ column, detail, ...textProps }: CellProps) {
 }
 
 export function PartTableCells({ part, context, texts }: PartCellsProps) {
-  const detail = [context, part.grooves.length > 0 && 'Groove'].filter(Boolean).join(' · ');
+  const detail = [part.grooves.length > 0 && 'Groove', context].filter(Boolean).join(' · ');
   return (
     <>
       <Cell column="Part" variant="bodyStrong" numberOfLines={3} detail={detail}>

@@ -1,11 +1,5 @@
-import { isLengthEdge } from '@core/cutList';
-import type { ScreenPoint } from '@core/drawing';
-import type { EdgeKey, Groove, Part } from '@core/types';
-
-export interface DrawingRect extends ScreenPoint {
-  width: number;
-  height: number;
-}
+import { getEdgeStrip, isLengthEdge, type DrawingRect } from '@core/cutList';
+import type { Groove, Part } from '@core/types';
 
 /** The top and the right hold a dimension line beyond the edge's label. */
 export const DRAWING_INSETS = { left: 30, top: 54, right: 60, bottom: 26 };
@@ -23,25 +17,6 @@ export function getPanelRect(part: Part, drawingWidth: number): DrawingRect {
   const height = Math.max(part.widthMm * scale, MIN_PANEL_SIZE);
   const x = DRAWING_INSETS.left + (availableWidth - width) / 2;
   return { x, y: DRAWING_INSETS.top, width, height };
-}
-
-/** A strip parallel to an edge, `inset` inside it. L1 is the bottom edge and W1 the left one. */
-export function getEdgeStrip(
-  panel: DrawingRect,
-  edgeKey: EdgeKey,
-  inset: number,
-  thickness: number,
-): DrawingRect {
-  switch (edgeKey) {
-    case 'l1':
-      return { ...panel, y: panel.y + panel.height - inset - thickness, height: thickness };
-    case 'l2':
-      return { ...panel, y: panel.y + inset, height: thickness };
-    case 'w1':
-      return { ...panel, x: panel.x + inset, width: thickness };
-    case 'w2':
-      return { ...panel, x: panel.x + panel.width - inset - thickness, width: thickness };
-  }
 }
 
 export function getGrooveRect(panel: DrawingRect, part: Part, groove: Groove): DrawingRect {

@@ -2,6 +2,7 @@ import {
   describeBoard,
   describeItem,
   formatCount,
+  getDistinctItemName,
   type CutList,
   type CutPart,
 } from '@core/cutList';
@@ -38,8 +39,7 @@ export function createPartListEntries(
       : cutList.items.map((group) => ({ ...group, key: group.itemId, title: describeItem(group) }));
 
   function getContext(part: CutPart): string | null {
-    if (grouping === 'cabinet') return describeBoard(part, unit);
-    return cutList.items.length > 1 && part.role !== 'custom' ? part.itemName : null;
+    return grouping === 'board' ? getDistinctItemName(cutList, part) : describeBoard(part, unit);
   }
 
   return sections.flatMap(({ key, title, parts, panelCount }): PartListEntry[] => [

@@ -1,0 +1,95 @@
+import { useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Button, IconTile, ModalSheet, Notice, OptionCard } from '@/components/ui';
+import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { getProjectCutList } from '@/hooks/useCutList';
+import { useExport } from '@/hooks/useExport';
+import { useLengthDisplay } from '@/hooks/useLengthDisplay';
+import { useServices } from '@/stores/StoresProvider';
+import { formatCount } from '@core/cutList';
+import {
+  createPartLabels,
+  createWorkshopReport,
+  LABELS_PER_PAGE,
+  type PaperSize,
+} from '@core/reports';
+import type { OptimizeRun } from '@core/sheetLayout';
+import { spacing } from '@core/theme';
+import type { ProjectContent } from '@core/types';
+
+import { PaperSizeControl, usePaperSize } from './PaperSizeControl';
+
+/** Keyed by the title in the file name. */
+const DOCUMENT_FACTORIES = { report: createWorkshopReport, labels: createPartLabels };
+const LABEL_SIZES: Record<PaperSize, string> = { a4: '99.1 × 38.1 mm', letter: '4 × 1 1/3 in' };
+
+interface ExportPdfSheetProps {
+  content: ProjectContent;
+  /** Must be current for `content`. */
+  run: OptimizeRun;
+  onClose: () => void;
+}
+
+export function ExportPdfSheet({ content, run, onClose }: ExportPdfSheetProps) {
+  const { clock, scheduler } = useServices();
+  const display = useLengthDisplay();
+  const paperSize = usePaperSize();
+  const exportFile = useExport();
+  const anchorRef = useRef<View>(null);
+  const [title, setTitle] = useState<keyof typeof DOCUMENT_FACTORIES>('report');
+  const { design, cutList } = getProjectCutList(content);
+
+  const pdfExport = useAsyncAction(async () => {
+    // Lets the spinner render before a large document blocks the thread.
+    await scheduler.yieldToEventLoop();
+    const projectName = content.name;
+    const input = { projectName, design, cutList, run, display, paperSize, date: clock.now() };
+    const pdf = DOCUMENT_FACTORIES[title](input);
+    await exportFile({ projectName, title, content: { format: 'pdf', ...pdf }, anchorRef });
+    onClose();
+  });
+
+  return (
+    <ModalSheet
+      title="Export PDF"
+      subtitle={content.name}
+      onClose={onClose}
+      footer={
+        <>
+          {pdfExport.error && <Notice tone="danger" message={pdfExport.error} />}
+          <View ref={anchorRef} collapsable={false}>
+            <Button
+              label="Save and share"
+              icon="share-outline"
+              busy={pdfExport.isRunning}
+              onPress={pdfExport.run}
+            />
+          </View>
+        </>
+      }
+    >
+      <View role="radiogroup" aria-label="Document" style={styles.options}>
+        <OptionCard
+          title="Workshop report"
+          subtitle={`What to buy, the cut list and ${formatCount(run.sheetCount, 'sheet layout')}`}
+          leading={<IconTile icon="document-text-outline" />}
+          checked={title === 'report'}
+          onPress={() => setTitle('report')}
+        />
+        <OptionCard
+          title="Part labels"
+          subtitle={`${formatCount(cutList.panelCount, 'label')} of ${LABEL_SIZES[paperSize]}, ${LABELS_PER_PAGE} a page`}
+          leading={<IconTile icon="pricetags-outline" tone="violet" />}
+          checked={title === 'labels'}
+          onPress={() => setTitle('labels')}
+        />
+      </View>
+      <PaperSizeControl />
+    </ModalSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  options: { gap: spacing.sm },
+});

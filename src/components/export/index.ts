@@ -1,0 +1,2 @@
+export * from './ExportPdfSheet';
+export * from './PaperSizeControl';
