@@ -66,8 +66,6 @@ export const sceneColors = {
   shadow: '#0F172A',
   selection: '#7FA8F5',
   overlap: '#F08A8A',
-  skyLight: '#FFFFFF',
-  groundLight: '#CFC8BE',
 } as const;
 
 export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32, xxxl: 40 } as const;
