@@ -15,8 +15,6 @@ export interface CutStep {
 }
 
 export interface CutStepText {
-  /** "Rip", "Crosscut" or "Trim". */
-  name: string;
   /** What `measurement` is. */
   measurementLabel: string;
   /** Without the unit. */
@@ -45,24 +43,21 @@ export function describeCutStep({ cut, cutIndex }: CutStep, unit: Unit): CutStep
   const isRip = cut.direction === 'rip';
   const measurement = formatLengthValue(cut.fenceMm, unit, CUT_PRECISION);
   const pieceSize = formatSize([sizeXMm, sizeYMm], unit, CUT_PRECISION);
-  const piece = cutIndex === 0 ? `a new ${pieceSize} sheet` : `the ${pieceSize} piece`;
+  const piece = cutIndex === 0 ? 'a new sheet' : `the ${pieceSize} piece`;
 
   if (cut.kind === 'trim') {
     return {
-      name: 'Trim',
       measurementLabel: 'Take off, kerf included',
       measurement,
-      instruction: `Trim one ${isRip ? 'side' : 'end'} of ${piece}.`,
+      instruction: `Trim one ${isRip ? 'side' : 'end'} of ${cutIndex === 0 ? piece : 'the sheet'}.`,
       result: 'A clean edge to run against the fence',
     };
   }
-  const name = isRip ? 'Rip' : 'Crosscut';
   const resultSizeMm = isRip ? [sizeXMm, cut.fenceMm] : [cut.fenceMm, sizeYMm];
   return {
-    name,
     measurementLabel: 'Set the fence to',
     measurement,
-    instruction: `${name} ${piece}.`,
-    result: `A piece of ${formatSize(resultSizeMm, unit, CUT_PRECISION)}, to cut again later`,
+    instruction: `${isRip ? 'Rip' : 'Crosscut'} ${piece}.`,
+    result: `${formatSize(resultSizeMm, unit, CUT_PRECISION)}, to cut again later`,
   };
 }

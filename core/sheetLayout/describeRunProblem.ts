@@ -20,6 +20,12 @@ function describeOversizePart(part: CutPart, unit: Unit): string {
   return `${part.code} ${name} is ${formatCutSize(part, unit)} ${unit}.`;
 }
 
+function describeRemedy({ fitsWithoutTrim, fitsWithoutGrain }: OversizeProblem): string {
+  if (fitsWithoutTrim) return 'Choose a larger sheet, or trim less.';
+  if (fitsWithoutGrain) return 'Choose a larger sheet, or switch off “Follow the grain”.';
+  return 'Choose a larger sheet, or change the design.';
+}
+
 function describeOversizeProblem(problem: OversizeProblem, unit: Unit): ProblemText {
   const { board, parts, trimMm } = problem;
   const sheetSize = formatSheetSize(problem.sheetSize, unit);
@@ -27,15 +33,12 @@ function describeOversizeProblem(problem: OversizeProblem, unit: Unit): ProblemT
     trimMm > 0
       ? `With a trim of ${formatLength(trimMm, unit, 'exact')}, a ${sheetSize} sheet leaves ${formatSheetSize(problem.usableSize, unit)} to use.`
       : `The sheet is ${sheetSize}.`;
-  const remedy = problem.fitsWithoutGrain
-    ? 'Choose a larger sheet, or switch off “Follow the grain”.'
-    : 'Choose a larger sheet, or change the design.';
   return {
     title: `${formatCount(parts.length, 'part')} too large for ${describeBoard(board, unit)}`,
     message: [
       ...parts.map((part) => describeOversizePart(part, unit)),
       '',
-      `${limit} ${remedy}`,
+      `${limit} ${describeRemedy(problem)}`,
     ].join('\n'),
   };
 }

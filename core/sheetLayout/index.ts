@@ -1,4 +1,5 @@
 export * from './cutSteps';
+export * from './describeRun';
 export * from './describeRunProblem';
 export * from './drawing/drawSheet';
 export * from './drawing/sheetProjection';
@@ -6,7 +7,7 @@ export { optimizeCutList } from './optimizeCutList';
 export * from './packedRun';
 export * from './problems';
 export * from './quickRun';
-export { formatWastePct, hasFewestSheets, isRunCurrent } from './run';
+export { hasFewestSheets, isRunCurrent } from './run';
 export * from './settings';
 export * from './sheets';
 export * from './suggestions';

@@ -2,10 +2,11 @@ import type { CutList } from '../cutList';
 import { optimizeLayout, type SearchOptions } from '../optimizer';
 import { createBoardLayout, createLayoutInput } from './layoutInput';
 import { createRun, hasFewestSheets } from './run';
+import { createTurnQueue } from './turnQueue';
 import type { BoardLayout, BoardParts, OptimizeRun, RunSettings } from './types';
 
-/** A board that cannot save a sheet gets one time slice in this many, while another still can. */
-const LOW_PRIORITY_TURN_COUNT = 4;
+/** A board that cannot save another sheet waits this much longer for each of its time slices. */
+const LOW_PRIORITY_DELAY_TURN_COUNT = 8;
 
 /** `timeoutMs` is for all boards together. */
 export type RunOptions = Omit<SearchOptions, 'simpleCuts' | 'onProgress'> &
@@ -27,20 +28,11 @@ export function optimizeBoards(
 ): Promise<BoardLayout[]> {
   const bestLayouts = new Map<BoardParts, BoardLayout>();
   const fractions = new Map<BoardParts, number>();
-  let lastTurn = Promise.resolve();
+  const waitForTurn = createTurnQueue(yieldToEventLoop);
 
-  function canSaveSheet(group: BoardParts): boolean {
+  function getDelayTurnCount(group: BoardParts): number {
     const best = bestLayouts.get(group);
-    return fractions.get(group) !== 1 && !(best && hasFewestSheets(best));
-  }
-
-  async function waitForTurn(group: BoardParts): Promise<void> {
-    const hasLowPriority = !canSaveSheet(group) && groups.some(canSaveSheet);
-    const turnCount = hasLowPriority ? LOW_PRIORITY_TURN_COUNT : 1;
-    for (let turn = 0; turn < turnCount; turn++) {
-      lastTurn = lastTurn.then(yieldToEventLoop);
-      await lastTurn;
-    }
+    return best && hasFewestSheets(best) ? LOW_PRIORITY_DELAY_TURN_COUNT : 0;
   }
 
   function reportProgress(): void {
@@ -53,7 +45,7 @@ export function optimizeBoards(
       ...createLayoutInput(group, settings),
       ...searchOptions,
       simpleCuts: settings.simpleCuts,
-      yieldToEventLoop: () => waitForTurn(group),
+      yieldToEventLoop: () => waitForTurn(getDelayTurnCount(group)),
       onProgress({ layout, fraction }) {
         fractions.set(group, fraction);
         if (bestLayouts.get(group)?.layout !== layout) {

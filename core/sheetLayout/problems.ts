@@ -17,6 +17,8 @@ export interface OversizeProblem {
   sheetSize: SheetSize;
   usableSize: SheetSize;
   trimMm: number;
+  /** Whether every one of `parts` would fit an untrimmed sheet. */
+  fitsWithoutTrim: boolean;
   /** Whether every one of `parts` would fit if it could be turned across the grain. */
   fitsWithoutGrain: boolean;
 }
@@ -47,6 +49,7 @@ function findBoardProblems(group: BoardGroup, settings: RunSettings): RunProblem
       sheetSize: getSheetSize(settings, group.boardKey),
       usableSize: { sheetLengthMm: issue.usableLengthMm, sheetWidthMm: issue.usableWidthMm },
       trimMm: issue.trimMm,
+      fitsWithoutTrim: issue.parts.every((part) => part.fitsWithoutTrim),
       fitsWithoutGrain: issue.parts.every((part) => part.fitsWithoutGrainLock),
     };
   });

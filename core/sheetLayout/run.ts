@@ -50,8 +50,3 @@ export function isRunCurrent(run: OptimizeRun, cutList: CutList): boolean {
 export function hasFewestSheets({ layout }: Pick<BoardLayout, 'layout'>): boolean {
   return layout.sheetCount === layout.lowerBound;
 }
-
-/** "57%", with one decimal below 10: "0.5%". */
-export function formatWastePct(wastePct: number): string {
-  return `${Number(wastePct.toFixed(wastePct < 10 ? 1 : 0))}%`;
-}

@@ -1,5 +1,5 @@
 import { findPlanTemplate } from '../catalog';
-import { ceilToStep, getUnitSystem, isShorter, SIZE_STEP_MM } from '../construction';
+import { ceilToStep, getUnitSystem, SIZE_STEP_MM } from '../construction';
 import { createCutList, describeBoardMaterial } from '../cutList';
 import { getSheetLowerBound } from '../optimizer';
 import { findContentErrors, generateDesign, runDesignChecks } from '../project';
@@ -29,6 +29,7 @@ interface SheetSaving {
 }
 
 export interface Suggestion extends Reduction {
+  itemId: string;
   savings: SheetSaving[];
   /** The layout of the reduced plan, which proves `savings`. */
   run: OptimizeRun;
@@ -38,7 +39,6 @@ interface SuggestionSearch {
   content: ProjectContent;
   item: SceneItem;
   run: OptimizeRun;
-  unit: Unit;
   options: RunOptions;
 }
 
@@ -46,31 +46,26 @@ export function applyReduction(item: SceneItem, { key, valueMm }: Reduction): Sc
   return { ...item, params: { ...item.params, [key]: valueMm } };
 }
 
-/** Round values, smallest reduction first, until one is invalid or fails a further design check. */
-async function listReductions(
-  { content, item, unit, options }: SuggestionSearch,
-  key: Reduction['key'],
-): Promise<Reduction[]> {
+/** To round values, smallest reduction first. */
+function listReductions(item: SceneItem, key: Reduction['key'], unit: Unit): Reduction[] {
   const paramDef = findPlanTemplate(item.templateId)?.params.find((param) => param.key === key);
   if (!paramDef) return [];
-  const { settings } = content;
   const currentMm = item.params[key] ?? paramDef.default;
   const stepMm = SIZE_STEP_MM[getUnitSystem(unit)];
-  const knownCodes = new Set(runDesignChecks(item, settings).map(({ code }) => code));
-  const isSound = (reducedItem: SceneItem) =>
-    findContentErrors({ items: [reducedItem], settings }).length === 0 &&
-    runDesignChecks(reducedItem, settings).every(({ code }) => knownCodes.has(code));
+  return Array.from({ length: Math.floor(MAX_REDUCTION_MM / stepMm) }, (_, index) => {
+    const valueMm = normalizeMm(ceilToStep(currentMm, stepMm) - (index + 1) * stepMm);
+    return { key, valueMm, reductionMm: normalizeMm(currentMm - valueMm) };
+  });
+}
 
-  const reductions: Reduction[] = [];
-  while (!options.signal?.aborted) {
-    const valueMm = normalizeMm(ceilToStep(currentMm, stepMm) - (reductions.length + 1) * stepMm);
-    const reduction = { key, valueMm, reductionMm: normalizeMm(currentMm - valueMm) };
-    if (isShorter(MAX_REDUCTION_MM, reduction.reductionMm)) break;
-    if (!isSound(applyReduction(item, reduction))) break;
-    reductions.push(reduction);
-    await options.yieldToEventLoop();
-  }
-  return reductions;
+/** Whether the reduced plan can be built, and fails no design check that the plan now passes. */
+function isReductionAllowed({ content, item }: SuggestionSearch, reduction: Reduction): boolean {
+  const { settings } = content;
+  const reducedItem = applyReduction(item, reduction);
+  if (findContentErrors({ items: [reducedItem], settings }).length > 0) return false;
+  return runDesignChecks(reducedItem, settings).every((check) =>
+    runDesignChecks(item, settings).some(({ code }) => code === check.code),
+  );
 }
 
 /** The boards that need fewer sheets than in `run`. Empty if any board needs more. */
@@ -109,23 +104,28 @@ async function proveReduction(
   const boards = cutList.boards.flatMap((group) => layouts.get(getPartsFingerprint(group)) ?? []);
   const savings = findSavings(run, boards, ({ layout }) => layout.sheetCount);
   if (savings.length === 0) return null;
-  return { ...reduction, savings, run: createRun(cutList, settings, boards) };
+  return { ...reduction, itemId: item.id, savings, run: createRun(cutList, settings, boards) };
 }
 
-/** Tries the largest reduction, and bisects for the smallest when that one saves a sheet. */
+/** Tries the largest allowed reduction, and bisects for the smallest if that one saves a sheet. */
 async function findSmallestSaving(
   search: SuggestionSearch,
   reductions: readonly Reduction[],
 ): Promise<Suggestion | null> {
   let smallest: Suggestion | null = null;
   let candidates = reductions;
-  let candidate = candidates.at(-1);
-  while (candidate && !search.options.signal?.aborted) {
-    const suggestion = await proveReduction(search, candidate);
-    const index = candidates.indexOf(candidate);
-    smallest = suggestion ?? smallest;
-    candidates = suggestion ? candidates.slice(0, index) : candidates.slice(index + 1);
-    candidate = candidates[Math.floor(candidates.length / 2)];
+  while (!search.options.signal?.aborted) {
+    await search.options.yieldToEventLoop();
+    const index: number = smallest ? Math.floor(candidates.length / 2) : candidates.length - 1;
+    const candidate = candidates[index];
+    if (!candidate) break;
+    if (isReductionAllowed(search, candidate)) {
+      const suggestion = await proveReduction(search, candidate);
+      smallest = suggestion ?? smallest;
+      candidates = suggestion ? candidates.slice(0, index) : candidates.slice(index + 1);
+    } else {
+      candidates = candidates.filter((other) => other !== candidate);
+    }
   }
   return smallest;
 }
@@ -142,10 +142,10 @@ export async function findSuggestions(
 ): Promise<Suggestion[]> {
   const [item] = content.items;
   if (!item || content.items.length > 1) return [];
-  const search = { content, item, run, unit, options: { timeoutMs: TRIAL_TIMEOUT_MS, ...options } };
+  const search = { content, item, run, options: { timeoutMs: TRIAL_TIMEOUT_MS, ...options } };
   const suggestions: Suggestion[] = [];
   for (const key of DIMENSION_KEYS) {
-    const suggestion = await findSmallestSaving(search, await listReductions(search, key));
+    const suggestion = await findSmallestSaving(search, listReductions(item, key, unit));
     if (suggestion) suggestions.push(suggestion);
   }
   return suggestions.sort((first, second) => first.reductionMm - second.reductionMm);

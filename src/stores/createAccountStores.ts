@@ -17,6 +17,7 @@ import { createProjectActions, type ProjectActions } from './projects/projectAct
 import { removeOrphanedProjectData } from './projects/projectData';
 import { createProjectsStore, type ProjectsStore } from './projects/projectsStore';
 import { createQueryClient } from './queryClient';
+import { createRunsStore, type RunsStore } from './runs/runsStore';
 import { syncUser, type AccountSession } from './session/accountSession';
 
 /** Everything that belongs to one signed-in user. No other account can reach any of it. */
@@ -32,6 +33,7 @@ export interface AccountStores {
   projects: ProjectsStore;
   projectActions: ProjectActions;
   drafts: DraftsStore;
+  runs: RunsStore;
   /** Reads projects and drafts, then starts sync. A failure sets `loadStatus`; call it to retry. */
   loadData(): Promise<void>;
   /** Removes the user's records and photos from the device. */
@@ -108,6 +110,7 @@ export function createAccountStores(
     projects,
     projectActions: createProjectActions(services, projectServices, drafts),
     drafts,
+    runs: createRunsStore(services, getPersistedStore),
     loadData: () => loadQueue.enqueue(loadData),
     async eraseData() {
       photoQueue.deleteAllFiles();

@@ -1,5 +1,7 @@
+import { floorToStep, getUnitSystem, SIZE_STEP_MM } from '../../construction';
 import { CUT_PRECISION, formatCutSize, getBandedEdgeKeys } from '../../cutList';
 import { createElement, formatLine } from '../../drawing/svgMarkup';
+import type { SheetRectangle } from '../../optimizer';
 import { colors } from '../../theme';
 import type { EdgeKey, Unit } from '../../types';
 import { formatLengthValue, formatSizeValues } from '../../units';
@@ -79,6 +81,12 @@ function getPanelTexts({ part, quarterTurnCount }: DrawnPanel, unit: Unit): Pane
   };
 }
 
+/** Rounded down, so that an offcut never reads larger than it is. */
+function formatOffcutSize({ sizeXMm, sizeYMm }: SheetRectangle, unit: Unit): string {
+  const stepMm = SIZE_STEP_MM[getUnitSystem(unit)];
+  return formatSizeValues([floorToStep(sizeXMm, stepMm), floorToStep(sizeYMm, stepMm)], unit);
+}
+
 /** An `<svg>` in which one unit is one point. It has no ids, patterns, CSS or text of the user's. */
 export function drawSheet(sheet: RunSheet, options: SheetDrawingOptions): string {
   const { unit, minFontSize, fontFamily } = options;
@@ -99,7 +107,12 @@ export function drawSheet(sheet: RunSheet, options: SheetDrawingOptions): string
   const layers = [
     drawPath([formatBox(sheetBox)], { fill: colors.card }),
     drawPath(formatHatching(sheetBox), { stroke: colors.grabber, 'stroke-width': OUTLINE_WIDTH }),
-    drawPath(offcuts.map(projectRectangle).map(formatBox), { fill: colors.successTint }),
+    drawPath(offcuts.map(projectRectangle).map(formatBox), {
+      fill: colors.successTint,
+      stroke: colors.success,
+      'stroke-opacity': 0.4,
+      'stroke-width': OUTLINE_WIDTH,
+    }),
     drawPath([formatBox(insetBox(sheetBox, OUTLINE_WIDTH / 2))], {
       stroke: colors.fieldBorder,
       'stroke-width': OUTLINE_WIDTH,
@@ -109,6 +122,9 @@ export function drawSheet(sheet: RunSheet, options: SheetDrawingOptions): string
       stroke: colors.panelStroke,
       'stroke-width': OUTLINE_WIDTH,
     }),
+    ...panels
+      .filter(({ placementIndex }) => placementIndex === options.highlightedPlacementIndex)
+      .map(({ box }) => drawPanelHighlight(box)),
     drawPath(grainLines, {
       stroke: colors.panelStroke,
       'stroke-opacity': 0.25,
@@ -116,19 +132,15 @@ export function drawSheet(sheet: RunSheet, options: SheetDrawingOptions): string
       'stroke-dasharray': '26 5 11 7',
     }),
     drawPath(panels.flatMap(formatBands), { stroke: colors.accent, 'stroke-width': BAND_WIDTH }),
-    ...panels
-      .filter(({ placementIndex }) => placementIndex === options.highlightedPlacementIndex)
-      .map(({ box }) => drawPanelHighlight(box)),
     ...panels.map((panel) =>
       drawPanelLabels(getPanelTexts(panel, unit), panel.box, {
         minFontSize,
         padding: LABEL_PADDING,
       }),
     ),
-    ...offcuts.map((offcut) => {
-      const size = formatSizeValues([offcut.sizeXMm, offcut.sizeYMm], unit);
-      return drawOffcutLabel(size, projectRectangle(offcut), minFontSize);
-    }),
+    ...offcuts.map((offcut) =>
+      drawOffcutLabel(formatOffcutSize(offcut, unit), projectRectangle(offcut), minFontSize),
+    ),
     ...cuts
       .filter((_, cutIndex) => cutIndex === options.highlightedCutIndex)
       .map((cut) => drawCutHighlight(cut, projection)),

@@ -4,15 +4,13 @@ import type { Cut } from '../../optimizer';
 import { colors } from '../../theme';
 
 const HIGHLIGHT_WIDTH = 4;
-const TINT_OPACITY = 0.18;
 const VEIL_OPACITY = 0.75;
 
 export function drawPanelHighlight(box: DrawingBox): string {
   return drawPath([formatBox(box)], {
-    fill: colors.accent,
-    'fill-opacity': TINT_OPACITY,
-    stroke: colors.text,
-    'stroke-width': HIGHLIGHT_WIDTH / 2,
+    fill: colors.accentTint,
+    stroke: colors.accentDeep,
+    'stroke-width': 1,
   });
 }
 

@@ -1,0 +1,71 @@
+import { useState } from 'react';
+import { Keyboard } from 'react-native';
+
+import { isCutListComplete } from '@/components/cutList/CutListNotices';
+import { Button, useCommitFields } from '@/components/ui';
+import type { DraftCutList } from '@/hooks/useCutList';
+import { useCutProgress } from '@/hooks/useCutProgress';
+import { useLastRun } from '@/hooks/useLastRun';
+import { useRunSettings } from '@/hooks/useRunSettings';
+import { useStartRun } from '@/hooks/useStartRun';
+import { useToast } from '@/hooks/useToast';
+import { findRunProblems, listCutSteps, type RunSettings } from '@core/sheetLayout';
+
+import { RunDialog } from './RunDialog';
+
+interface RunButtonProps {
+  projectId: string;
+  project: DraftCutList;
+  label: string;
+}
+
+/** Starts a run with the remembered settings, or says why it cannot. */
+export function RunButton({ projectId, project, label }: RunButtonProps) {
+  const { cutList } = project;
+  const commitFields = useCommitFields();
+  const showToast = useToast();
+  const { getSettings, isLoaded } = useRunSettings();
+  const { run: lastRun } = useLastRun(projectId);
+  const { stepIndex } = useCutProgress(projectId);
+  const startRun = useStartRun(projectId);
+  const [pendingSettings, setPendingSettings] = useState<RunSettings | null>(null);
+
+  function confirmRun(settings: RunSettings) {
+    setPendingSettings(null);
+    void startRun(cutList, settings);
+  }
+
+  function requestRun(settings: RunSettings) {
+    const isPartlyCut = lastRun && stepIndex > 0 && stepIndex < listCutSteps(lastRun).length;
+    if (isPartlyCut || findRunProblems(cutList, settings).length > 0) setPendingSettings(settings);
+    else confirmRun(settings);
+  }
+
+  function handlePress() {
+    const areFieldsValid = commitFields();
+    Keyboard.dismiss();
+    if (areFieldsValid) requestRun(getSettings());
+    else showToast('Correct the size marked in red first.', 'danger');
+  }
+
+  return (
+    <>
+      <Button
+        label={label}
+        icon="cut-outline"
+        disabled={!isLoaded || !isCutListComplete(project)}
+        onPress={handlePress}
+      />
+      {pendingSettings && (
+        <RunDialog
+          cutList={cutList}
+          settings={pendingSettings}
+          completedCutCount={stepIndex}
+          onRetry={requestRun}
+          onConfirm={() => confirmRun(pendingSettings)}
+          onClose={() => setPendingSettings(null)}
+        />
+      )}
+    </>
+  );
+}

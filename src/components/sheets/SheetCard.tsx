@@ -1,0 +1,58 @@
+import { StyleSheet } from 'react-native';
+
+import { Card, Icon, ListRow, Touchable } from '@/components/ui';
+import { useLengthDisplay } from '@/hooks/useLengthDisplay';
+import { describeBoard } from '@core/cutList';
+import {
+  describeSheetNumber,
+  formatSheetSize,
+  hasFewestSheets,
+  type RunSheet,
+} from '@core/sheetLayout';
+import { spacing } from '@core/theme';
+
+import { SheetPicture } from './SheetPicture';
+
+export type RunStatus = 'searching' | 'current' | 'outOfDate';
+
+interface SheetCardProps {
+  sheet: RunSheet;
+  status: RunStatus;
+  showsSheetSize: boolean;
+  onPress: () => void;
+}
+
+export function SheetCard({ sheet, status, showsSheetSize, onPress }: SheetCardProps) {
+  const { boardLayout } = sheet;
+  const { unit } = useLengthDisplay();
+  const title = describeBoard(boardLayout.board, unit);
+  const facts = [describeSheetNumber(sheet)];
+  if (showsSheetSize) facts.push(formatSheetSize(boardLayout, unit));
+  if (status === 'outOfDate') facts.push('Out of date');
+  else if (hasFewestSheets(boardLayout)) facts.push('Fewest possible');
+
+  return (
+    <Touchable
+      aria-label={[title, ...facts].join(', ')}
+      aria-busy={status === 'searching'}
+      accessibilityHint="Opens the sheet full screen"
+      feedback="fade"
+      disabled={status === 'outOfDate'}
+      onPress={status === 'current' ? onPress : undefined}
+    >
+      <Card style={styles.card}>
+        <ListRow
+          flush
+          title={title}
+          subtitle={facts.join(' · ')}
+          trailing={status === 'current' && <Icon name="expand-outline" color="textSecondary" />}
+        />
+        <SheetPicture sheet={sheet} />
+      </Card>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.sm, paddingTop: spacing.md },
+});
