@@ -9,7 +9,13 @@ import {
   serializeProjectFile,
 } from '.';
 import { planTemplates } from '../catalog';
-import { createPlanProject, generateDesign, MAX_ITEM_COUNT, SCHEMA_VERSION } from '../project';
+import {
+  createPlanProject,
+  generateDesign,
+  MAX_ITEM_COUNT,
+  MAX_PART_OVERRIDE_COUNT,
+  SCHEMA_VERSION,
+} from '../project';
 import { UNITS } from '../types';
 
 const EXAMPLE_TEXT = readFileSync('docs/examples/base-cabinet.json', 'utf8');
@@ -142,7 +148,10 @@ describe('importProjectFile', () => {
 
   it('refuses a project above MAX_PROJECT_BYTES', async () => {
     const partOverrides = Object.fromEntries(
-      Array.from({ length: 80 }, (_, index) => [`part${index}`, { grainLocked: true }]),
+      Array.from({ length: MAX_PART_OVERRIDE_COUNT }, (_, index) => [
+        String(index).padEnd(60, 'x'),
+        { grainLocked: true },
+      ]),
     );
     expect(await getRefusalMessage(createRoomText(MAX_ITEM_COUNT, { partOverrides }))).toContain(
       'more than the 1 MB',

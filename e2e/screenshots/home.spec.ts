@@ -62,7 +62,7 @@ test('Home with projects', async ({ page, openApp, saveScreenshot }) => {
   await tapButton(page, 'Delete');
   await expect(page.getByText('Delete this project?')).toBeVisible();
   await saveScreenshot('home-delete');
-  await tapButton(page, 'Cancel');
+  await tapButton(page, 'Keep project');
 
   await tapButton(page, 'Options for Alder Street kitchen');
   await tapButton(page, 'Add a photo');
@@ -98,7 +98,7 @@ test('Home with projects that need attention', async ({ page, signIn, saveScreen
   await tapButton(page, 'Rename');
   await enterValue(page, 'Name', 'Landing chest');
   await expect(page.getByText('Not synced', { exact: true })).toBeVisible();
-  await expect(page.getByText('Conflict copy', { exact: true })).toBeVisible();
+  await expect(page.getByText('Conflict', { exact: true })).toBeVisible();
   await saveScreenshot('home-flags');
 
   await tapButton(page, 'Options for Oak chest (conflict copy)');

@@ -8,8 +8,10 @@ import { useRootNavigation } from './useRootNavigation';
 export function useOpenProject() {
   const navigation = useRootNavigation();
   return useCallback(
-    ({ id }: Pick<ProjectSummary, 'id' | 'content'>) =>
-      navigation.navigate('PlanEditor', { projectId: id }),
+    ({ id, content }: Pick<ProjectSummary, 'id' | 'content'>) =>
+      navigation.navigate(content.kind === 'build' ? 'BuildEditor' : 'PlanEditor', {
+        projectId: id,
+      }),
     [navigation],
   );
 }

@@ -116,10 +116,13 @@ describe('project cards', () => {
     expect(getCardLabels()).toEqual(['Vanity, Plan · Yesterday']);
   });
 
-  it('opens PlanEditor on press', async () => {
-    const app = await renderProject();
-    await pressButton('Vanity, Plan · Today');
-    expect(app.getRouteName()).toBe('PlanEditor');
+  it.each([
+    ['PlanEditor', createPlan()],
+    ['BuildEditor', createContent('Vanity')],
+  ])('opens %s for a project of that kind', async (routeName, content) => {
+    const app = await renderProject(content);
+    await pressButton(/^Vanity, /);
+    expect(app.getRouteName()).toBe(routeName);
   });
 
   it('marks a saved project that has unsaved changes', async () => {
@@ -268,20 +271,20 @@ describe('project menu', () => {
 
   it('deletes a project after confirmation', async () => {
     await renderProject();
-    await pressMenuButtons('Delete', 'Delete');
+    await pressMenuButtons('Delete', 'Delete project');
     expect(screen.getByText('No projects yet')).toBeOnTheScreen();
   });
 
   it('keeps a project when its deletion is cancelled', async () => {
     await renderProject();
-    await pressMenuButtons('Delete', 'Cancel');
+    await pressMenuButtons('Delete', 'Keep project');
     expect(getCardLabels()).toEqual(['Vanity, Plan · Today']);
   });
 
   it('shows a failed write and keeps the project', async () => {
     const app = await renderProject();
     app.services.storage.failingWrites = /projects/;
-    await pressMenuButtons('Delete', 'Delete');
+    await pressMenuButtons('Delete', 'Delete project');
     expect(screen.getByRole('alert')).toHaveTextContent(/Couldn't save/);
     expect(getProjects(app)).toHaveLength(1);
   });

@@ -4,6 +4,7 @@ import { EmptyProjectList } from '@/components/home/EmptyProjectList';
 import { HomeHeader } from '@/components/home/HomeHeader';
 import { HomeOverview } from '@/components/home/HomeOverview';
 import { ProjectMenu } from '@/components/home/menu/ProjectMenu';
+import { NoProjects } from '@/components/home/NoProjects';
 import { ProjectCard } from '@/components/home/ProjectCard';
 import { searchProjects } from '@/components/home/searchProjects';
 import { CardGrid, EmptyState, Screen } from '@/components/ui';
@@ -28,6 +29,8 @@ export function HomeScreen() {
     <Screen>
       <HomeHeader canSearch={hasProjects} query={query} onChangeQuery={setQuery} />
       <CardGrid
+        // The key makes a search start at the top of the list.
+        key={isSearching ? 'search' : 'recent'}
         data={matches}
         keyExtractor={(project) => project.id}
         renderCard={(project) => (
@@ -42,7 +45,9 @@ export function HomeScreen() {
               message="Check the spelling, or try another word from the name."
             />
           ) : (
-            <EmptyProjectList />
+            <EmptyProjectList>
+              <NoProjects />
+            </EmptyProjectList>
           )
         }
         refreshing={refresh.isRunning}

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Image } from 'expo-image';
 
 import {
   addItem,
@@ -32,10 +33,12 @@ jest.mock('expo-apple-authentication', () => ({
 const { email, password } = TEST_CREDENTIALS;
 
 /** Renders Sign in against a server that has the test account. */
-function renderSignIn() {
+async function renderSignIn() {
   const services = createTestServices();
   services.server.createAccount(TEST_CREDENTIALS);
-  return renderSignedOutApp(services);
+  const app = await renderSignedOutApp(services);
+  await screen.findByLabelText('Continue with Google');
+  return app;
 }
 
 async function submitForm(textByLabel, buttonName) {
@@ -214,6 +217,10 @@ describe('expired session', () => {
 });
 
 describe('Settings', () => {
+  beforeEach(() => {
+    jest.spyOn(Image, 'clearDiskCache').mockClear().mockResolvedValue(true);
+  });
+
   async function renderSettings() {
     const app = await renderSignedInApp({ projects: [createContent()] });
     await pressButton('Settings');
@@ -277,6 +284,13 @@ describe('Settings', () => {
     await submitForm({ Password: password }, 'Delete my account');
     await expectRoute(app, 'SignIn');
     await expect(addDevice(app)).rejects.toThrow('Wrong e-mail or password.');
+  });
+
+  it('clears cached photos when the account is deleted', async () => {
+    await renderSettings();
+    await pressButton('Delete account');
+    await submitForm({ Password: password }, 'Delete my account');
+    await waitFor(() => expect(Image.clearDiskCache).toHaveBeenCalledTimes(1));
   });
 
   it('keeps the account when the password is wrong', async () => {

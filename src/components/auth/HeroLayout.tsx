@@ -46,7 +46,7 @@ export function HeroLayout({
         style={{ marginTop: top }}
         contentContainerStyle={[styles.content, isTablet && { paddingBottom: bottom + gutter }]}
       >
-        <View style={[styles.hero, isTall && styles.tallHero, !isTablet && styles.growingHero]}>
+        <View style={[styles.hero, isTall && styles.tallHero]}>
           <View style={[styles.brand, !isTall && styles.brandRow]}>
             <View style={[styles.disc, { width: discSize, height: discSize }]}>
               <Logo size={discSize * 0.55} />
@@ -66,7 +66,11 @@ export function HeroLayout({
           )}
         </View>
         <View
-          style={isTablet ? styles.card : [styles.sheet, { paddingBottom: bottom + spacing.sm }]}
+          style={
+            isTablet
+              ? [styles.card, !isTall && styles.shortCard]
+              : [styles.sheet, { paddingBottom: bottom + spacing.sm }]
+          }
         >
           <Entrance style={styles.form}>
             <Text role="heading" variant="heading">
@@ -89,8 +93,7 @@ const styles = StyleSheet.create({
   screen: { flex: 1 },
   content: { flexGrow: 1, justifyContent: 'center' },
   hero: { alignItems: 'center', justifyContent: 'center', padding: spacing.md },
-  tallHero: { paddingBottom: spacing.xl },
-  growingHero: { flexGrow: 1, maxHeight: sizes.dialogWidth - sizes.heroTile },
+  tallHero: { paddingVertical: spacing.xl },
   brand: { alignItems: 'center', gap: spacing.sm },
   brandRow: { flexDirection: 'row' },
   disc: {
@@ -116,6 +119,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.card,
     boxShadow: shadows.floating,
   },
+  shortCard: { paddingTop: spacing.lg },
   form: { gap: spacing.md },
   backButton: { position: 'absolute', top: spacing.md },
 });

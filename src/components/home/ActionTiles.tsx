@@ -52,7 +52,6 @@ const styles = StyleSheet.create({
   tile: {
     alignItems: 'center',
     gap: spacing.sm,
-    paddingHorizontal: spacing.xs,
     paddingVertical: spacing.md,
     borderRadius: radii.card,
     backgroundColor: colors.card,

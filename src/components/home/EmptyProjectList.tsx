@@ -1,21 +1,18 @@
 import times from 'lodash/times';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button, EmptyState, Skeleton } from '@/components/ui';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useProjectActions, useProjects } from '@/hooks/useProjects';
-import { useRootNavigation } from '@/hooks/useRootNavigation';
 import { useSyncStatus } from '@/hooks/useSyncStatus';
 import { useWindowLayout } from '@/hooks/useWindowLayout';
 import { spacing } from '@core/theme';
 
-import { FurniturePicture } from './FurniturePicture';
-
 const SKELETON_ROW_COUNT = 2;
 
-/** Replaces the cards while there are none: loading, a failure or a new account. */
-export function EmptyProjectList() {
-  const navigation = useRootNavigation();
+/** Replaces the cards while there are none: skeletons, a load failure or else `children`. */
+export function EmptyProjectList({ children }: { children: ReactNode }) {
   const { loadStatus, reload } = useProjects();
   const { syncNow } = useProjectActions();
   const { status, lastSyncedAt } = useSyncStatus();
@@ -37,18 +34,7 @@ export function EmptyProjectList() {
       />
     );
   }
-  return (
-    <EmptyState
-      picture={<FurniturePicture />}
-      title="No projects yet"
-      message="Pick a plan, make it your size and get its cut list."
-    >
-      <Button
-        label="Browse the catalog"
-        onPress={() => navigation.navigate('Tabs', { screen: 'Catalog' })}
-      />
-    </EmptyState>
-  );
+  return children;
 }
 
 function LoadFailure({ message, onRetry }: { message: string; onRetry: () => Promise<void> }) {

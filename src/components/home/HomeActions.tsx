@@ -2,12 +2,14 @@ import { Notice } from '@/components/ui';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useImportProject } from '@/hooks/useImportProject';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
+import { useStartRoom } from '@/hooks/useStartRoom';
 
 import { ActionTiles, type TileAction } from './ActionTiles';
 
 /** The ways to start a project. */
 export function HomeActions() {
   const navigation = useRootNavigation();
+  const startRoom = useStartRoom();
   const projectImport = useAsyncAction(useImportProject());
   const actions: TileAction[] = [
     {
@@ -16,6 +18,13 @@ export function HomeActions() {
       icon: 'add',
       tone: 'accent',
       onPress: () => navigation.navigate('Tabs', { screen: 'Catalog' }),
+    },
+    {
+      label: 'Build a room',
+      description: 'Combine plans',
+      icon: 'cube',
+      tone: 'warning',
+      onPress: startRoom,
     },
     {
       label: 'Import',

@@ -35,7 +35,7 @@ export function useProjectFlags(project: ProjectSummary): ProjectFlag[] {
   }
   if (conflictSourceId !== null) {
     flags.push({
-      badge: { label: 'Conflict copy', tone: 'warning' },
+      badge: { label: 'Conflict', tone: 'warning' },
       explanation: describeConflictCopy(conflictSourceName),
     });
   }

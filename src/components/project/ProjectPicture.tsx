@@ -2,24 +2,15 @@ import { Image } from 'expo-image';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { DesignPicture } from '@/components/drawing';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import type { ImageSource } from '@/services/api/accountApi';
-import { generateDesign } from '@core/project';
-import type { Design, ProjectContent } from '@core/types';
+import type { ProjectContent } from '@core/types';
+
+import { ProjectDrawing } from './ProjectDrawing';
 
 interface ProjectPictureProps {
   content: ProjectContent;
   photoSource?: ImageSource | null;
-}
-
-/** `DesignPicture` caches by the identity of its design, and a list recycles its cells. */
-const designCache = new WeakMap<ProjectContent, Design>();
-
-function getDesign(content: ProjectContent): Design {
-  const design = designCache.get(content) ?? generateDesign(content);
-  designCache.set(content, design);
-  return design;
 }
 
 /** Fills its parent with the project's photo, or with a drawing if no photo can be loaded. */
@@ -29,7 +20,7 @@ export function ProjectPicture({ content, photoSource }: ProjectPictureProps) {
   const [failedLoadKey, setFailedLoadKey] = useState<string>();
 
   if (!photoSource || loadKey === failedLoadKey) {
-    return <DesignPicture design={getDesign(content)} />;
+    return <ProjectDrawing content={content} />;
   }
   return (
     <Image

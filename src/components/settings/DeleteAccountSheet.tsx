@@ -3,10 +3,12 @@ import * as z from 'zod';
 import { PasswordField } from '@/components/form';
 import { Button, ModalSheet, Notice, Text } from '@/components/ui';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
-import { useSession, useUser } from '@/hooks/useSession';
+import { useUser } from '@/hooks/useSession';
 import { useValidatedForm } from '@/hooks/useValidatedForm';
 import { useServices } from '@/stores/StoresProvider';
 import { IDENTITY_PROVIDER_NAMES, passwordSchema, type IdentityProvider } from '@core/accounts';
+
+import { useDeleteAccount } from './useDeleteAccount';
 
 const confirmationSchema = z.object({ password: passwordSchema });
 const CONFIRM_LABEL = 'Delete my account';
@@ -16,8 +18,8 @@ export function DeleteAccountSheet({ onClose }: { onClose: () => void }) {
   return (
     <ModalSheet title="Delete your account?" subtitle={email} onClose={onClose}>
       <Text color="textSecondary">
-        All your projects and photos will be deleted for good. Export any project that you want to
-        keep first.
+        All your projects and photos will be deleted for good. Export the ones you want to keep
+        before you go on.
       </Text>
       {signInMethod === 'password' ? (
         <PasswordConfirmation />
@@ -30,7 +32,7 @@ export function DeleteAccountSheet({ onClose }: { onClose: () => void }) {
 }
 
 function PasswordConfirmation() {
-  const deleteAccount = useSession((session) => session.deleteAccount);
+  const deleteAccount = useDeleteAccount();
   const form = useValidatedForm(confirmationSchema, { password: '' }, deleteAccount);
   return (
     <>
@@ -48,7 +50,7 @@ function PasswordConfirmation() {
 
 function PlatformConfirmation({ provider }: { provider: IdentityProvider }) {
   const { platformSignIn } = useServices();
-  const deleteAccount = useSession((session) => session.deleteAccount);
+  const deleteAccount = useDeleteAccount();
   const deletion = useAsyncAction(async () => {
     const credential = await platformSignIn.requestCredential(provider);
     if (credential) await deleteAccount({ platform: credential });

@@ -1,11 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 
-import { ListGroup, ListRow, SegmentedControl, SwitchRow } from '@/components/ui';
+import { ListGroup, ListRow, SegmentedControl, SwitchRow, UNIT_OPTIONS } from '@/components/ui';
 import { usePreferences } from '@/hooks/usePreferences';
 import { spacing } from '@core/theme';
-import { UNITS, type Unit } from '@core/types';
-
-const UNIT_OPTIONS = UNITS.map((unit) => ({ value: unit, label: unit }));
+import type { Unit } from '@core/types';
 
 const FINE_PRECISION_HINTS: Record<Unit, string> = {
   mm: 'Part sizes to 0.1 mm, not 1 mm',

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Card, Text } from '@/components/ui';
 import { useUser } from '@/hooks/useSession';
+import { useWindowLayout } from '@/hooks/useWindowLayout';
 import { IDENTITY_PROVIDER_NAMES } from '@core/accounts';
 import { colors, radii, sizes, spacing } from '@core/theme';
 
@@ -10,8 +11,9 @@ const METHOD_NAMES = { ...IDENTITY_PROVIDER_NAMES, password: 'E-mail' };
 
 export function ProfileCard() {
   const { email, signInMethod, createdAt } = useUser();
+  const { isCompact } = useWindowLayout();
   return (
-    <Card style={styles.card}>
+    <Card style={!isCompact && styles.row}>
       <View aria-hidden style={styles.avatar}>
         <Text variant="heading" color="onAccent" maxFontSizeMultiplier={1}>
           {email.charAt(0).toUpperCase()}
@@ -28,7 +30,7 @@ export function ProfileCard() {
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  row: { flexDirection: 'row', alignItems: 'center' },
   avatar: {
     width: sizes.button,
     height: sizes.button,
@@ -37,5 +39,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.round,
     backgroundColor: colors.accent,
   },
-  details: { flex: 1 },
+  details: { flexShrink: 1 },
 });

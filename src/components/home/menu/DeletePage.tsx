@@ -1,4 +1,4 @@
-import { Button, ButtonRow, Notice, Text } from '@/components/ui';
+import { Button, Notice, Text } from '@/components/ui';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useProjectActions } from '@/hooks/useProjects';
 import { useToast } from '@/hooks/useToast';
@@ -19,10 +19,14 @@ export function DeletePage({ project, onClose }: MenuPageProps) {
         {`“${project.content.name}” will be deleted from all your devices. This can't be undone.`}
       </Text>
       {deletion.error && <Notice tone="danger" message={deletion.error} />}
-      <ButtonRow>
-        <Button label="Cancel" variant="neutral" onPress={onClose} />
-        <Button label="Delete" variant="danger" busy={deletion.isRunning} onPress={deletion.run} />
-      </ButtonRow>
+      <Button
+        label="Delete project"
+        variant="danger"
+        busy={deletion.isRunning}
+        onPress={deletion.run}
+      />
+      {/* This button lies where the menu's Delete row was, so a double tap deletes nothing. */}
+      <Button label="Keep project" variant="neutral" onPress={onClose} />
     </>
   );
 }

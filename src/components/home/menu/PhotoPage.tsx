@@ -6,6 +6,7 @@ import { Button, Notice } from '@/components/ui';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useProjectActions } from '@/hooks/useProjects';
+import { useWindowLayout } from '@/hooks/useWindowLayout';
 import type { PhotoSource } from '@/services/pickers/pickers';
 import { useServices } from '@/stores/StoresProvider';
 import { colors, radii } from '@core/theme';
@@ -21,6 +22,7 @@ export function PhotoPage({ project, onClose }: MenuPageProps) {
   const { id, content, photoSource } = project;
   const { pickers } = useServices();
   const { setPhoto } = useProjectActions();
+  const { height } = useWindowLayout();
   const isOnline = useIsOnline();
   const [isCameraDenied, setIsCameraDenied] = useState(false);
 
@@ -37,7 +39,7 @@ export function PhotoPage({ project, onClose }: MenuPageProps) {
 
   return (
     <>
-      <View style={styles.picture}>
+      <View style={[styles.picture, { height: height / 4 }]}>
         <ProjectPicture content={content} photoSource={photoSource} />
       </View>
       {!isOnline && (
@@ -84,7 +86,6 @@ export function PhotoPage({ project, onClose }: MenuPageProps) {
 const styles = StyleSheet.create({
   picture: {
     alignSelf: 'center',
-    width: '60%',
     aspectRatio: 1.14,
     overflow: 'hidden',
     borderRadius: radii.control,
