@@ -1,6 +1,16 @@
-import { enterValue, openTab, tapButton } from '../support/controls';
+import { getPlanTemplate } from '../../core/catalog';
+import { createPlanProject } from '../../core/project';
+import { enterValue, openCard, openTab, tapButton } from '../support/controls';
 import { chooseOption, openPlan, tapSwitch } from '../support/editor';
 import { expect, test } from '../support/fixtures';
+
+function createCabinet(name, itemFields) {
+  const content = createPlanProject(getPlanTemplate('base-cabinet'), {
+    itemId: 'item',
+    unit: 'mm',
+  });
+  return { ...content, name, items: [{ ...content.items[0], ...itemFields }] };
+}
 
 test('catalog', async ({ page, signIn, saveScreenshot }) => {
   await signIn();
@@ -112,4 +122,28 @@ test('editor views', async ({ page, signIn, saveScreenshot }) => {
   await tapButton(page, 'Hide controls');
   await expect(page.getByRole('button', { name: 'Show controls' })).toBeVisible();
   await saveScreenshot('editor-sheet-collapsed');
+});
+
+test('editor project states', async ({ page, signIn, saveScreenshot }) => {
+  await signIn({
+    projects: [
+      createCabinet('Hall cupboard', { params: { widthMm: 100 } }),
+      createCabinet('Newer cabinet', { generatorVersion: 99 }),
+      createCabinet('Corner unit', { templateId: 'future-plan' }),
+    ],
+  });
+
+  await openCard(page, 'Newer cabinet');
+  await expect(page.getByText(/Update the app to change it/)).toBeVisible();
+  await saveScreenshot('editor-read-only');
+  await tapButton(page, 'Back');
+
+  await openCard(page, 'Corner unit');
+  await expect(page.getByText('Update to open this project')).toBeVisible();
+  await saveScreenshot('editor-unknown-plan');
+  await tapButton(page, 'Back');
+
+  await openCard(page, 'Hall cupboard');
+  await expect(page.getByText(/can't be built/)).toBeVisible();
+  await saveScreenshot('editor-unbuildable');
 });

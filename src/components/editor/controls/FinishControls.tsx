@@ -2,10 +2,11 @@ import { SegmentedControl } from '@/components/ui';
 import { useDraftActions } from '@/hooks/useDraft';
 import type { Appearance } from '@core/catalog';
 import { generateItemModel } from '@core/project';
+import { updateItem } from '@core/sceneEditor';
 import { finishes, materialNames } from '@core/theme';
 import { MATERIALS, type PartRole } from '@core/types';
 
-import { updateItem, useEditedItem, type ItemIds } from './editedItem';
+import { useEditedItem, type ItemIds } from './editedItem';
 import { FinishPicker } from './FinishPicker';
 import { PaneSection } from '../layout/PaneSection';
 

@@ -1,6 +1,8 @@
 import { useDraftActions } from '@/hooks/useDraft';
+import { updateItem } from '@core/sceneEditor';
+import type { SceneItem } from '@core/types';
 
-import { updateItem, type ItemIds, type ItemUpdate } from './editedItem';
+import type { ItemIds } from './editedItem';
 
 /**
  * Returns the function that commits every change of an item's params: a typed value, a finished
@@ -8,6 +10,6 @@ import { updateItem, type ItemIds, type ItemUpdate } from './editedItem';
  */
 export function useCommitParamEdit({ projectId, itemId }: ItemIds) {
   const { edit } = useDraftActions(projectId);
-  return (update: ItemUpdate, mergeKey?: string): void =>
+  return (update: (item: SceneItem) => SceneItem, mergeKey?: string): void =>
     edit((content) => updateItem(content, itemId, update), { mergeKey });
 }

@@ -6,10 +6,11 @@ import { useDraftActions } from '@/hooks/useDraft';
 import { useLengthDisplay } from '@/hooks/useLengthDisplay';
 import { useServices } from '@/stores/StoresProvider';
 import { describeParamError, type ParamError } from '@core/catalog';
+import { findItem, updateItem } from '@core/sceneEditor';
 import type { ParamDef, PlanParams, SceneItem } from '@core/types';
 import { normalizeMm } from '@core/units';
 
-import { findItem, updateItem, type ItemIds } from './editedItem';
+import type { ItemIds } from './editedItem';
 import {
   findLastValidValue,
   findValueError,

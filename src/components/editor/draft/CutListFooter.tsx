@@ -1,17 +1,31 @@
+import { useDeferredValue, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button, LIMITED_FONT_SCALE, Text } from '@/components/ui';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
+import { useRunSettings } from '@/hooks/useRunSettings';
 import { formatCount, type CutList } from '@core/cutList';
+import { estimateSheetCount } from '@core/sheetLayout';
 import { spacing } from '@core/theme';
 
 import { useValidateFields } from './useValidateFields';
+
+/** Computed after the frame that shows `cutList`, and empty until the first result. */
+function useSheetEstimateText(cutList: CutList): string {
+  const { settings } = useRunSettings();
+  const deferredCutList = useDeferredValue<CutList | null>(cutList, null);
+  return useMemo(() => {
+    if (!deferredCutList) return '';
+    const sheetCount = estimateSheetCount(deferredCutList, settings);
+    return sheetCount === null ? 'No sheet estimate' : `About ${formatCount(sheetCount, 'sheet')}`;
+  }, [deferredCutList, settings]);
+}
 
 /** The part count, an estimate of sheets, and the button that opens the cut list. */
 export function CutListFooter({ projectId, cutList }: { projectId: string; cutList: CutList }) {
   const navigation = useRootNavigation();
   const validateFields = useValidateFields();
-  const estimate = '';
+  const estimate = useSheetEstimateText(cutList);
 
   function openCutList() {
     if (validateFields()) navigation.navigate('CutList', { projectId });

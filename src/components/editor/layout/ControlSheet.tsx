@@ -39,11 +39,13 @@ export function ControlSheet({
   toolbar,
   onInsetChange,
   footer,
+  prefersCollapsed = false,
   ...bodySlots
 }: ControlSheetProps) {
   const { height: windowHeight, fontScale } = useWindowLayout();
   const sheetRef = useRef<BottomSheet>(null);
-  const [index, setIndex] = useState<number>(SHEET_INDEX.medium);
+  const [initialIndex] = useState(prefersCollapsed ? SHEET_INDEX.collapsed : SHEET_INDEX.medium);
+  const [index, setIndex] = useState<number>(initialIndex);
   const [footerHeight, setFooterHeight] = useState<number>(sizes.button);
   const [areaHeight, setAreaHeight] = useState(windowHeight - top - footerHeight);
 
@@ -53,14 +55,20 @@ export function ControlSheet({
   const inset = footerHeight + (heights[index] ?? mediumHeight) + (isExpanded ? 0 : TOOLBAR_HEIGHT);
   useLayoutEffect(() => onInsetChange(inset), [inset, onInsetChange]);
 
+  function handleIndexChange(newIndex: number) {
+    // The index is -1 while the keyboard holds the sheet away from its snap points.
+    if (newIndex >= 0) setIndex(newIndex);
+  }
+
   const restoreSheet = () => sheetRef.current?.snapToIndex(SHEET_INDEX.medium);
   useBackButton(isExpanded, restoreSheet);
   const revealContent = useEffectEvent(() => {
-    if (index === SHEET_INDEX.collapsed) restoreSheet();
+    if (prefersCollapsed) sheetRef.current?.snapToIndex(SHEET_INDEX.collapsed);
+    else if (index === SHEET_INDEX.collapsed) restoreSheet();
   });
-  useEffect(() => revealContent(), [bodySlots.contentKey]);
+  useEffect(() => revealContent(), [bodySlots.contentKey, prefersCollapsed]);
 
-  const sheetTop = useSharedValue(areaHeight - mediumHeight);
+  const sheetTop = useSharedValue(areaHeight - heights[initialIndex]);
   const visibleHeightStyle = useAnimatedStyle(() => ({
     height: Math.max(areaHeight - sheetTop.get(), mediumHeight),
   }));
@@ -81,10 +89,11 @@ export function ControlSheet({
         <Animated.View style={[styles.toolbar, toolbarStyle]}>{toolbar}</Animated.View>
         <BottomSheet
           ref={sheetRef}
-          index={SHEET_INDEX.medium}
+          index={initialIndex}
           snapPoints={heights}
           animatedPosition={sheetTop}
-          onChange={setIndex}
+          onAnimate={(_fromIndex, toIndex) => handleIndexChange(toIndex)}
+          onChange={handleIndexChange}
           animateOnMount={false}
           enableDynamicSizing={false}
           enableOverDrag={false}

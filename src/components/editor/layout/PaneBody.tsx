@@ -11,6 +11,8 @@ export interface PaneSlots {
   paneHeader: ReactNode;
   /** Identifies `children`. A new key scrolls to the top and raises a collapsed sheet. */
   contentKey: string;
+  /** For content that needs only `paneHeader` in view: the sheet collapses to show it. */
+  prefersCollapsed?: boolean;
   children: ReactNode;
   footer: ReactNode;
 }
