@@ -4,6 +4,7 @@ import { emulateFontScale } from './emulateFontScale';
 import { patchReactNativeWeb } from './patchReactNativeWeb';
 import { createPreviewConnectivity } from './previewConnectivity';
 import { previewFiles } from './previewFiles';
+import { previewLinkSharing } from './previewLinkSharing';
 import { previewPhotoFiles } from './previewPhotoFiles';
 import { previewPickers } from './previewPickers';
 import { previewTokenStorage } from './previewTokenStorage';
@@ -15,6 +16,7 @@ export function startPreview(): Partial<Services> {
   return {
     tokenStorage: previewTokenStorage,
     photoFiles: previewPhotoFiles,
+    linkSharing: previewLinkSharing,
     pickers: previewPickers,
     files: previewFiles,
     connectivity: createPreviewConnectivity(),

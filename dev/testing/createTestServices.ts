@@ -13,6 +13,7 @@ import { createFakePlatformSignIn } from '../fakePlatformSignIn';
 import { createMemoryServer, type MemoryServer } from '../memoryServer';
 import { createManualClock } from './manualClock';
 import { createMemoryFiles } from './memoryFiles';
+import { createMemoryLinkSharing } from './memoryLinkSharing';
 import {
   createMemoryPhotoFiles,
   createMemoryStorage,
@@ -57,6 +58,7 @@ export function createTestServices(options: { server?: MemoryServer } = {}) {
     storage: createMemoryStorage(),
     tokenStorage: createMemoryTokenStorage(),
     photoFiles: createMemoryPhotoFiles(),
+    linkSharing: createMemoryLinkSharing(),
     scheduler: createManualScheduler(),
     platformSignIn: createFakePlatformSignIn('ios'),
     pickers: createMemoryPickers(),

@@ -8,6 +8,7 @@ import {
 import { systemClock } from './device/systemClock';
 import { phoneFiles } from './files/phoneFiles';
 import { phoneHaptics } from './haptics/phoneHaptics';
+import { phoneLinkSharing } from './linkSharing/phoneLinkSharing';
 import { phonePhotoFiles } from './photos/phonePhotoFiles';
 import { phonePickers } from './pickers/phonePickers';
 import { systemScheduler } from './scheduler/systemScheduler';
@@ -30,6 +31,7 @@ export function createPhoneServices({ apiUrl }: { apiUrl: string }) {
     locale: getPhoneLocale(),
     createId: createRandomId,
     haptics: phoneHaptics,
+    linkSharing: phoneLinkSharing,
     scheduler: systemScheduler,
     pickers: phonePickers,
     files: phoneFiles,

@@ -3,6 +3,7 @@ import type { CrashReporter } from './crashReporter/crashReporter';
 import type { AppLifecycle, Clock, Connectivity, DeviceLocale } from './device/device';
 import type { Files } from './files/files';
 import type { Haptics } from './haptics/haptics';
+import type { LinkSharing } from './linkSharing/linkSharing';
 import type { PhotoFiles } from './photos/photoFiles';
 import type { Pickers } from './pickers/pickers';
 import type { PlatformSignIn } from './platformSignIn/platformSignIn';
@@ -25,6 +26,7 @@ export interface Services {
   createId: () => string;
   crashReporter: CrashReporter;
   haptics: Haptics;
+  linkSharing: LinkSharing;
   scheduler: Scheduler;
   platformSignIn: PlatformSignIn;
   pickers: Pickers;
