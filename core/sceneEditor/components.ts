@@ -1,0 +1,175 @@
+import {
+  DEFAULT_THICKNESS_MM,
+  defineFigure,
+  getUnitSystem,
+  LEG_HEIGHT_MM,
+  type Figure,
+} from '../construction';
+import { getIntervalSize, ORIGIN, type Region } from '../geometry';
+import { createCustomBoxItem } from '../project';
+import type { ComponentKind, ProjectContent, SceneItem, Unit } from '../types';
+import { normalizeMm } from '../units';
+import {
+  fitEndPanel,
+  fitFiller,
+  fitPlinth,
+  fitWorktop,
+  type FitComponent,
+} from './fittedComponents';
+import { containsInterval, getItemRegion, mapAxes, translateItem } from './itemBox';
+import { appendItems, replaceItems, type AddContext } from './itemEdits';
+import { findAnchor, placeItem } from './placement';
+import { spansRun } from './runs';
+import { moveBoxEnds } from './updateItem';
+
+/** The furthest that the end of a worktop or a plinth moves to meet another in a corner. */
+const MAX_CORNER_OFFSET_MM = 100;
+
+const MODULE_MM = defineFigure(600, 24);
+const CARCASS_HEIGHT_MM = defineFigure(720, 28.5);
+const BASE_HEIGHT_MM = defineFigure(870, 34.5);
+const BASE_DEPTH_MM = defineFigure(578, 23.75);
+const STRIP_LENGTH_MM = defineFigure(1200, 48);
+
+export interface ComponentPreset {
+  name: string;
+  kind: ComponentKind;
+  /** Width, height and depth, where no cabinet decides them. */
+  size: [Figure, Figure, Figure];
+  mountingHeightMm?: Figure;
+  fit?: FitComponent;
+}
+
+export const componentPresets = {
+  worktop: {
+    name: 'Worktop',
+    kind: 'worktop',
+    size: [STRIP_LENGTH_MM, defineFigure(38, 1.5), defineFigure(600, 25)],
+    mountingHeightMm: BASE_HEIGHT_MM,
+    fit: fitWorktop,
+  },
+  plinth: {
+    name: 'Plinth',
+    kind: 'plinth',
+    size: [STRIP_LENGTH_MM, LEG_HEIGHT_MM, DEFAULT_THICKNESS_MM],
+    fit: fitPlinth,
+  },
+  endPanel: {
+    name: 'End panel',
+    kind: 'endPanel',
+    size: [DEFAULT_THICKNESS_MM, BASE_HEIGHT_MM, BASE_DEPTH_MM],
+    fit: fitEndPanel,
+  },
+  filler: {
+    name: 'Filler',
+    kind: 'filler',
+    size: [defineFigure(50, 2), CARCASS_HEIGHT_MM, DEFAULT_THICKNESS_MM],
+    fit: fitFiller,
+  },
+  panel: {
+    name: 'Panel',
+    kind: 'panel',
+    size: [MODULE_MM, CARCASS_HEIGHT_MM, DEFAULT_THICKNESS_MM],
+  },
+  shelf: {
+    name: 'Shelf',
+    kind: 'shelf',
+    size: [MODULE_MM, DEFAULT_THICKNESS_MM, defineFigure(250, 10)],
+    mountingHeightMm: defineFigure(1430, 54),
+  },
+  fridge: {
+    name: 'Fridge',
+    kind: 'appliance',
+    size: [defineFigure(600, 30), defineFigure(1850, 68), defineFigure(650, 30)],
+  },
+  cooker: {
+    name: 'Cooker',
+    kind: 'appliance',
+    size: [defineFigure(600, 30), defineFigure(908, 36), defineFigure(600, 25)],
+  },
+  dishwasher: {
+    name: 'Dishwasher',
+    kind: 'appliance',
+    size: [MODULE_MM, BASE_HEIGHT_MM, BASE_DEPTH_MM],
+  },
+} satisfies Record<string, ComponentPreset>;
+
+/** The component at its default size and height. */
+export function createComponentItem(preset: ComponentPreset, id: string, unit: Unit): SceneItem {
+  const system = getUnitSystem(unit);
+  const [w, h, d] = preset.size;
+  return createCustomBoxItem({
+    id,
+    name: preset.name,
+    componentKind: preset.kind,
+    customBox: { w: w[system], h: h[system], d: d[system] },
+    position: { ...ORIGIN, y: preset.mountingHeightMm?.[system] ?? 0 },
+    finishId: 'oak',
+  });
+}
+
+function fitItemToRegion(item: SceneItem, region: Region, cabinet: SceneItem): SceneItem {
+  const { x, y, z } = mapAxes((axis) => normalizeMm(getIntervalSize(region[axis])));
+  const { rotationY, frontMaterial, frontFinishId } = cabinet;
+  const board =
+    item.componentKind === 'worktop' ? {} : { material: frontMaterial, finishId: frontFinishId };
+  const fitted = {
+    ...item,
+    ...board,
+    customBox: { w: x, h: y, d: z },
+    position: ORIGIN,
+    rotationY,
+  };
+  return translateItem(
+    fitted,
+    mapAxes((axis) => region[axis].start),
+    rotationY,
+  );
+}
+
+/** Moves an end of `item` onto the face of a piece that passes it at a right angle. */
+function joinCorner(content: ProjectContent, item: SceneItem, other: SceneItem): SceneItem {
+  if (Math.abs(item.rotationY - other.rotationY) % 180 !== 90) return item;
+  const { x, y, z } = getItemRegion(content, item, item.rotationY);
+  const crossing = getItemRegion(content, other, item.rotationY);
+  if (!containsInterval(crossing.z, z) || crossing.y.start !== y.start) return item;
+  const limitOffset = (offsetMm: number) =>
+    Math.abs(offsetMm) <= MAX_CORNER_OFFSET_MM ? offsetMm : 0;
+  return moveBoxEnds(
+    item,
+    limitOffset(crossing.x.end - x.start),
+    limitOffset(crossing.x.start - x.end),
+  );
+}
+
+function appendJoinedPieces(content: ProjectContent, pieces: SceneItem[], kind: ComponentKind) {
+  const existingPieces = content.items.filter(
+    (item) => spansRun(item) && item.componentKind === kind,
+  );
+  const joinPieces = (items: SceneItem[], others: SceneItem[]) =>
+    items.map((item) => others.reduce((joined, other) => joinCorner(content, joined, other), item));
+  const joinedContent = replaceItems(content, joinPieces(existingPieces, pieces));
+  return appendItems(joinedContent, joinPieces(pieces, existingPieces));
+}
+
+/**
+ * Fits the component to the selected cabinet, or else to the newest one that can take it. With no
+ * such cabinet it has its default size.
+ */
+export function addComponent(context: AddContext, preset: ComponentPreset): ProjectContent {
+  const { content, selectedId, unit, createId } = context;
+  const item = createComponentItem(preset, createId(), unit);
+  const cabinets = content.items.filter(({ templateId }) => templateId !== null).reverse();
+  const selectedCabinets = cabinets.filter(({ id }) => id === selectedId);
+
+  if (preset.fit && item.customBox) {
+    const system = getUnitSystem(unit);
+    for (const cabinet of [...selectedCabinets, ...cabinets]) {
+      const pieces = preset
+        .fit({ content, cabinet, defaultBox: item.customBox, system })
+        .map((region) => fitItemToRegion({ ...item, id: createId() }, region, cabinet));
+      if (pieces.length > 0) return appendJoinedPieces(content, pieces, preset.kind);
+    }
+  }
+  return appendItems(content, [placeItem(content, item, findAnchor(content, selectedId))]);
+}

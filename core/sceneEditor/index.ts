@@ -1,0 +1,15 @@
+export * from './components';
+export * from './exampleKitchen';
+export { getItemRegion } from './itemBox';
+export * from './itemEdits';
+export { findOverlappingIds } from './overlaps';
+export { placeAgainstWall } from './placement';
+export { createRoomProject, getDefaultRoom, setRoom, WALLS, type Wall } from './room';
+export * from './tools/applyToolEvent';
+export type { Guide } from './tools/guides';
+export { getDefaultPieceBox, type PieceOptions } from './tools/piece';
+export { FINGER_RADIUS, HOLD_DURATION_MS, type PointerView } from './tools/pointer';
+export * from './tools/preview';
+export * from './tools/toolState';
+export * from './transforms';
+export { updateItem } from './updateItem';

@@ -1,0 +1,57 @@
+import type { Region } from '../geometry';
+import type { ProjectContent, SceneItem } from '../types';
+import { areLengthsEqual, areRegionsFacing, getItemRegion } from './itemBox';
+
+/** Makes a worktop that rests on a cabinet count as facing it. */
+export const CONTACT_MARGIN_MM = 1;
+
+/** An item with its region in the frame of its run. */
+export interface RunMember {
+  item: SceneItem;
+  region: Region;
+}
+
+/** Worktops and plinths lie along a run and are not members of it. */
+export function spansRun({ componentKind }: SceneItem): boolean {
+  return componentKind === 'worktop' || componentKind === 'plinth';
+}
+
+/** `item` and those that stand side by side with it and face the same way, from left to right. */
+export function findRun(
+  content: ProjectContent,
+  item: SceneItem,
+  isEligible: (member: RunMember) => boolean = () => true,
+): RunMember[] {
+  const createMember = (member: SceneItem) => ({
+    item: member,
+    region: getItemRegion(content, member, item.rotationY),
+  });
+  const candidates = new Set(
+    content.items
+      .filter((other) => other.id !== item.id && other.rotationY === item.rotationY)
+      .filter((other) => !spansRun(other))
+      .map(createMember)
+      .filter(isEligible),
+  );
+  const first = createMember(item);
+
+  function findNeighbors(member: RunMember, side: 'start' | 'end'): RunMember[] {
+    const oppositeSide = side === 'start' ? 'end' : 'start';
+    const neighbor = [...candidates].find(
+      ({ region }) =>
+        areLengthsEqual(region.x[oppositeSide], member.region.x[side]) &&
+        areRegionsFacing(region, first.region, 'x'),
+    );
+    if (!neighbor) return [];
+    candidates.delete(neighbor);
+    return [neighbor, ...findNeighbors(neighbor, side)];
+  }
+  return [...findNeighbors(first, 'start').reverse(), first, ...findNeighbors(first, 'end')];
+}
+
+export function getRunInterval(members: readonly RunMember[], axis: keyof Region) {
+  return {
+    start: Math.min(...members.map(({ region }) => region[axis].start)),
+    end: Math.max(...members.map(({ region }) => region[axis].end)),
+  };
+}

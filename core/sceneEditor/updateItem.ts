@@ -1,0 +1,78 @@
+import { isShorter } from '../construction';
+import type { ProjectContent, SceneItem } from '../types';
+import { normalizeMm } from '../units';
+import { measureGaps } from './gaps';
+import {
+  areIntervalsOverlapping,
+  areLengthsEqual,
+  areRegionsFacing,
+  getItemBox,
+  getItemRegion,
+  translateItem,
+} from './itemBox';
+import { findItem, replaceItems } from './itemEdits';
+import { getSurroundings } from './placement';
+import { CONTACT_MARGIN_MM, findRun, getRunInterval, spansRun } from './runs';
+
+/** Moves the left and right ends of a custom box along its width. */
+export function moveBoxEnds(item: SceneItem, leftOffsetMm: number, rightOffsetMm: number) {
+  if (!item.customBox) return item;
+  const w = normalizeMm(item.customBox.w + rightOffsetMm - leftOffsetMm);
+  if (w <= 0) return item;
+  const resized = { ...item, customBox: { ...item.customBox, w } };
+  return translateItem(resized, { x: leftOffsetMm }, item.rotationY);
+}
+
+function reflowRun(content: ProjectContent, item: SceneItem, resized: SceneItem, growthMm: number) {
+  const frameDeg = item.rotationY;
+  const region = getItemRegion(content, item, frameDeg);
+  const run = findRun(content, item);
+  const runRegion = { ...region, x: getRunInterval(run, 'x') };
+  const gaps = measureGaps(runRegion, 'x', getSurroundings(content, item, frameDeg));
+  const growsLeft = areLengthsEqual(gaps.afterMm, 0) && !areLengthsEqual(gaps.beforeMm, 0);
+
+  function getOffsetMm(x: number): number {
+    if (growsLeft) return isShorter(region.x.start, x) ? 0 : -growthMm;
+    return isShorter(x, region.x.end) ? 0 : growthMm;
+  }
+
+  const members = run.map((member) =>
+    translateItem(
+      member.item === item ? resized : member.item,
+      { x: getOffsetMm(member.region.x.start) },
+      frameDeg,
+    ),
+  );
+  const spanningItems = content.items.flatMap((other) => {
+    if (!spansRun(other) || other.rotationY !== frameDeg) return [];
+    const span = getItemRegion(content, other, frameDeg);
+    const isOnRun =
+      areRegionsFacing(span, runRegion, 'x', CONTACT_MARGIN_MM) &&
+      areIntervalsOverlapping(span.x, runRegion.x);
+    return isOnRun ? moveBoxEnds(other, getOffsetMm(span.x.start), getOffsetMm(span.x.end)) : [];
+  });
+  return [...members, ...spanningItems];
+}
+
+/**
+ * Applies `update` to one item. When its width changes, its run stays closed: the neighbours on its
+ * right move, or those on its left if only the run's right end is against something, and the run's
+ * worktop and plinth follow.
+ */
+export function updateItem(
+  content: ProjectContent,
+  itemId: string,
+  update: (item: SceneItem) => SceneItem,
+): ProjectContent {
+  const item = findItem(content, itemId);
+  if (!item) return content;
+  const updated = update(item);
+  const getWidthMm = (subject: SceneItem) =>
+    subject.params.widthMm ?? getItemBox(content, subject).size.x;
+  const growthMm = getWidthMm(updated) - getWidthMm(item);
+  const affectsRun = growthMm !== 0 && content.items.length > 1 && !spansRun(item);
+  return replaceItems(
+    content,
+    affectsRun ? reflowRun(content, item, updated, growthMm) : [updated],
+  );
+}

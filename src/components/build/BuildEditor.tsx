@@ -1,0 +1,80 @@
+import { useState } from 'react';
+
+import { DraftHeader } from '@/components/editor/draft/DraftHeader';
+import { DraftNotices } from '@/components/editor/draft/DraftNotices';
+import { HistoryButtons } from '@/components/editor/draft/HistoryButtons';
+import { EditorLayout } from '@/components/editor/layout/EditorLayout';
+import { ViewPicker } from '@/components/editor/view/ViewPicker';
+import type { SceneViewportHandle } from '@/components/viewport';
+import { useBackButton } from '@/hooks/useBackButton';
+import type { ViewName } from '@core/drawing';
+import type { ProjectContent } from '@core/types';
+
+import { AddDrawer } from './add/AddDrawer';
+import type { AddEntry, AddSection } from './add/addEntries';
+import { BuildToolbar } from './BuildToolbar';
+import { ItemListSheet } from './items/ItemListSheet';
+import { getPaneSlots } from './panes/paneSlots';
+import { ToolTabs } from './ToolTabs';
+import { useBuildEditor } from './useBuildEditor';
+import { BuildViewport } from './viewport/BuildViewport';
+
+export function BuildEditor({
+  projectId,
+  content,
+}: {
+  projectId: string;
+  content: ProjectContent;
+}) {
+  const [viewport, setViewport] = useState<SceneViewportHandle | null>(null);
+  const [viewName, setViewName] = useState<ViewName>('threeQuarter');
+  const [addSection, setAddSection] = useState<AddSection>('cabinet');
+  const editor = useBuildEditor(projectId, content, viewport);
+  const { dialog, pane, sendEvent, showDialog, showPane } = editor;
+
+  useBackButton(pane !== 'summary' || editor.tool === 'piece', () => {
+    if (pane === 'summary') sendEvent({ type: 'selectTool', tool: 'move' });
+    else showPane('summary');
+  });
+
+  function addEntry({ addItems }: AddEntry) {
+    showDialog(null);
+    if (pane !== 'item') showPane('summary');
+    sendEvent({ type: 'addItems', addItems });
+  }
+
+  const { children, ...paneSlots } = getPaneSlots(editor);
+  return (
+    <>
+      <EditorLayout
+        renderViewport={(insets) => (
+          <BuildViewport
+            ref={setViewport}
+            editor={editor}
+            insets={insets}
+            viewName={viewName}
+            onViewChange={setViewName}
+          />
+        )}
+        header={<DraftHeader projectId={projectId} />}
+        topControls={<ViewPicker value={viewName} onChange={(name) => viewport?.setView(name)} />}
+        edgeControls={<HistoryButtons projectId={projectId} />}
+        toolbar={<BuildToolbar editor={editor} />}
+        footer={<ToolTabs editor={editor} />}
+        {...paneSlots}
+      >
+        <DraftNotices projectId={projectId} />
+        {children}
+      </EditorLayout>
+      {dialog === 'add' && (
+        <AddDrawer
+          section={addSection}
+          onChangeSection={setAddSection}
+          onAdd={addEntry}
+          onClose={() => showDialog(null)}
+        />
+      )}
+      {(dialog === 'items' || dialog === 'alignTarget') && <ItemListSheet editor={editor} />}
+    </>
+  );
+}

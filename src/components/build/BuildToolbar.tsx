@@ -1,0 +1,195 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import {
+  Icon,
+  IconButton,
+  LIMITED_FONT_SCALE,
+  NameDialog,
+  SegmentedControl,
+  Text,
+  Toolbar,
+  Touchable,
+  useCommitFields,
+  type Option,
+} from '@/components/ui';
+import { useDraftActions } from '@/hooks/useDraft';
+import { useToast } from '@/hooks/useToast';
+import { deleteItem, duplicateItem, type PieceOptions } from '@core/sceneEditor';
+import { colors, spacing } from '@core/theme';
+import type { SceneItem } from '@core/types';
+
+import type { EditorProps, ItemProps, Pane } from './useBuildEditor';
+
+const SHAPE_PICKER_WIDTH = 144;
+
+const SHAPE_OPTIONS: Option<PieceOptions['shape']>[] = [
+  { value: 'panel', label: 'Panel' },
+  { value: 'cube', label: 'Cube' },
+];
+
+function PieceOptionControls({ editor: { pieceOptions, sendEvent } }: EditorProps) {
+  const { shape, keepsGoing } = pieceOptions;
+  const setOptions = (options: Partial<PieceOptions>) =>
+    sendEvent({ type: 'setPieceOptions', options });
+  return (
+    <>
+      <SegmentedControl
+        label="Shape"
+        options={SHAPE_OPTIONS}
+        value={shape}
+        onChange={(newShape) => setOptions({ shape: newShape })}
+        style={styles.shapePicker}
+      />
+      <Touchable
+        role="switch"
+        aria-label="Keep going"
+        aria-checked={keepsGoing}
+        onPress={() => setOptions({ keepsGoing: !keepsGoing })}
+        style={styles.toggle}
+      >
+        <Icon
+          name={keepsGoing ? 'checkmark-circle' : 'ellipse-outline'}
+          color={keepsGoing ? 'accent' : 'textSecondary'}
+        />
+        <Text variant="label" maxFontSizeMultiplier={LIMITED_FONT_SCALE}>
+          Keep going
+        </Text>
+      </Touchable>
+    </>
+  );
+}
+
+function ItemButtons({ editor, item }: ItemProps) {
+  const { edit } = useDraftActions(editor.projectId);
+  const commitFields = useCommitFields();
+  const showToast = useToast();
+  const [isRenaming, setIsRenaming] = useState(false);
+  const changeItem = (changes: Partial<SceneItem>) =>
+    editor.editItem(item.id, (_content, current) => ({ ...current, ...changes }));
+
+  function duplicateSelection() {
+    commitFields();
+    editor.sendEvent({ type: 'addItems', addItems: duplicateItem });
+  }
+
+  function deleteSelection() {
+    editor.showPane('summary');
+    edit((content) => deleteItem(content, item.id));
+    showToast(`Deleted “${item.name}”. Undo brings it back.`);
+  }
+
+  return (
+    <>
+      <IconButton
+        icon="copy-outline"
+        label="Duplicate"
+        variant="plain"
+        onPress={duplicateSelection}
+      />
+      <IconButton
+        icon="text-outline"
+        label="Rename"
+        variant="plain"
+        onPress={() => setIsRenaming(true)}
+      />
+      <IconButton
+        icon="eye-off-outline"
+        label="Hide"
+        variant="plain"
+        checked={item.hidden}
+        onPress={() => changeItem({ hidden: !item.hidden })}
+      />
+      <IconButton icon="trash-outline" label="Delete" variant="plain" onPress={deleteSelection} />
+      <View style={styles.divider} />
+      {isRenaming && (
+        <NameDialog
+          title="Rename this item"
+          initialName={item.name}
+          submitLabel="Rename item"
+          onSubmit={(name) => changeItem({ name })}
+          onClose={() => setIsRenaming(false)}
+        />
+      )}
+    </>
+  );
+}
+
+function SceneButtons({ editor: { pane, showPane, viewport } }: EditorProps) {
+  const getToggleProps = (target: Pane) => ({
+    checked: pane === target,
+    onPress: () => showPane(pane === target ? 'summary' : target),
+  });
+  return (
+    <>
+      <IconButton
+        icon="home-outline"
+        label="Room size"
+        variant="plain"
+        {...getToggleProps('room')}
+      />
+      <IconButton
+        icon="videocam-outline"
+        label="Camera"
+        variant="plain"
+        {...getToggleProps('camera')}
+      />
+      <IconButton
+        icon="scan-outline"
+        label="Fit to screen"
+        variant="plain"
+        onPress={() => viewport?.fitView()}
+      />
+    </>
+  );
+}
+
+/** Floats over the room, with the actions of the selection or else those of the whole room. */
+export function BuildToolbar({ editor }: EditorProps) {
+  const { selectedItem, isReadOnly } = editor;
+  if (editor.tool === 'piece') {
+    return (
+      <Toolbar label="Piece options">
+        <PieceOptionControls editor={editor} />
+      </Toolbar>
+    );
+  }
+
+  function clearSelection() {
+    editor.showPane('summary');
+    editor.sendEvent({ type: 'selectItem', itemId: null });
+  }
+
+  return (
+    <Toolbar label={selectedItem ? 'Item actions' : 'Room actions'}>
+      {!selectedItem && <SceneButtons editor={editor} />}
+      {selectedItem && !isReadOnly && <ItemButtons editor={editor} item={selectedItem} />}
+      <IconButton
+        icon="list-outline"
+        label="Item list"
+        variant="plain"
+        disabled={editor.content.items.length === 0}
+        onPress={() => editor.showDialog('items')}
+      />
+      {selectedItem && (
+        <IconButton icon="checkmark" label="Deselect" variant="plain" onPress={clearSelection} />
+      )}
+    </Toolbar>
+  );
+}
+
+const styles = StyleSheet.create({
+  shapePicker: { width: SHAPE_PICKER_WIDTH },
+  toggle: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingHorizontal: spacing.md,
+  },
+  divider: {
+    width: 1,
+    marginHorizontal: spacing.xs,
+    marginVertical: spacing.sm,
+    backgroundColor: colors.divider,
+  },
+});

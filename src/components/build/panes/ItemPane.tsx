@@ -1,0 +1,63 @@
+import { FinishControls } from '@/components/editor/controls/FinishControls';
+import { ItemControls, ItemTabs } from '@/components/editor/controls/ItemControls';
+import { useDesignChecks } from '@/components/editor/controls/useDesignChecks';
+import { Button } from '@/components/ui';
+import { useDraftActions } from '@/hooks/useDraft';
+import { useToast } from '@/hooks/useToast';
+import { applyFinishToAll } from '@core/sceneEditor';
+
+import { BoxSizeFields } from './BoxSizeFields';
+import { PanelControls } from './PanelControls';
+import type { ItemProps } from '../useBuildEditor';
+
+function PlanControls({ editor, item }: ItemProps) {
+  const { projectId, itemTab } = editor;
+  const itemIds = { projectId, itemId: item.id };
+  const checkResult = useDesignChecks(itemIds);
+  const { edit } = useDraftActions(projectId);
+  const showToast = useToast();
+
+  function applyFinish() {
+    edit((content) => applyFinishToAll(content, item));
+    showToast('Finish applied to every cabinet, plinth, filler and end panel.');
+  }
+
+  return (
+    <>
+      <ItemTabs tab={itemTab} checkCount={checkResult.checks.length} onChange={editor.setItemTab} />
+      <ItemControls {...itemIds} tab={itemTab} checkResult={checkResult} />
+      {itemTab === 'finish' && (
+        <Button
+          label="Apply this finish to all"
+          variant="secondary"
+          icon="color-fill-outline"
+          disabled={editor.isReadOnly}
+          onPress={applyFinish}
+        />
+      )}
+    </>
+  );
+}
+
+/** The sizes, boards and bands of the selected item. */
+export function ItemPane({ editor, item }: ItemProps) {
+  const { customBox, componentKind } = item;
+  if (!customBox) return <PlanControls editor={editor} item={item} />;
+  return (
+    <>
+      <BoxSizeFields
+        box={customBox}
+        componentKind={componentKind}
+        disabled={editor.isReadOnly}
+        onChange={(changes) =>
+          editor.editItem(item.id, (_content, current) => ({
+            ...current,
+            customBox: { ...(current.customBox ?? customBox), ...changes },
+          }))
+        }
+      />
+      <FinishControls projectId={editor.projectId} itemId={item.id} />
+      <PanelControls editor={editor} item={item} />
+    </>
+  );
+}

@@ -1,0 +1,55 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Text } from '@/components/ui';
+import { sizes, spacing } from '@core/theme';
+
+/** Two lines of text must fit a collapsed sheet. */
+const MAX_FONT_SCALE = 1.2;
+
+interface PaneSummaryProps {
+  leading: ReactNode;
+  title: string;
+  subtitle: string;
+  /** Buttons on the right. */
+  children?: ReactNode;
+}
+
+/** The row that a collapsed sheet still shows. */
+export function PaneSummary({ leading, title, subtitle, children }: PaneSummaryProps) {
+  return (
+    <View style={styles.row}>
+      {leading}
+      <View accessible aria-live="polite" style={styles.text}>
+        <Text
+          role="heading"
+          variant="subheading"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+        >
+          {title}
+        </Text>
+        <Text
+          variant="caption"
+          color="textMuted"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          numeric
+        >
+          {subtitle}
+        </Text>
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    minHeight: sizes.touchTarget,
+  },
+  text: { flex: 1, paddingLeft: spacing.xs },
+});

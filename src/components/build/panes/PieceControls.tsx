@@ -1,0 +1,82 @@
+import { useState } from 'react';
+
+import { useValidateFields } from '@/components/editor/draft/useValidateFields';
+import { PaneSection } from '@/components/editor/layout/PaneSection';
+import { usePaneLayout } from '@/components/editor/layout/usePaneLayout';
+import { Button, IconTile, Notice } from '@/components/ui';
+import { useLengthDisplay } from '@/hooks/useLengthDisplay';
+import { MAX_PANEL_THICKNESS_MM, MIN_PANEL_THICKNESS_MM } from '@core/construction';
+import { getDefaultPieceBox } from '@core/sceneEditor';
+import type { CustomBox } from '@core/types';
+
+import { BoundedLengthField } from './BoundedLengthField';
+import { BoxSizeFields } from './BoxSizeFields';
+import { PaneSummary } from './PaneSummary';
+import type { EditorProps } from '../useBuildEditor';
+
+export function PieceSummary({ editor }: EditorProps) {
+  const { firstPoint, pane, sendEvent, showPane } = editor;
+  const { hasSidePanel } = usePaneLayout();
+  return (
+    <PaneSummary
+      leading={<IconTile icon="pencil" />}
+      title={firstPoint ? 'Opposite corner' : 'First corner'}
+      subtitle="Press and hold to set it"
+    >
+      {firstPoint && (
+        <Button
+          label="Restart"
+          variant="neutral"
+          size="small"
+          onPress={() => sendEvent({ type: 'selectTool', tool: 'piece' })}
+        />
+      )}
+      {!firstPoint && !hasSidePanel && pane !== 'tool' && (
+        <Button label="Sizes" variant="secondary" size="small" onPress={() => showPane('tool')} />
+      )}
+    </PaneSummary>
+  );
+}
+
+export function PieceControls({ editor: { pieceOptions, firstPoint, sendEvent } }: EditorProps) {
+  const { unit } = useLengthDisplay();
+  const validateFields = useValidateFields();
+  const [typedSizes, setTypedSizes] = useState<Partial<CustomBox>>({});
+  const box = { ...getDefaultPieceBox(pieceOptions, unit), ...typedSizes };
+
+  function addPiece() {
+    if (validateFields())
+      sendEvent({ type: 'addTypedPiece', size: { x: box.w, y: box.h, z: box.d } });
+  }
+
+  return (
+    <>
+      {pieceOptions.shape === 'panel' ? (
+        <BoundedLengthField
+          label="Thickness"
+          hint="Of the panels that you draw"
+          precision="exact"
+          valueMm={pieceOptions.panelThicknessMm}
+          minMm={MIN_PANEL_THICKNESS_MM}
+          maxMm={MAX_PANEL_THICKNESS_MM}
+          onCommit={(panelThicknessMm) =>
+            sendEvent({ type: 'setPieceOptions', options: { panelThicknessMm } })
+          }
+        />
+      ) : (
+        <Notice message="A cube stands in for something that you don't cut, such as a boiler." />
+      )}
+      <PaneSection
+        title="Or type its sizes"
+        detail={firstPoint ? 'From the first corner' : undefined}
+      >
+        <BoxSizeFields
+          live
+          box={box}
+          onChange={(changes) => setTypedSizes((sizes) => ({ ...sizes, ...changes }))}
+        />
+        <Button label="Add piece" onPress={addPiece} />
+      </PaneSection>
+    </>
+  );
+}
