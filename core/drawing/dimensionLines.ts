@@ -77,7 +77,7 @@ function getPreferredSides(
 }
 
 /** One item is measured by its carcass, as in the editor's fields; several by their extent. */
-function getMeasuredBox(items: readonly DesignItem[]): MeasuredBox {
+export function getMeasuredBox(items: readonly DesignItem[]): MeasuredBox {
   const [item] = items;
   if (item && items.length === 1) return { bounds: item.model.carcassBounds, transform: item };
   const itemBounds = items.map((each) => transformBoundsToScene(each.model.overallBounds, each));
