@@ -3,7 +3,7 @@ import { drawTextLines, translateShapes } from './shapes';
 import { wrapText } from './textLayout';
 import type { TextStyle } from './textStyles';
 
-/** Full-width content that is never split across pages, drawn from its own top left corner. */
+/** Content that is never split across pages, drawn from its own top left corner. */
 export interface Block {
   heightPt: number;
   shapes: Markup[];
@@ -30,6 +30,16 @@ export function stackBlocks(blocks: readonly Block[]): Block {
   return { heightPt, shapes, gapPt: blocks[0]?.gapPt };
 }
 
+/** One block of `blocks` whose left edges are `pitchPt` apart. */
+export function placeSideBySide(blocks: readonly Block[], pitchPt: number): Block {
+  return {
+    heightPt: Math.max(...blocks.map((block) => block.heightPt)),
+    shapes: blocks.map(({ shapes }, index) =>
+      translateShapes(shapes, { x: index * pitchPt, y: 0 }),
+    ),
+  };
+}
+
 /** Joins `heading` to the first of `blocks`, so that no page ends with a heading. */
 export function prependHeading(heading: Block, blocks: readonly Block[]): Block[] {
   const [firstBlock, ...otherBlocks] = blocks;
@@ -47,7 +57,7 @@ export function paginateBlocks(blocks: readonly Block[], pageHeightPt: number): 
       page.push(block);
     } else {
       const header = block.continuationHeader;
-      pages.push(header ? [header, block] : [block]);
+      pages.push(header ? [header, { ...block, gapPt: 0 }] : [block]);
       usedHeightPt = (header?.heightPt ?? 0) + block.heightPt;
     }
   }

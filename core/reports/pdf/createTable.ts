@@ -1,14 +1,22 @@
+import chunk from 'lodash/chunk';
 import sumBy from 'lodash/sumBy';
 
-import { createTextBlock, prependHeading, stackBlocks, type Block } from './blocks';
+import {
+  createTextBlock,
+  placeSideBySide,
+  prependHeading,
+  stackBlocks,
+  type Block,
+} from './blocks';
 import { drawLine, drawRect, drawText, drawTextLines, translateShapes } from './shapes';
 import { truncateText, wrapText } from './textLayout';
 import { textStyles, type TextStyle } from './textStyles';
 import { colors } from '../../theme';
 
 interface TextColumn<Row> {
-  /** Wraps onto as many lines as it needs. */
   getText(row: Row): string;
+  /** Truncates the text, which otherwise wraps onto as many lines as it needs. */
+  isSingleLine?: boolean;
   /** A smaller line under the text, truncated to the column. */
   getDetail?(row: Row): string | null;
   style?: TextStyle;
@@ -22,15 +30,17 @@ interface DrawingColumn<Row> {
 
 export type TableColumn<Row> = (TextColumn<Row> | DrawingColumn<Row>) & {
   title: string;
-  /** Exactly one column omits it, and takes the remaining width. */
+  /** The columns that omit it share the remaining width. */
   widthPt?: number;
 };
 
 export interface Table<Row> {
-  heading?: string;
+  heading: string;
   columns: readonly TableColumn<Row>[];
   rows: readonly Row[];
-  /** Printed under a row's cells, from the column without a width to the table's end. */
+  /** Sets the rows in two halves side by side, read from left to right. */
+  isSplit?: boolean;
+  /** Printed under a row's cells, from the first column without a width to the table's end. */
   getNote?(row: Row): string | null;
 }
 
@@ -44,15 +54,16 @@ interface ColumnLayout<Row> {
 const CELL_PADDING_PT = 5;
 const ROW_PADDING_PT = 3.5;
 const HEADER_HEIGHT_PT = textStyles.columnTitle.lineHeightPt + 2 * ROW_PADDING_PT;
-const TABLE_GAP_PT = 10;
 const HEADING_GAP_PT = 16;
+const SPLIT_GAP_PT = 14;
 
 function layOutColumns<Row>(table: Table<Row>, tableWidthPt: number): ColumnLayout<Row>[] {
   const remainingWidthPt = tableWidthPt - sumBy(table.columns, (column) => column.widthPt ?? 0);
+  const flexibleCount = table.columns.filter((column) => column.widthPt === undefined).length;
   let nextX = CELL_PADDING_PT;
   return table.columns.map((column) => {
     const x = nextX;
-    nextX += column.widthPt ?? remainingWidthPt;
+    nextX += column.widthPt ?? remainingWidthPt / flexibleCount;
     return { column, x, widthPt: nextX - x - 2 * CELL_PADDING_PT };
   });
 }
@@ -68,7 +79,7 @@ function createHeaderRow<Row>(layouts: ColumnLayout<Row>[], widthPt: number): Bl
     return drawText(layout.column.title, origin, textStyles.columnTitle, layout.column.align);
   });
   const shapes = [drawRect(background, { fill: colors.track }, ROW_PADDING_PT), ...titles];
-  return { heightPt: HEADER_HEIGHT_PT, shapes, gapPt: TABLE_GAP_PT };
+  return { heightPt: HEADER_HEIGHT_PT, shapes };
 }
 
 /** Drawn from the column's anchor. */
@@ -76,7 +87,10 @@ function createCell<Row>({ column, widthPt }: ColumnLayout<Row>, row: Row): Bloc
   if ('drawCell' in column) return column.drawCell(row);
 
   const { style = textStyles.body, align } = column;
-  const lines = wrapText(column.getText(row), style, widthPt);
+  const text = column.getText(row);
+  const lines = column.isSingleLine
+    ? [truncateText(text, style, widthPt)]
+    : wrapText(text, style, widthPt);
   const shapes = drawTextLines(lines, { x: 0, y: 0 }, style, align);
   const heightPt = lines.length * style.lineHeightPt;
   const detail = column.getDetail?.(row);
@@ -113,20 +127,24 @@ function createBodyRow<Row>(
 
 /** One block per row, or none when there are no rows. Each page repeats the heading and header. */
 export function createTable<Row>(table: Table<Row>, widthPt: number): Block[] {
-  const layouts = layOutColumns(table, widthPt);
-  const headerRow = createHeaderRow(layouts, widthPt);
+  const rowWidthPt = table.isSplit ? (widthPt - SPLIT_GAP_PT) / 2 : widthPt;
+  const joinRows = (rows: Block[]) => placeSideBySide(rows, rowWidthPt + SPLIT_GAP_PT);
+  const layouts = layOutColumns(table, rowWidthPt);
+  const titles = createHeaderRow(layouts, rowWidthPt);
+  const headerRow = table.isSplit ? joinRows([titles, titles]) : titles;
 
-  function createHeader(headingSuffix: string): Block {
-    if (!table.heading) return headerRow;
-    const text = table.heading + headingSuffix;
+  function createHeader(text: string): Block {
     const heading = createTextBlock(text, textStyles.subheading, widthPt, HEADING_GAP_PT);
     return stackBlocks([heading, { ...headerRow, gapPt: CELL_PADDING_PT }]);
   }
 
-  const continuationHeader = createHeader(' (continued)');
-  const bodyRows = table.rows.map((row) => ({
-    ...createBodyRow(layouts, row, table.getNote?.(row) ?? null, widthPt),
-    continuationHeader,
-  }));
-  return prependHeading(createHeader(''), bodyRows);
+  const continuationHeader = createHeader(`${table.heading} (continued)`);
+  const rows = table.rows.map((row) =>
+    createBodyRow(layouts, row, table.getNote?.(row) ?? null, rowWidthPt),
+  );
+  const bodyRows = table.isSplit ? chunk(rows, 2).map(joinRows) : rows;
+  return prependHeading(
+    createHeader(table.heading),
+    bodyRows.map((row) => ({ ...row, continuationHeader })),
+  );
 }

@@ -1,5 +1,4 @@
 import { createCutListSection } from './cutListSection';
-import { createPartsTableFormat } from './partsTable';
 import { listSheetParts, type ReportInput } from './reportInput';
 import { createSheetSection } from './sheetSection';
 import { createSummarySection } from './summarySection';
@@ -7,17 +6,16 @@ import { createFramedDocument, getBodyWidthPt, type PdfDocument } from '../pdf';
 
 /** A summary with what to buy, the cut list, and a page per sheet. */
 export function createWorkshopReport(input: ReportInput): PdfDocument {
-  const { projectName, cutList, display, paperSize, date } = input;
+  const { projectName, display, paperSize, date } = input;
   const widthPt = getBodyWidthPt(paperSize);
-  const tableFormat = createPartsTableFormat(cutList, display);
   const footnote = `Sizes in ${display.unit === 'in' ? 'inches' : display.unit}`;
   return createFramedDocument(
     { paperSize, projectName, documentName: 'Workshop report', date, footnote },
     [
       createSummarySection(input, widthPt),
-      createCutListSection(input, tableFormat, widthPt),
+      createCutListSection(input, widthPt),
       ...listSheetParts(input).map((sheetParts) =>
-        createSheetSection(sheetParts, display.unit, tableFormat, widthPt),
+        createSheetSection(sheetParts, display.unit, widthPt),
       ),
     ],
   );

@@ -1,74 +1,63 @@
-import type { PartsTableFormat } from './partsTable';
+import {
+  CODE_COLUMN,
+  createCutSizeColumn,
+  createSizeColumn,
+  GLYPH_COLUMN,
+  QTY_COLUMN,
+} from './partColumns';
 import type { ReportInput } from './reportInput';
 import {
   describeBoard,
+  describeEdgeBand,
+  describeEdges,
+  describeGroove,
   describeSizeConvention,
-  formatFinishedValues,
-  type ItemGroup,
+  formatFinishedSize,
+  getDistinctItemName,
+  hasBands,
+  type CutPart,
 } from '../../cutList';
-import { drawDesign } from '../../drawing';
-import type { DesignItem } from '../../types';
-import {
-  createTable,
-  createTextBlock,
-  textStyles,
-  translateShapes,
-  trustSvg,
-  type Block,
-  type TableColumn,
-} from '../pdf';
+import { createTable, createTextBlock, textStyles, type Block, type TableColumn } from '../pdf';
 
-const THUMBNAIL_SIZE_PT = 36;
-/** Makes the drawing's fixed margins and line weights small enough for a thumbnail. */
-const THUMBNAIL_SCALE = 0.2;
 const NOTE_GAP_PT = 2;
 
-function drawThumbnail(item: DesignItem): Block {
-  const size = THUMBNAIL_SIZE_PT / THUMBNAIL_SCALE;
-  const design = { items: [{ ...item, rotationY: 0 }], room: null };
-  const picture = trustSvg(drawDesign(design, { width: size, height: size }));
-  const shapes = [translateShapes(picture, { x: 0, y: 0 }, THUMBNAIL_SCALE)];
-  return { heightPt: THUMBNAIL_SIZE_PT, shapes };
-}
-
-/** Maps each code letter to its item, whose name the other tables may truncate. */
-function createCabinetTable({ cutList, design, display }: ReportInput, widthPt: number): Block[] {
-  const rows = cutList.items.flatMap((group) =>
-    design.items.filter(({ id }) => id === group.itemId).map((item) => ({ ...group, item })),
-  );
-  const columns: TableColumn<ItemGroup & { item: DesignItem }>[] = [
-    { title: 'Code', widthPt: 40, style: textStyles.strong, getText: (row) => row.itemCode },
-    { title: 'Cabinet', widthPt: 46, drawCell: ({ item }) => drawThumbnail(item) },
-    { title: '', getText: (row) => row.itemName },
+function createColumns({ cutList, display }: ReportInput): TableColumn<CutPart>[] {
+  const { parts } = cutList;
+  return [
+    CODE_COLUMN,
     {
-      title: 'Width × height × depth',
-      widthPt: 160,
-      getText({ item }) {
-        const { x, y, z } = item.model.carcassBounds.size;
-        return formatFinishedValues([x, y, z], display);
-      },
+      title: 'Part',
+      getText: (part) => part.label,
+      getDetail: (part) => getDistinctItemName(cutList, part),
     },
-    { title: 'Parts', widthPt: 42, getText: (row) => String(row.panelCount) },
+    QTY_COLUMN,
+    createCutSizeColumn(parts, display.unit),
+    createSizeColumn('Finished size', textStyles.secondary, parts, (part) =>
+      formatFinishedSize(part, display),
+    ),
+    GLYPH_COLUMN,
+    {
+      title: 'Bands',
+      widthPt: 106,
+      getText: (part) => describeEdges(part.edges),
+      getDetail: (part) => (hasBands(part) ? describeEdgeBand(part.edgeBand, display.unit) : null),
+    },
+    { title: 'Grain', widthPt: 42, getText: (part) => (part.grainLocked ? 'Locked' : 'Free') },
   ];
-  return createTable({ heading: 'Cabinets and pieces', columns, rows }, widthPt);
 }
 
-export function createCutListSection(
-  input: ReportInput,
-  tableFormat: PartsTableFormat,
-  widthPt: number,
-): Block[] {
+export function createCutListSection(input: ReportInput, widthPt: number): Block[] {
   const { cutList, display } = input;
+  const columns = createColumns(input);
+  const getNote = ({ grooves }: CutPart) =>
+    grooves.map((groove) => `Groove ${describeGroove(groove, display.unit)}`).join(' · ');
   const convention = describeSizeConvention(cutList, display);
   return [
     createTextBlock('Cut list', textStyles.heading, widthPt),
     createTextBlock(convention, textStyles.secondary, widthPt, NOTE_GAP_PT),
-    ...(cutList.items.length > 1 ? createCabinetTable(input, widthPt) : []),
-    ...cutList.boards.flatMap(({ board, parts }) =>
-      createTable(
-        { ...tableFormat, heading: describeBoard(board, display.unit), rows: parts },
-        widthPt,
-      ),
-    ),
+    ...cutList.boards.flatMap(({ board, parts }) => {
+      const heading = describeBoard(board, display.unit);
+      return createTable({ heading, columns, rows: parts, getNote }, widthPt);
+    }),
   ];
 }

@@ -60,12 +60,12 @@ function drawEdgeNames(part: CutPart, rect: Rect): Markup[] {
 /** Fills `LABEL_CONTENT_SIZE_PT` from the origin. */
 export function drawPartLabel(
   { part, sheetIndex }: PartLabel,
-  { projectName, cutList, display }: ReportInput,
+  { projectName, display }: ReportInput,
 ): Markup[] {
   const { unit } = display;
   const { title, heading, subheading, note } = textStyles;
   const nameX = measureText(part.code, title) + CODE_GAP_PT;
-  const cabinet = cutList.items.length > 1 ? `${part.itemName} · ${projectName}` : projectName;
+  const cabinet = part.itemName === projectName ? projectName : `${part.itemName} · ${projectName}`;
   const edges = describeEdges(part.edges);
   const grain = part.grainLocked ? 'Grain locked' : 'Grain free';
   return [

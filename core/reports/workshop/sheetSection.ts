@@ -1,6 +1,12 @@
-import type { PartsTableFormat } from './partsTable';
+import { CODE_COLUMN, createCutSizeColumn, GLYPH_COLUMN, QTY_COLUMN } from './partColumns';
 import type { SheetParts } from './reportInput';
-import { countPanels, describeBoard, formatCount } from '../../cutList';
+import {
+  countPanels,
+  describeBoard,
+  describeEdges,
+  formatCount,
+  type CutPart,
+} from '../../cutList';
 import {
   describeSheetNumber,
   drawSheet,
@@ -8,22 +14,33 @@ import {
   formatSheetSize,
   type RunSheet,
 } from '../../sheetLayout';
+import { colors } from '../../theme';
 import type { Unit } from '../../types';
 import { formatLength } from '../../units';
 import {
   createTable,
   createTextBlock,
+  drawRect,
   MIN_FONT_SIZE_PT,
   textStyles,
   translateShapes,
   trustSvg,
   type Block,
+  type TableColumn,
 } from '../pdf';
 
-const MAX_DRAWING_HEIGHT_PT = 390;
+const MAX_DRAWING_HEIGHT_PT = 340;
 const DRAWING_GAP_PT = 10;
 const CAPTION_GAP_PT = 3;
 const LEGEND = 'Parts show their cut size. A heavy line is a banded edge. Hatching is waste.';
+
+/** As many full-width rows as fit under the tallest drawing on Letter paper. */
+const MAX_FULL_ROW_COUNT = 12;
+
+const CHECKBOX: Block = {
+  heightPt: 9,
+  shapes: [drawRect({ x: 4, y: 0, width: 9, height: 9 }, { stroke: colors.textSecondary }, 2)],
+};
 
 function createDrawingBlock(sheet: RunSheet, unit: Unit, widthPt: number): Block {
   const bounds = { width: widthPt, height: MAX_DRAWING_HEIGHT_PT };
@@ -33,10 +50,36 @@ function createDrawingBlock(sheet: RunSheet, unit: Unit, widthPt: number): Block
   return { heightPt: height, shapes, gapPt: DRAWING_GAP_PT };
 }
 
+/** A long table keeps only its essential columns and is split, so that it stays on the page. */
+function createPartsTable({ sheet, parts }: SheetParts, unit: Unit, widthPt: number): Block[] {
+  const essentialColumns: TableColumn<CutPart>[] = [
+    CODE_COLUMN,
+    { title: 'Part', isSingleLine: true, getText: (part) => part.label },
+    QTY_COLUMN,
+    createCutSizeColumn(parts, unit),
+    GLYPH_COLUMN,
+  ];
+  const extraColumns: TableColumn<CutPart>[] = [
+    { title: 'Bands', widthPt: 60, getText: (part) => describeEdges(part.edges) },
+    {
+      title: 'Cabinet',
+      widthPt: 104,
+      isSingleLine: true,
+      style: textStyles.secondary,
+      getText: (part) => part.itemName,
+    },
+    { title: 'Done', widthPt: 30, drawCell: () => CHECKBOX },
+  ];
+  const isSplit = parts.length > MAX_FULL_ROW_COUNT;
+  const columns = isSplit ? essentialColumns : [...essentialColumns, ...extraColumns];
+  const sheetName = `sheet ${sheet.sheetIndex + 1} of ${describeBoard(sheet.boardLayout.board, unit)}`;
+  const heading = `${formatCount(countPanels(parts), 'part')} from ${sheetName}`;
+  return createTable({ heading, columns, rows: parts, isSplit }, widthPt);
+}
+
 export function createSheetSection(
   { sheet, parts }: SheetParts,
   unit: Unit,
-  tableFormat: PartsTableFormat,
   widthPt: number,
 ): Block[] {
   const { board, kerfMm, trimMm, grain } = sheet.boardLayout;
@@ -47,12 +90,11 @@ export function createSheetSection(
     `Trim ${formatLength(trimMm, unit, 'exact')}`,
     grain ? 'Grain runs from left to right' : 'Grain is not followed',
   ].join(' · ');
-  const heading = `${formatCount(countPanels(parts), 'part')} on sheet ${sheet.sheetIndex + 1}`;
   return [
     createTextBlock(title, textStyles.heading, widthPt),
     createTextBlock(settings, textStyles.secondary, widthPt, CAPTION_GAP_PT),
     createDrawingBlock(sheet, unit, widthPt),
     createTextBlock(LEGEND, textStyles.note, widthPt, CAPTION_GAP_PT),
-    ...createTable({ ...tableFormat, heading, rows: parts }, widthPt),
+    ...createPartsTable({ sheet, parts }, unit, widthPt),
   ];
 }

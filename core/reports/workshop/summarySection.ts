@@ -1,3 +1,4 @@
+import { createCabinetTable } from './cabinetTable';
 import { createDesignPictures } from './designPictures';
 import type { ReportInput } from './reportInput';
 import {
@@ -85,9 +86,13 @@ function createBandTable({ cutList, display: { unit } }: ReportInput, widthPt: n
 function createHardwareTable({ cutList, display }: ReportInput, widthPt: number): Block[] {
   const columns: TableColumn<HardwareTotal>[] = [
     { title: 'Item', getText: (total) => describeHardware(total, display.unit) },
-    createFigureColumn('Buy', describeHardwareQty, textStyles.strong),
+    { ...createFigureColumn('Buy', describeHardwareQty, textStyles.strong), widthPt: 64 },
   ];
-  return createTable({ heading: 'Hardware to buy', columns, rows: cutList.hardware }, widthPt);
+  const rows = cutList.hardware;
+  return createTable(
+    { heading: 'Hardware to buy', columns, rows, isSplit: rows.length > 1 },
+    widthPt,
+  );
 }
 
 export function createSummarySection(input: ReportInput, widthPt: number): Block[] {
@@ -98,5 +103,6 @@ export function createSummarySection(input: ReportInput, widthPt: number): Block
     ...createSheetsTable(input, widthPt),
     ...createBandTable(input, widthPt),
     ...createHardwareTable(input, widthPt),
+    ...(input.cutList.items.length > 1 ? createCabinetTable(input, widthPt) : []),
   ];
 }
