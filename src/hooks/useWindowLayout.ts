@@ -4,6 +4,7 @@ import { sizes, spacing } from '@core/theme';
 
 /** Below this width, measured in unscaled text points, side-by-side controls stack. */
 const COMPACT_WIDTH = 300;
+const NARROW_WIDTH = 350;
 
 export function useWindowLayout() {
   const { width, height, fontScale } = useWindowDimensions();
@@ -17,6 +18,8 @@ export function useWindowLayout() {
     isLandscape: width > height,
     /** True when large text leaves too little width for a label and its control in one row. */
     isCompact: width / fontScale < COMPACT_WIDTH,
+    /** True on the smallest phones, where two buttons with icons do not fit one row. */
+    isNarrow: width < NARROW_WIDTH,
     gutter: isTablet ? spacing.xxl : spacing.lg,
   };
 }

@@ -11,6 +11,7 @@ import { PartDetailScreen } from '@/screens/PartDetailScreen';
 import { PlanEditorScreen } from '@/screens/PlanEditorScreen';
 import { ResetPasswordScreen } from '@/screens/ResetPasswordScreen';
 import { SettingsScreen } from '@/screens/SettingsScreen';
+import { ShareScreen } from '@/screens/ShareScreen';
 import { SheetLayoutScreen } from '@/screens/SheetLayoutScreen';
 import { SheetZoomScreen } from '@/screens/SheetZoomScreen';
 import { SignInScreen } from '@/screens/SignInScreen';
@@ -46,6 +47,7 @@ export function RootNavigator() {
           <Stack.Screen name="OptimizeProject" component={OptimizeProjectScreen} />
           <Stack.Screen name="SheetLayout" component={SheetLayoutScreen} />
           <Stack.Screen name="CutSteps" component={CutStepsScreen} />
+          <Stack.Screen name="Share" component={ShareScreen} />
           {/* On these screens a horizontal drag moves the view, so it must not go back. */}
           <Stack.Group screenOptions={{ gestureEnabled: false }}>
             <Stack.Screen name="PlanEditor" component={PlanEditorScreen} />

@@ -32,6 +32,7 @@ export type RootParamList = {
   SheetLayout: ProjectParams;
   SheetZoom: SheetParams;
   CutSteps: ProjectParams;
+  Share: ProjectParams;
 };
 
 export type RootScreenProps<Name extends keyof RootParamList> = NativeStackScreenProps<

@@ -15,10 +15,18 @@ interface ActionBarProps {
 
 /** A screen's main buttons, pinned at the bottom. */
 export function ActionBar({ header, children }: ActionBarProps) {
-  const { bottom } = useSafeAreaInsets();
+  const { bottom, left, right } = useSafeAreaInsets();
   const columnStyle = useColumnStyle('form');
+  // The background extends under the side insets that `Screen` pads.
+  const insetStyle = {
+    marginLeft: -left,
+    marginRight: -right,
+    paddingLeft: left,
+    paddingRight: right,
+    paddingBottom: bottom + spacing.md,
+  };
   return (
-    <View style={[styles.bar, { paddingBottom: bottom + spacing.md }]}>
+    <View style={[styles.bar, insetStyle]}>
       <View style={[columnStyle, styles.content]}>
         {header}
         <ButtonRow>{children}</ButtonRow>
