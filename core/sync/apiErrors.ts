@@ -19,6 +19,7 @@ export const API_ERRORS = {
   route_not_found: { status: 404, message: "This address doesn't exist." },
   project_not_found: { status: 404, message: "This project isn't in your account." },
   photo_not_found: { status: 404, message: 'This project has no photo.' },
+  share_link_not_found: { status: 404, message: 'This design is no longer available' },
   email_taken: {
     status: 409,
     message: 'An account with this e-mail already exists. Sign in instead.',
@@ -32,10 +33,16 @@ export const API_ERRORS = {
     status: 409,
     message: 'This subscription belongs to another Kerfbench account.',
   },
+  design_changed: { status: 409, message: 'The design has changed since you opened it.' },
+  already_answered: { status: 409, message: 'This design has already been answered.' },
   body_too_large: { status: 413, message: 'This is too large to save to your account.' },
   photo_too_large: {
     status: 413,
     message: 'This photo is too large. Choose one under 10 MB and 50 megapixels.',
+  },
+  design_not_shareable: {
+    status: 422,
+    message: "This project is empty, or has an item that can't be built. Check it, then share it.",
   },
   rate_limited: { status: 429, message: 'Too many attempts. Try again in 15 minutes.' },
   internal_error: { status: 500, message: 'Something went wrong on our side. Try again.' },

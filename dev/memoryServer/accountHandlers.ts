@@ -22,6 +22,7 @@ export function addAccount(state: ServerState, newAccount: NewAccount): Account 
     changeSeq: 0,
     projects: new Map(),
     processedRevisionIds: new Set(),
+    shareLinks: [],
     purchases: new Map(),
     usageEvents: new Map(),
   };

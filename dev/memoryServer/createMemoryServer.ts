@@ -2,8 +2,10 @@ import { createTombstone } from '@core/sync';
 
 import { addAccount, createAccountHandlers, startSession } from './accountHandlers';
 import { createEntitlementHandlers } from './entitlementHandlers';
-import { createProjectHandlers, storeRow } from './projectHandlers';
+import { createProjectHandlers } from './projectHandlers';
+import { storeRow } from './projectRows';
 import { routeRequest } from './router';
+import { createShareHandlers } from './shareHandlers';
 import type { Handlers, Schemas, ServerState } from './state';
 
 export const DEFAULT_PASSWORD = 'sawdust-dev';
@@ -32,6 +34,7 @@ export function createMemoryServer(options: MemoryServerOptions = {}) {
     getHealth: () => ({ status: 'ok' }),
     ...createAccountHandlers(state),
     ...createProjectHandlers(state),
+    ...createShareHandlers(state),
     ...createEntitlementHandlers(state),
   };
 

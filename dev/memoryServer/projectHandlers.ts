@@ -9,25 +9,13 @@ import {
   type SyncedProject,
 } from '@core/sync';
 
+import { findRow, getLiveProject, storeRow } from './projectRows';
+import { refreshShareLink } from './shareHandlers';
 import { RequestRefusal, type Account, type Handlers, type ServerState } from './state';
 
-export function storeRow<Row extends ProjectRow>(account: Account, row: Row): Row {
-  account.changeSeq += 1;
-  account.projects.set(row.id, { row, changeSeq: account.changeSeq });
-  return row;
-}
+export function createProjectHandlers(state: ServerState) {
+  const { getNow, createId, pageSize } = state;
 
-function findRow(account: Account, projectId: string): ProjectRow | undefined {
-  return account.projects.get(projectId)?.row;
-}
-
-function getLiveProject(account: Account, projectId: string): SyncedProject {
-  const row = findRow(account, projectId);
-  if (!row || row.deleted) throw new RequestRefusal('project_not_found');
-  return row;
-}
-
-export function createProjectHandlers({ getNow, createId, pageSize }: ServerState) {
   function createContext(account: Account, projectId: string) {
     return { ownerId: account.user.id, projectId, now: getNow(), createId };
   }
@@ -50,7 +38,9 @@ export function createProjectHandlers({ getNow, createId, pageSize }: ServerStat
     const context = createContext(account, projectId);
     const { row, hasWon, conflictCopy } = resolveWrite(stored, write, context);
     if (conflictCopy) storeCopy(account, conflictCopy, row);
-    return hasWon ? storeRow(account, row) : row;
+    if (!hasWon) return row;
+    refreshShareLink(state, account, row);
+    return storeRow(account, row);
   }
 
   return {

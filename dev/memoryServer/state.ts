@@ -1,6 +1,13 @@
 import type { components, operations } from '@/services/api/schema';
+import type { DesignSnapshot } from '@core/share';
 
 export type Schemas = components['schemas'];
+
+export interface StoredLink {
+  link: Omit<Schemas['ShareLink'], 'projectRevisionId'>;
+  snapshot: DesignSnapshot | null;
+  unit?: Schemas['Unit'];
+}
 
 export interface Account {
   user: Schemas['User'];
@@ -11,6 +18,8 @@ export interface Account {
   /** Keyed by project id. */
   projects: Map<string, { row: Schemas['ProjectRow']; changeSeq: number }>;
   processedRevisionIds: Set<string>;
+  /** Newest first. */
+  shareLinks: StoredLink[];
   /** Keyed by purchase id. */
   purchases: Map<string, { productId: string | null; expiresAt: Date; inTrial: boolean }>;
   /** Keyed by event id. */

@@ -1,6 +1,7 @@
 import cors from 'cors';
 import express from 'express';
 
+import { buildViewer } from '../scripts/buildViewer';
 import { createApp } from '../src/app';
 import { startServer } from '../src/server';
 import { getDevDatabaseUrl, prepareDatabase } from './database';
@@ -26,7 +27,7 @@ const dependencies = createDevDependencies({
   DATABASE_URL: databaseUrl,
   SMTP_URL: smtpServer.url,
 });
-await seedTestLogins(dependencies);
+await Promise.all([seedTestLogins(dependencies), buildViewer(dependencies.viewerDirectory)]);
 
 // The browser preview runs on another origin. A phone needs no CORS.
 const app = express().use(cors({ maxAge: 600 }), createApp(dependencies));

@@ -1,3 +1,5 @@
+import { fileURLToPath } from 'node:url';
+
 import {
   parseStandInIdToken,
   parseStandInReceipt,
@@ -47,5 +49,6 @@ export function createDevDependencies(environment: NodeJS.ProcessEnv): Dependenc
     passwordHasher,
     identityVerifier,
     purchaseVerifier,
+    viewerDirectory: fileURLToPath(new URL('../node_modules/.cache/viewer', import.meta.url)),
   };
 }

@@ -1,6 +1,9 @@
 import { rm } from 'node:fs/promises';
+import path from 'node:path';
 
 import { build } from 'esbuild';
+
+import { buildViewer } from './buildViewer';
 
 const OUTPUT_DIRECTORY = 'dist';
 
@@ -23,3 +26,4 @@ await build({
   // Keeps esbuild from reading the app's tsconfig for core/, which extends an Expo package.
   tsconfigRaw: {},
 });
+await buildViewer(path.resolve(OUTPUT_DIRECTORY, 'viewer'));

@@ -7,6 +7,7 @@ import { createErrorHandler, rejectUnknownRoute } from './middleware/errorHandle
 import { createRequestLogger } from './middleware/requestLogger';
 import { createRoutes } from './routes';
 import { mountRoute } from './routes/route';
+import { createViewerRouter } from './routes/viewer';
 
 export function createApp(dependencies: Dependencies): Express {
   const app = express();
@@ -15,6 +16,7 @@ export function createApp(dependencies: Dependencies): Express {
 
   app.use(createRequestLogger(dependencies.logger), helmet(), disableCaching);
   for (const route of createRoutes(dependencies)) mountRoute(app, route, dependencies);
+  app.use(createViewerRouter(dependencies.viewerDirectory));
   app.use(rejectUnknownRoute, createErrorHandler(dependencies.logger));
   return app;
 }

@@ -19,4 +19,6 @@ export interface Dependencies {
   identityVerifier: IdentityVerifier;
   /** null when no store is connected. */
   purchaseVerifier: PurchaseVerifier | null;
+  /** The absolute path of the client viewer's bundle. */
+  viewerDirectory: string;
 }

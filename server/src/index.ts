@@ -1,3 +1,5 @@
+import { fileURLToPath } from 'node:url';
+
 import { createApp } from './app';
 import { systemClock } from './clock';
 import { configSchema, loadConfig } from './config';
@@ -21,6 +23,7 @@ const dependencies: Dependencies = {
   passwordHasher: createPasswordHasher({ cost: 12 }),
   identityVerifier: createIdentityVerifier(config, fetch),
   purchaseVerifier: null,
+  viewerDirectory: fileURLToPath(new URL('viewer', import.meta.url)),
 };
 
 await startServer(createApp(dependencies), dependencies);

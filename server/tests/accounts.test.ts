@@ -119,7 +119,8 @@ describe('account deletion', () => {
 
   async function createAccountWithAllRecords() {
     const maker = await signUp(server);
-    await maker.uploadPhoto((await maker.createProject()).id);
+    const { project } = await maker.shareProject();
+    await maker.uploadPhoto(project.id);
     await maker.deleteProject(crypto.randomUUID(), createRevision());
     await maker.post('/entitlement', { receipt: createReceipt() });
     await maker.post('/usage', { events: [createUsageEvent()] });

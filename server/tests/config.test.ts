@@ -37,7 +37,7 @@ it('refuses a partial Apple configuration', () => {
   expect(() => loadVariables({ APPLE_CLIENT_ID: 'app.kerfbench' })).toThrow('APPLE_PRIVATE_KEY');
 });
 
-it("locks the app's version of zod, because both run the schemas in core/", () => {
-  const getVersion = (lockFile) => lockFile.packages['node_modules/zod'].version;
+it.each(['zod', 'three'])("locks the app's version of %s, because both run core/", (name) => {
+  const getVersion = (lockFile) => lockFile.packages[`node_modules/${name}`].version;
   expect(getVersion(serverLockFile)).toBe(getVersion(appLockFile));
 });

@@ -50,6 +50,32 @@ describe('production build', () => {
     expect(await maker.listLiveNames()).toEqual(['Kitchen']);
   });
 
+  it('serves the client viewer with headers that keep the link private', async () => {
+    const { status, headers } = await fetch(`${server.baseUrl}/view`);
+    expect(status).toBe(200);
+    expect(Object.fromEntries(headers)).toMatchObject({
+      'cache-control': 'no-store',
+      'referrer-policy': 'no-referrer',
+      'x-robots-tag': 'noindex',
+    });
+  });
+
+  it('restricts the client viewer to its own origin, without requiring HTTPS', async () => {
+    const { headers } = await fetch(`${server.baseUrl}/view`);
+    expect(headers.get('Content-Security-Policy')).toBe(
+      "default-src 'self';object-src 'none';base-uri 'none';form-action 'none';frame-ancestors 'none'",
+    );
+  });
+
+  it("serves the client viewer's script compressed", async () => {
+    const { headers } = await fetch(`${server.baseUrl}/view/main.js`);
+    expect(headers.get('Content-Encoding')).toMatch(/^(br|gzip)$/);
+  });
+
+  it("redirects /view/ to /view, where the page's relative URLs resolve", async () => {
+    expect((await fetch(`${server.baseUrl}/view/`)).url).toBe(`${server.baseUrl}/view`);
+  });
+
   it('contains only server/src and core', async () => {
     const { sources } = JSON.parse(await readFile('dist/index.js.map', 'utf8'));
     expect(sources.filter((path) => !/^\.\.\/(src|\.\.\/core)\//.test(path))).toEqual([]);

@@ -4,6 +4,7 @@ import { entitlementEndpoints } from './entitlement';
 import { healthEndpoints } from './health';
 import { photoEndpoints } from './photos';
 import { projectEndpoints } from './projects';
+import { shareEndpoints } from './share';
 import { usageEndpoints } from './usage';
 
 export const endpoints = {
@@ -12,6 +13,7 @@ export const endpoints = {
   ...accountEndpoints,
   ...projectEndpoints,
   ...photoEndpoints,
+  ...shareEndpoints,
   ...entitlementEndpoints,
   ...usageEndpoints,
 };

@@ -7,6 +7,7 @@ import { createHealthRoutes } from './health';
 import { createPhotoRoutes } from './photos';
 import { createProjectRoutes } from './projects';
 import type { Route } from './route';
+import { createShareRoutes } from './share';
 import { createUsageRoutes } from './usage';
 
 export function createRoutes(dependencies: Dependencies): Route[] {
@@ -15,6 +16,7 @@ export function createRoutes(dependencies: Dependencies): Route[] {
     ...createHealthRoutes(dependencies),
     ...createProjectRoutes(dependencies),
     ...createPhotoRoutes(dependencies),
+    ...createShareRoutes(dependencies),
     ...createAuthRoutes(dependencies, rateLimiters),
     ...createAccountRoutes(dependencies, rateLimiters),
     ...createEntitlementRoutes(dependencies),

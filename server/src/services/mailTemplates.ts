@@ -3,6 +3,7 @@ import {
   RESET_CODE_LIFETIME_MINUTES,
   type IdentityProvider,
 } from '../../../core/accounts';
+import type { ClientResponse } from '../../../core/share';
 import type { Mail } from './mailer';
 
 const UNREQUESTED_NOTE = "If you didn't ask for this, ignore this e-mail. Nothing has changed.";
@@ -27,6 +28,39 @@ export function createPlatformReminderMail(to: string, provider: IdentityProvide
     text: [
       `Your account has no password to reset. Open Kerfbench and sign in with ${providerName}.`,
       UNREQUESTED_NOTE,
+    ].join('\n\n'),
+  };
+}
+
+const RESPONSE_TEXTS = {
+  approved: {
+    subject: 'Approved',
+    action: 'approved',
+    nextStep: 'If you change the design, the link asks for their approval again.',
+  },
+  changes_requested: {
+    subject: 'Changes requested',
+    action: 'asked for changes to',
+    nextStep: 'Save your changes in Kerfbench, and the same link shows the new design.',
+  },
+};
+
+export function createResponseMail(
+  to: string,
+  projectName: string,
+  { status, clientComment }: ClientResponse,
+): Mail {
+  const { subject, action, nextStep } = RESPONSE_TEXTS[status];
+  return {
+    to,
+    subject: `${subject}: ${projectName}`,
+    text: [
+      `Your client ${action} “${projectName}”.`,
+      // Every line is quoted, so that no part of the comment reads as Kerfbench's own words.
+      clientComment
+        ? `They wrote:\n${clientComment.replace(/^/gm, '> ')}`
+        : 'They left no comment.',
+      nextStep,
     ].join('\n\n'),
   };
 }

@@ -5,7 +5,7 @@ import type { ProjectKey } from '../db/projects';
 import { runWithUserLock } from '../db/users';
 import type { Dependencies } from '../dependencies';
 import { ApiError } from '../errors';
-import { getLiveProject } from './projects';
+import { getLiveProject } from './liveProject';
 
 const MAX_PIXEL_COUNT = 50_000_000;
 const MAX_STORED_SIDE_PX = 1600;

@@ -11,7 +11,7 @@ import {
 } from '../../../core/sync';
 import type { Clock } from '../clock';
 import { copyPhoto } from '../db/photos';
-import type { Queryable, Transaction } from '../db/pool';
+import type { Transaction } from '../db/pool';
 import {
   findChangedRows,
   findProjectRow,
@@ -24,6 +24,8 @@ import { runWithUserLock } from '../db/users';
 import type { Dependencies } from '../dependencies';
 import type { ProjectPage } from '../endpoints/projects';
 import { ApiError } from '../errors';
+import { getLiveProject } from './liveProject';
+import { refreshShareLink } from './shareLinks';
 
 /** Small enough to arrive within the app's request timeout on a slow connection. */
 const PAGE_LIMITS = { rowCount: 200, byteCount: 250_000 };
@@ -84,19 +86,13 @@ export function duplicateProject(
   });
 }
 
-/** Throws `project_not_found` if the project is unknown, deleted or another user's. */
-export async function getLiveProject(db: Queryable, key: ProjectKey): Promise<SyncedProject> {
-  const row = await findProjectRow(db, key);
-  if (!row || row.deleted) throw new ApiError('project_not_found');
-  return row;
-}
-
 /**
  * Everything that commits together with a change to a project's content. A retry, a losing
  * revision and a photo upload do not reach it.
  */
 async function storeWinningWrite(transaction: Transaction, row: ProjectRow, context: WriteContext) {
   await upsertProjectRow(transaction, row, context);
+  await refreshShareLink(transaction, context, row);
 }
 
 /** Stores `copy` with the photo of the project that `context` addresses. */

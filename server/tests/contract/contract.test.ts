@@ -7,6 +7,8 @@ import { describeAccountContract } from './accountContract';
 import { describeEntitlementContract } from './entitlementContract';
 import { describeIsolationContract } from './isolationContract';
 import { describeProjectContract } from './projectContract';
+import { describeShareContract } from './shareContract';
+import { describeShareResetContract } from './shareResetContract';
 import { describeSyncContract } from './syncContract';
 
 const realServer = await setUpTestServer();
@@ -35,6 +37,8 @@ describe.each(servers)('$name', (server) => {
   describeAccountContract(server);
   describeSyncContract(server);
   describeProjectContract(server);
+  describeShareContract(server);
+  describeShareResetContract(server);
   describeEntitlementContract(server);
   describeIsolationContract(server);
 });

@@ -28,6 +28,8 @@ export function createClient({ baseUrl, fetch = globalThis.fetch }: Target, toke
   }
 
   const saveProject = (id, request) => sendRequest('PUT', `/projects/${id}`, request);
+  const createProject = async (overrides = {}) =>
+    (await saveProject(randomUUID(), createSaveRequest(null, overrides))).body;
   const pullProjects = async (since = 0) =>
     (await sendRequest('GET', `/projects?since=${since}`)).body;
 
@@ -40,9 +42,23 @@ export function createClient({ baseUrl, fetch = globalThis.fetch }: Target, toke
     saveProject,
     pullProjects,
     deleteProject: (id, revision) => sendRequest('DELETE', `/projects/${id}`, revision),
-    async createProject(overrides = {}) {
-      return (await saveProject(randomUUID(), createSaveRequest(null, overrides))).body;
+    createProject,
+    async shareProject(overrides = {}) {
+      const project = await createProject(overrides);
+      return {
+        project,
+        link: (await sendRequest('POST', '/share', { projectId: project.id })).body,
+      };
     },
+    listLinks: async () => (await sendRequest('GET', '/share')).body.links,
+    getSharedDesign: ({ token }) => sendRequest('GET', `/share/${token}`),
+    /** Approves, unless `overrides` has another `status`. */
+    sendResponse: ({ token, designHash }, overrides = {}) =>
+      sendRequest('POST', `/share/${token}/respond`, {
+        status: 'approved',
+        designHash,
+        ...overrides,
+      }),
     async listLiveNames() {
       const { projects } = await pullProjects();
       return projects.flatMap((row) => (row.deleted ? [] : row.name)).sort();

@@ -1,0 +1,5 @@
+export * from './createSnapshot';
+export * from './designSummary';
+export * from './schemas';
+export * from './shareUrl';
+export * from './types';
