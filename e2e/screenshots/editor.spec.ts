@@ -127,7 +127,7 @@ test('editor views', async ({ page, signIn, saveScreenshot }) => {
 test('editor project states', async ({ page, signIn, saveScreenshot }) => {
   await signIn({
     projects: [
-      createCabinet('Hall cupboard', { params: { widthMm: 100 } }),
+      createCabinet('Hall cupboard', { params: { widthMm: 250, heightMm: 720, depthMm: 560 } }),
       createCabinet('Newer cabinet', { generatorVersion: 99 }),
       createCabinet('Corner unit', { templateId: 'future-plan' }),
     ],

@@ -22,8 +22,7 @@ export function CatalogScreen({ navigation }: TabScreenProps<'Catalog'>) {
 
   return (
     <Screen>
-      <ScreenHeader title="Catalog" width="grid" />
-      <PlanBrowser onSelect={openPlan} />
+      <PlanBrowser header={<ScreenHeader title="Catalog" width="grid" />} onSelect={openPlan} />
     </Screen>
   );
 }

@@ -111,6 +111,13 @@ describe('sliders', () => {
     expect(screen.getByText(/Height must be at least 695 mm/)).toBeOnTheScreen();
   });
 
+  it('cancels the preview when the slider unmounts during a drag', async () => {
+    const editor = await openEditor('base-cabinet');
+    await (await startSliderDrag('Width')).moveToPercent(50);
+    await pressControl('Checks');
+    expect(editor.getParams().widthMm).toBe(600);
+  });
+
   it('moves in half inches when the unit is inches', async () => {
     await openEditor('base-cabinet', { unit: 'in' });
     await (await startSliderDrag('Width')).moveToPercent(50);
@@ -174,6 +181,14 @@ describe('finishes', () => {
       frontMaterial: 'mdf',
       frontFinishId: 'navy',
     });
+  });
+
+  it('estimates one sheet fewer once the fronts share the board of the carcass', async () => {
+    await openEditor('base-cabinet');
+    expect(screen.getByText('About 3 sheets')).toBeOnTheScreen();
+    await pressControl('Finish');
+    await chooseOption('Fronts finish', 'Oak');
+    expect(screen.getByText('About 2 sheets')).toBeOnTheScreen();
   });
 });
 

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import {
@@ -10,6 +10,7 @@ import {
   useColumnStyle,
   type Option,
 } from '@/components/ui';
+import { useWindowLayout } from '@/hooks/useWindowLayout';
 import { categoryNames, searchPlanTemplates, type PlanTemplate } from '@core/catalog';
 import { spacing } from '@core/theme';
 import { PLAN_CATEGORIES, type PlanCategory } from '@core/types';
@@ -21,11 +22,22 @@ const CATEGORY_OPTIONS: Option<PlanCategory | null>[] = [
   ...PLAN_CATEGORIES.map((value) => ({ value, label: categoryNames[value] })),
 ];
 
+/** Below this height, as on a phone in landscape, stacked filters leave no room for a card. */
+const SHORT_WINDOW_HEIGHT = 500;
+
+interface PlanBrowserProps {
+  /** Left out in a short window. */
+  header?: ReactNode;
+  onSelect: (template: PlanTemplate) => void;
+}
+
 /** The search field, the category strip and the grid of matching plans. */
-export function PlanBrowser({ onSelect }: { onSelect: (template: PlanTemplate) => void }) {
+export function PlanBrowser({ header, onSelect }: PlanBrowserProps) {
   const [query, setQuery] = useState('');
   const [category, setCategory] = useState<PlanCategory | null>(null);
   const columnStyle = useColumnStyle('grid');
+  const { height, gutter } = useWindowLayout();
+  const isShortWindow = height < SHORT_WINDOW_HEIGHT;
 
   const emptyState =
     category !== null && searchPlanTemplates(query).length > 0 ? (
@@ -48,16 +60,25 @@ export function PlanBrowser({ onSelect }: { onSelect: (template: PlanTemplate) =
 
   return (
     <>
-      <View style={columnStyle}>
-        <SearchField label="Search plans" value={query} onChangeText={setQuery} />
-      </View>
-      <View style={[columnStyle, styles.categories]}>
-        <ChipStrip
-          label="Category"
-          options={CATEGORY_OPTIONS}
-          value={category}
-          onChange={setCategory}
-        />
+      {!isShortWindow && header}
+      <View style={[columnStyle, styles.filters, isShortWindow && styles.filterRow]}>
+        <View
+          style={
+            isShortWindow
+              ? [styles.inlineSearch, { paddingLeft: gutter }]
+              : { paddingHorizontal: gutter }
+          }
+        >
+          <SearchField label="Search plans" value={query} onChangeText={setQuery} />
+        </View>
+        <View style={isShortWindow && styles.inlineCategories}>
+          <ChipStrip
+            label="Category"
+            options={CATEGORY_OPTIONS}
+            value={category}
+            onChange={setCategory}
+          />
+        </View>
       </View>
       <CardGrid
         // The key shows each new result from its top.
@@ -72,5 +93,8 @@ export function PlanBrowser({ onSelect }: { onSelect: (template: PlanTemplate) =
 }
 
 const styles = StyleSheet.create({
-  categories: { paddingHorizontal: 0, paddingTop: spacing.md, paddingBottom: spacing.sm },
+  filters: { gap: spacing.md, paddingHorizontal: 0, paddingBottom: spacing.sm },
+  filterRow: { flexDirection: 'row', alignItems: 'center', gap: 0, paddingTop: spacing.sm },
+  inlineSearch: { flex: 2 },
+  inlineCategories: { flex: 3 },
 });

@@ -1,5 +1,5 @@
 import isEqual from 'lodash/isEqual';
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
 import { usePreviewValue } from '@/hooks/useCommittedDraft';
 import { useDraftActions } from '@/hooks/useDraft';
@@ -36,9 +36,18 @@ export function useParamField({ projectId, itemId, context, paramDef }: ParamFie
   const { key } = paramDef;
   const { unit } = useLengthDisplay();
   const { haptics } = useServices();
-  const { preview, getContent } = useDraftActions(projectId);
+  const { preview, cancelPreview, getContent } = useDraftActions(projectId);
   const commitParamEdit = useCommitParamEdit({ projectId, itemId });
   const [refusal, setRefusal] = useState<Refusal | null>(null);
+
+  // A slider that unmounts during a drag never commits, and its preview would stay on screen.
+  const isDragging = useRef(false);
+  useEffect(
+    () => () => {
+      if (isDragging.current) cancelPreview();
+    },
+    [cancelPreview],
+  );
 
   const previewValue = usePreviewValue(
     projectId,
@@ -81,12 +90,15 @@ export function useParamField({ projectId, itemId, context, paramDef }: ParamFie
     limitMessage: refusal && isRefusalCurrent ? describeParamError(refusal.error, unit) : null,
 
     previewSliderValue(sliderValue: number) {
+      isDragging.current = true;
       const accepted = limitSliderValue(sliderValue);
       preview((content) => updateItem(content, itemId, createUpdate(accepted)));
     },
 
-    commitSliderValue: (sliderValue: number) =>
-      commitParamEdit(createUpdate(limitSliderValue(sliderValue))),
+    commitSliderValue(sliderValue: number) {
+      isDragging.current = false;
+      commitParamEdit(createUpdate(limitSliderValue(sliderValue)));
+    },
 
     /** Returns why `typedValue` is refused, or null. */
     commitTypedValue(typedValue: number): string | null {

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { ShareButton } from '@/components/share/ShareButton';
 import { ScreenHeader } from '@/components/ui';
 import { useCommittedDraft } from '@/hooks/useCommittedDraft';
 import { useReadOnlyMessage } from '@/hooks/useReadOnlyMessage';
@@ -11,11 +12,11 @@ import { useValidateFields } from './useValidateFields';
 
 interface DraftHeaderProps {
   projectId: string;
-  /** Buttons before Save. A 320 pt screen has room for one. */
+  /** Buttons before Share and Save. A phone has no room for any. */
   children?: ReactNode;
 }
 
-/** Back, the project's name, whether it is saved, and Save. */
+/** Back, the project's name, whether it is saved, Share and Save. */
 export function DraftHeader({ projectId, children }: DraftHeaderProps) {
   const navigation = useRootNavigation();
   const draft = useCommittedDraft(projectId);
@@ -39,6 +40,7 @@ export function DraftHeader({ projectId, children }: DraftHeaderProps) {
       onBack={navigation.goBack}
     >
       {children}
+      <ShareButton projectId={projectId} />
       {!isReadOnly && (
         <SaveButton
           projectId={projectId}

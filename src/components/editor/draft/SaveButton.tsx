@@ -6,7 +6,9 @@ import { useCommittedDraft } from '@/hooks/useCommittedDraft';
 import { useDraftActions } from '@/hooks/useDraft';
 import { useServices } from '@/stores/StoresProvider';
 
-interface SaveButtonProps extends Pick<ButtonProps, 'size' | 'variant'> {
+interface SaveButtonProps extends Partial<
+  Pick<ButtonProps, 'label' | 'icon' | 'size' | 'variant' | 'disabled'>
+> {
   projectId: string;
   /** Runs first, and cancels the save by returning false. */
   onBeforeSave?: () => boolean;
@@ -18,6 +20,8 @@ interface SaveButtonProps extends Pick<ButtonProps, 'size' | 'variant'> {
 /** Saves the draft, and asks for a name the first time. */
 export function SaveButton({
   projectId,
+  label = 'Save',
+  disabled = false,
   onBeforeSave,
   onSaved,
   onError,
@@ -42,7 +46,12 @@ export function SaveButton({
 
   return (
     <>
-      <Button {...buttonProps} label="Save" disabled={saving.isRunning} onPress={saving.run} />
+      <Button
+        {...buttonProps}
+        label={label}
+        disabled={disabled || saving.isRunning}
+        onPress={saving.run}
+      />
       {isNaming && draft && (
         <NameDialog
           title="Name this project"
