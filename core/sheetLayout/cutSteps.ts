@@ -1,4 +1,4 @@
-import { CUT_PRECISION } from '../cutList';
+import { CUT_PRECISION, describeBoard } from '../cutList';
 import type { Cut } from '../optimizer';
 import type { Unit } from '../types';
 import { formatLengthValue, formatSize } from '../units';
@@ -38,18 +38,20 @@ export function getFinishedPanels({ sheet, cut }: CutStep): SheetPanel[] {
   );
 }
 
-export function describeCutStep({ cut, cutIndex }: CutStep, unit: Unit): CutStepText {
+export function describeCutStep({ sheet, cut, cutIndex }: CutStep, unit: Unit): CutStepText {
   const { sizeXMm, sizeYMm } = cut.piece;
   const isRip = cut.direction === 'rip';
   const measurement = formatLengthValue(cut.fenceMm, unit, CUT_PRECISION);
   const pieceSize = formatSize([sizeXMm, sizeYMm], unit, CUT_PRECISION);
-  const piece = cutIndex === 0 ? 'a new sheet' : `the ${pieceSize} piece`;
+  const piece = cutIndex === 0 || cut.kind === 'trim' ? 'the sheet' : `the ${pieceSize} piece`;
+  const preparation =
+    cutIndex === 0 ? `New sheet: ${describeBoard(sheet.boardLayout.board, unit)}.\n` : '';
 
   if (cut.kind === 'trim') {
     return {
       measurementLabel: 'Take off, kerf included',
       measurement,
-      instruction: `Trim one ${isRip ? 'side' : 'end'} of ${cutIndex === 0 ? piece : 'the sheet'}.`,
+      instruction: `${preparation}Trim one ${isRip ? 'side' : 'end'} of ${piece}.`,
       result: 'A clean edge to run against the fence',
     };
   }
@@ -57,7 +59,7 @@ export function describeCutStep({ cut, cutIndex }: CutStep, unit: Unit): CutStep
   return {
     measurementLabel: 'Set the fence to',
     measurement,
-    instruction: `${isRip ? 'Rip' : 'Crosscut'} ${piece}.`,
+    instruction: `${preparation}${isRip ? 'Rip' : 'Crosscut'} ${piece}.`,
     result: `${formatSize(resultSizeMm, unit, CUT_PRECISION)}, to cut again later`,
   };
 }

@@ -1,6 +1,6 @@
 import type { Scheduler } from '@/services/scheduler/scheduler';
 
-const MS_PER_READING = 10;
+const MS_PER_READING = 1;
 
 export interface ManualScheduler extends Scheduler {
   /** Suspends each computation at its next yield. Returns the function that resumes them. */

@@ -140,12 +140,12 @@ describe('Optimize', () => {
 
 describe('Sheet layout', () => {
   it('shows the first layout while the search continues', async () => {
-    const app = await openOptimize(SINGLE_PANEL);
+    const app = await openOptimize(CABINET);
     app.account.runs.subscribe(({ searches }) => {
       if (searches[app.projectId]?.bestRun) app.services.scheduler.pauseWork();
     });
     await pressButton('Run');
-    expect(screen.getByLabelText('Sheet: 1')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Sheets: 3')).toBeOnTheScreen();
     expect(screen.getByLabelText('Optimizing')).toBeOnTheScreen();
   });
 

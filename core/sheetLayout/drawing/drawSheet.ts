@@ -8,13 +8,20 @@ import { formatLengthValue, formatSizeValues } from '../../units';
 import { getLayoutSheet, getSheetPanels, type RunSheet, type SheetPanel } from '../sheets';
 import { drawCutHighlight, drawPanelHighlight } from './highlights';
 import { drawOffcutLabel, drawPanelLabels, type PanelTexts } from './labels';
-import { drawPath, formatBox, formatSide, insetBox, turnSide, type BoxSide } from './shapes';
+import {
+  drawPath,
+  formatBox,
+  formatSide,
+  insetBox,
+  insetSides,
+  turnSide,
+  type BoxSide,
+} from './shapes';
 import { createSheetProjection, type DrawingBox, type SheetView } from './sheetProjection';
 
 const OUTLINE_WIDTH = 0.6;
 const BAND_WIDTH = 2;
 const BAND_INSET = 1.8;
-const LABEL_PADDING = 5;
 const HATCH_SPACING = 7;
 const GRAIN_SPACING = 7;
 
@@ -61,12 +68,15 @@ function formatGrain({ x, y, width, height }: DrawingBox, isVertical: boolean): 
   });
 }
 
-function formatBands({ part, box, quarterTurnCount }: DrawnPanel): string[] {
+function getBandedSides({ part, quarterTurnCount }: DrawnPanel): BoxSide[] {
+  return getBandedEdgeKeys(part.edges).map((key) => turnSide(EDGE_SIDES[key], quarterTurnCount));
+}
+
+function formatBands(panel: DrawnPanel): string[] {
+  const { box } = panel;
   // On a narrow strip the full inset would put the mark in the middle, on neither edge.
-  const bandBox = insetBox(box, Math.min(BAND_INSET, box.width / 5, box.height / 5));
-  return getBandedEdgeKeys(part.edges).map((edgeKey) =>
-    formatSide(bandBox, turnSide(EDGE_SIDES[edgeKey], quarterTurnCount)),
-  );
+  const bandBox = insetBox(box, Math.min(BAND_INSET, box.width / 8, box.height / 8));
+  return getBandedSides(panel).map((side) => formatSide(bandBox, side));
 }
 
 function getPanelTexts({ part, quarterTurnCount }: DrawnPanel, unit: Unit): PanelTexts {
@@ -79,6 +89,15 @@ function getPanelTexts({ part, quarterTurnCount }: DrawnPanel, unit: Unit): Pane
     horizontalSize: isLengthHorizontal ? length : width,
     verticalSize: isLengthHorizontal ? width : length,
   };
+}
+
+/** Keeps clear of the bands, unless that leaves no room for the code. */
+function drawPanelTexts(panel: DrawnPanel, { unit, minFontSize }: SheetDrawingOptions): string {
+  const texts = getPanelTexts(panel, unit);
+  const clearBox = insetSides(panel.box, getBandedSides(panel), BAND_INSET + BAND_WIDTH / 2);
+  return (
+    drawPanelLabels(texts, clearBox, minFontSize) || drawPanelLabels(texts, panel.box, minFontSize)
+  );
 }
 
 /** Rounded down, so that an offcut never reads larger than it is. */
@@ -132,12 +151,7 @@ export function drawSheet(sheet: RunSheet, options: SheetDrawingOptions): string
       'stroke-dasharray': '26 5 11 7',
     }),
     drawPath(panels.flatMap(formatBands), { stroke: colors.accent, 'stroke-width': BAND_WIDTH }),
-    ...panels.map((panel) =>
-      drawPanelLabels(getPanelTexts(panel, unit), panel.box, {
-        minFontSize,
-        padding: LABEL_PADDING,
-      }),
-    ),
+    ...panels.map((panel) => drawPanelTexts(panel, options)),
     ...offcuts.map((offcut) =>
       drawOffcutLabel(formatOffcutSize(offcut, unit), projectRectangle(offcut), minFontSize),
     ),

@@ -8,6 +8,7 @@ import { colors } from '../../theme';
 const GLYPH_HEIGHT_EM = 0.74;
 const LINE_GAP_EM = 0.4;
 const CODE_SCALE = 1.3;
+const PANEL_PADDING = 3;
 /** Multiples of the smallest font size, tried in this order. */
 const FONT_SCALES = [1.25, 1];
 
@@ -105,12 +106,8 @@ function drawFirstFit(arrangements: readonly (Label[] | null)[]): string {
 }
 
 /** As much of `texts` as fits the panel at `minFontSize` or more. The code is the last to go. */
-export function drawPanelLabels(
-  texts: PanelTexts,
-  box: DrawingBox,
-  { minFontSize, padding }: { minFontSize: number; padding: number },
-): string {
-  const innerBox = insetBox(box, padding);
+export function drawPanelLabels(texts: PanelTexts, box: DrawingBox, minFontSize: number): string {
+  const innerBox = insetBox(box, PANEL_PADDING);
   const createCode = (scale: number): TextLine => ({
     text: texts.code,
     fontSize: scale * minFontSize,
@@ -137,7 +134,7 @@ export function drawPanelLabels(
       ),
     ),
     stackLines([createCode(CODE_SCALE), createSize(texts.cutSize)], innerBox),
-    stackLines([singleLine], insetBox(box, padding / 4)),
+    stackLines([singleLine], insetBox(box, PANEL_PADDING / 4)),
     stackLines([createCode(CODE_SCALE)], innerBox),
     stackLines([createCode(1)], box),
   ]);

@@ -16,6 +16,20 @@ export function insetBox({ x, y, width, height }: DrawingBox, distance: number):
   return { x: x + inset, y: y + inset, width: width - 2 * inset, height: height - 2 * inset };
 }
 
+export function insetSides(
+  box: DrawingBox,
+  sides: readonly BoxSide[],
+  distance: number,
+): DrawingBox {
+  const getInset = (side: BoxSide) => (sides.includes(side) ? distance : 0);
+  return {
+    x: box.x + getInset('left'),
+    y: box.y + getInset('top'),
+    width: box.width - getInset('left') - getInset('right'),
+    height: box.height - getInset('top') - getInset('bottom'),
+  };
+}
+
 function getSideStart({ x, y, width, height }: DrawingBox, side: BoxSide): ScreenPoint {
   return {
     x: side === 'right' || side === 'bottom' ? x + width : x,

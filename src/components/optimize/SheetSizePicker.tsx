@@ -27,7 +27,7 @@ interface SheetSizePickerProps {
 
 export function SheetSizePicker({ value, onChange }: SheetSizePickerProps) {
   const { unit } = useLengthDisplay();
-  const { isCompact } = useWindowLayout();
+  const { isCompact, isNarrow } = useWindowLayout();
   const [isCustomChosen, setIsCustomChosen] = useState(false);
   const presets = getSheetPresets(unit);
   const isCustom = isCustomChosen || !presets.some(({ size }) => isSameSheetSize(size, value));
@@ -53,7 +53,7 @@ export function SheetSizePicker({ value, onChange }: SheetSizePickerProps) {
               setIsCustomChosen(false);
               onChange(size);
             }}
-            style={isCompact ? styles.fullOption : styles.halfOption}
+            style={isCompact || isNarrow ? styles.fullOption : styles.halfOption}
           />
         ))}
         <OptionCard

@@ -6,6 +6,7 @@ import { RunButton } from '@/components/optimize/RunButton';
 import { ActionBar, Button, ProgressBar, Text } from '@/components/ui';
 import type { DraftCutList } from '@/hooks/useCutList';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
+import { useWindowLayout } from '@/hooks/useWindowLayout';
 import { useAccountStores } from '@/stores/StoresProvider';
 import type { OptimizeRun } from '@core/sheetLayout';
 
@@ -56,6 +57,7 @@ export function CurrentRunActions({
   run,
 }: ProjectProps & { run: OptimizeRun }) {
   const navigation = useRootNavigation();
+  const { isNarrow } = useWindowLayout();
   const [isExportOpen, setIsExportOpen] = useState(false);
   return (
     <>
@@ -63,10 +65,14 @@ export function CurrentRunActions({
         <Button
           label="Cut steps"
           variant="secondary"
-          icon="play-outline"
+          icon={isNarrow ? undefined : 'play-outline'}
           onPress={() => navigation.navigate('CutSteps', { projectId })}
         />
-        <Button label="Export PDF" icon="document-outline" onPress={() => setIsExportOpen(true)} />
+        <Button
+          label="Export PDF"
+          icon={isNarrow ? undefined : 'document-outline'}
+          onPress={() => setIsExportOpen(true)}
+        />
       </ActionBar>
       {isExportOpen && (
         <ExportPdfSheet

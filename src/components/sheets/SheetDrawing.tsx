@@ -1,13 +1,20 @@
+import clamp from 'lodash/clamp';
 import { memo } from 'react';
 import { SvgXml } from 'react-native-svg';
 
 import { useLengthDisplay } from '@/hooks/useLengthDisplay';
-import { drawSheet, type RunSheet, type SheetDrawingOptions } from '@core/sheetLayout';
+import {
+  createSheetProjection,
+  drawSheet,
+  type RunSheet,
+  type SheetDrawingOptions,
+} from '@core/sheetLayout';
 
 /** Phones take the first family, and browsers the first that they have. */
 const FONT_FAMILY = 'System, Roboto, sans-serif';
-const WIDE_DRAWING_WIDTH = 480;
-const MIN_FONT_SIZES = { narrow: 8, wide: 10 };
+/** The smallest text grows with the sheet's drawn length, between these sizes. */
+const FONT_SIZE_RANGE = { min: 8, max: 13 };
+const DRAWN_LENGTH_PER_FONT_SIZE = 64;
 
 type SheetDrawingProps = RunSheet &
   Omit<SheetDrawingOptions, 'unit' | 'minFontSize' | 'fontFamily'>;
@@ -18,7 +25,12 @@ export const SheetDrawing = memo(function SheetDrawing({
   ...options
 }: SheetDrawingProps) {
   const { unit } = useLengthDisplay();
-  const minFontSize = MIN_FONT_SIZES[options.width < WIDE_DRAWING_WIDTH ? 'narrow' : 'wide'];
+  const { width, height } = createSheetProjection(boardLayout, options);
+  const minFontSize = clamp(
+    Math.max(width, height) / DRAWN_LENGTH_PER_FONT_SIZE,
+    FONT_SIZE_RANGE.min,
+    FONT_SIZE_RANGE.max,
+  );
   const markup = drawSheet(
     { boardLayout, sheetIndex },
     { ...options, unit, minFontSize, fontFamily: FONT_FAMILY },
