@@ -44,6 +44,13 @@ test('one cabinet', async ({ page, signIn, saveScreenshot }) => {
   await page.getByRole('group', { name: /^Cabinet:/ }).scrollIntoViewIfNeeded();
   await expect(page.getByRole('button', { name: 'Reset bands and grain' })).toBeVisible();
   await saveScreenshot('cutList-part-changed');
+
+  await tapButton(page, 'Back');
+  await tapButton(page, 'Optimize');
+  await tapButton(page, 'Run');
+  await tapButton(page, 'Export PDF');
+  await expect(page.getByRole('radio', { name: /Workshop report/ })).toBeChecked();
+  await saveScreenshot('cutList-export-pdf');
 });
 
 test('a room in inches', async ({ page, signIn, saveScreenshot }) => {

@@ -53,7 +53,7 @@ describe('the list', () => {
   test('shows the finished size and the cut size of a banded door', async () => {
     await openSavedProject();
     expect(screen.getByLabelText(/^A\d Door/)).toHaveTextContent(
-      /Door\s×\s1All edges · Grain717 × 597Cut 713 × 593$/,
+      /Door\s×\s1717 × 597All edges · GrainCut 713 × 593$/,
     );
   });
 

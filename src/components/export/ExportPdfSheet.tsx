@@ -1,7 +1,7 @@
 import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, IconTile, ModalSheet, Notice, OptionCard } from '@/components/ui';
+import { IconTile, ModalSheet, OptionCard } from '@/components/ui';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { getProjectCutList } from '@/hooks/useCutList';
 import { useExport } from '@/hooks/useExport';
@@ -18,6 +18,7 @@ import type { OptimizeRun } from '@core/sheetLayout';
 import { spacing } from '@core/theme';
 import type { ProjectContent } from '@core/types';
 
+import { ExportFooter } from './ExportFooter';
 import { PaperSizeControl, usePaperSize } from './PaperSizeControl';
 
 /** Keyed by the title in the file name. */
@@ -55,19 +56,7 @@ export function ExportPdfSheet({ content, run, onClose }: ExportPdfSheetProps) {
       title="Export PDF"
       subtitle={content.name}
       onClose={onClose}
-      footer={
-        <>
-          {pdfExport.error && <Notice tone="danger" message={pdfExport.error} />}
-          <View ref={anchorRef} collapsable={false}>
-            <Button
-              label="Save and share"
-              icon="share-outline"
-              busy={pdfExport.isRunning}
-              onPress={pdfExport.run}
-            />
-          </View>
-        </>
-      }
+      footer={<ExportFooter action={pdfExport} anchorRef={anchorRef} />}
     >
       <View role="radiogroup" aria-label="Document" style={styles.options}>
         <OptionCard

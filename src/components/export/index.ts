@@ -1,2 +1,3 @@
+export * from './ExportFooter';
 export * from './ExportPdfSheet';
 export * from './PaperSizeControl';
