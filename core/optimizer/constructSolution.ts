@@ -20,16 +20,17 @@ interface ConstructionEffort {
 
 const QUICK_EFFORT: ConstructionEffort = { valueExponent: 1.3, maxTrialCount: 8, workLimit: 1000 };
 const FULL_EFFORT: ConstructionEffort = {
-  valueExponent: 1.04,
+  valueExponent: 1.02,
   maxTrialCount: 40,
   workLimit: 10_000,
 };
 
 const QUICK_SEED = 1;
-const PRIORITY_EXPONENT = 0.08;
-const ROUND_LIMIT = 16;
+const PRIORITY_EXPONENT = 0.05;
+/** Small jobs get few rounds: ruin and recreate serves them better. */
+const PANELS_PER_ROUND = 40;
 /** No round starts after this share of the budget. */
-const BUDGET_FRACTION = 0.15;
+const BUDGET_FRACTION = 0.3;
 const CORRECTION_RATE = 0.3;
 /** A nearly empty last sheet says little about how hard its panels are to place. */
 const MIN_CORRECTION_YIELD = 0.7;
@@ -46,7 +47,8 @@ export function constructQuickSolution(problem: Problem): Steps<Solution> {
  */
 export function* improveConstruction(search: Search): Steps {
   const values = createValues(search.problem, FULL_EFFORT);
-  for (let round = 0; round < ROUND_LIMIT; round++) {
+  const roundCount = Math.max(1, Math.floor(search.problem.panelCount / PANELS_PER_ROUND));
+  for (let round = 0; round < roundCount; round++) {
     if (hasReachedLowerBound(search) || search.budgetFraction > BUDGET_FRACTION) return;
     const solution = yield* constructSolution(search.problem, values, FULL_EFFORT, search.random);
     if (compareSolutions(solution, search.bestSolution) < 0) search.bestSolution = solution;

@@ -3,7 +3,7 @@ import type { Problem } from './problem';
 import type { SheetAxis } from './types';
 
 /** Caps function pairs times panel types, which gives large jobs fewer functions. */
-const WORK_LIMIT = 40_000;
+const WORK_LIMIT = 15_000;
 /** Keeps floating-point error in a sum from raising the bound. */
 const SUM_TOLERANCE = 1e-9;
 

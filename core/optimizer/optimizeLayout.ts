@@ -43,30 +43,36 @@ export async function optimizeLayout(request: LayoutInput & SearchOptions): Prom
     budgetFraction: 0,
     bestSolution: step.value,
   };
-  const getBestLayout = createLayoutCache(search);
-  onProgress?.({ layout: getBestLayout(), fraction: 0 });
+  let reportedSolution = search.bestSolution;
+  let layout = createLayout(problem, reportedSolution, lowerBound);
+  let nextProgressMs = 0;
+  function reportProgress(fraction: number) {
+    if (reportedSolution !== search.bestSolution) {
+      reportedSolution = search.bestSolution;
+      layout = createLayout(problem, reportedSolution, lowerBound);
+    }
+    nextProgressMs = timer.getElapsedMs() + PROGRESS_INTERVAL_MS;
+    onProgress?.({ layout, fraction });
+  }
+  reportProgress(0);
 
   const steps = improveSolution(search);
-  let nextProgressMs = PROGRESS_INTERVAL_MS;
   for (let iteration = 0; iteration < (iterationLimit ?? Infinity); iteration++) {
     const elapsedMs = timer.getElapsedMs();
     if (elapsedMs >= timeoutMs) break;
     const timeFraction = elapsedMs / timeoutMs;
     search.budgetFraction = iterationLimit ? iteration / iterationLimit : timeFraction;
 
-    if (timer.isSliceOver(elapsedMs)) {
-      await timer.startNextSlice();
-      if (elapsedMs >= nextProgressMs) {
-        nextProgressMs = elapsedMs + PROGRESS_INTERVAL_MS;
-        const fraction = Math.max(search.budgetFraction, timeFraction);
-        onProgress?.({ layout: getBestLayout(), fraction });
-      }
-    }
+    // A report starts a slice, because converting a large solution takes much of one.
+    const isReportDue =
+      elapsedMs >= nextProgressMs || search.bestSolution.length < layout.sheetCount;
+    if (isReportDue || timer.isSliceOver(elapsedMs)) await timer.startNextSlice();
+    if (isReportDue) reportProgress(Math.max(search.budgetFraction, timeFraction));
     if (signal?.aborted || steps.next().done) break;
   }
 
-  onProgress?.({ layout: getBestLayout(), fraction: 1 });
-  return getBestLayout();
+  reportProgress(1);
+  return layout;
 }
 
 /** The first layout of `optimizeLayout`, synchronously. A full run never needs more sheets. */
@@ -89,16 +95,4 @@ function* improveSolution(search: Search): Steps {
   yield* improveConstruction(search);
   yield* reduceSheetCount(search);
   yield* simplifyCuts(search);
-}
-
-function createLayoutCache(search: Search): () => Layout {
-  let cachedSolution = search.bestSolution;
-  let layout: Layout | null = null;
-  return () => {
-    if (!layout || cachedSolution !== search.bestSolution) {
-      cachedSolution = search.bestSolution;
-      layout = createLayout(search.problem, cachedSolution, search.lowerBound);
-    }
-    return layout;
-  };
 }

@@ -10,15 +10,15 @@ import type { Search, Steps } from './search';
 import { sumBy } from './sumBy';
 
 /** The rest of the budget is kept for simplifying the cuts. */
-const BUDGET_FRACTION = 0.9;
-/** An attempt to save one sheet gives up after this, so small jobs finish early. */
-const ITERATIONS_PER_PANEL = 400;
+const BUDGET_FRACTION = 0.92;
+/** Limits each attempt to save a sheet, so that small jobs finish early. */
+const ITERATIONS_PER_SQUARED_PANEL_COUNT = 12;
 /** Three stages get a shorter attempt of their own before more stages are allowed. */
-const SIMPLE_ATTEMPT_ITERATION_LIMIT = 1000;
+const SIMPLE_ATTEMPT_ITERATION_LIMIT = 400;
 
 const SKIP_PROBABILITY = 0.07;
-/** For each iteration that a panel stays unplaced, its weight grows by this share of its area. */
-const WEIGHT_GROWTH = 0.001;
+/** An unplaced panel's weight grows by this share of its area every `panelCount` iterations. */
+const WEIGHT_GROWTH = 0.15;
 const SQUARED_FREE_AREA_REWARD = 0.5;
 const FREE_RECTANGLE_REWARD = 0.12;
 
@@ -30,9 +30,10 @@ const SHEET_COST_MARGIN = 0.2;
 
 /** Removes one sheet at a time from the best solution, for as long as that succeeds. */
 export function* reduceSheetCount(search: Search): Steps {
-  const iterationLimit = ITERATIONS_PER_PANEL * search.problem.panelCount;
+  const iterationLimit = ITERATIONS_PER_SQUARED_PANEL_COUNT * search.problem.panelCount ** 2;
   if (search.stageLimit > SIMPLE_CUTS_STAGE_LIMIT) {
-    yield* removeSheets(search, SIMPLE_CUTS_STAGE_LIMIT, SIMPLE_ATTEMPT_ITERATION_LIMIT);
+    const simpleIterationLimit = Math.min(iterationLimit, SIMPLE_ATTEMPT_ITERATION_LIMIT);
+    yield* removeSheets(search, SIMPLE_CUTS_STAGE_LIMIT, simpleIterationLimit);
   }
   yield* removeSheets(search, search.stageLimit, iterationLimit);
 }
@@ -65,6 +66,7 @@ function* removeEmptiestSheet(
     EXTRA_STAGE_COST * meanPanelArea * Math.max(0, root.stageCount - SIMPLE_CUTS_STAGE_LIMIT) -
     SQUARED_FREE_AREA_REWARD * (1 - root.panelArea) * (1 - root.panelArea) -
     FREE_RECTANGLE_REWARD * maxFreeArea;
+  const weightGrowthRate = WEIGHT_GROWTH / problem.panelCount;
   const weights = new Map<PanelType, number>();
   const getWeight = (panelType: PanelType) => weights.get(panelType) ?? panelType.area;
 
@@ -75,7 +77,7 @@ function* removeEmptiestSheet(
     if (search.budgetFraction > BUDGET_FRACTION) return null;
 
     for (const panelType of packing.unplacedPanels) {
-      weights.set(panelType, getWeight(panelType) + WEIGHT_GROWTH * panelType.area);
+      weights.set(panelType, getWeight(panelType) + weightGrowthRate * panelType.area);
     }
     const cost = packing.sheetCost + sumBy(packing.unplacedPanels, getWeight);
     // Drawing the acceptance threshold first lets a hopeless insertion stop early.

@@ -1,5 +1,5 @@
 import { listPanels, removeNode } from './cutTree';
-import type { NodePath } from './cutTree';
+import type { GroupPath, NodePath } from './cutTree';
 import type { PackedSheet } from './packedSheet';
 import { addSheet, removeSheet } from './packing';
 import type { Packing } from './packing';
@@ -14,7 +14,9 @@ const FIRST_TARGETED_PROBABILITY = 0.4;
 const LATER_TARGETED_PROBABILITY = 0.8;
 const SAME_SHEET_PROBABILITY = 0.2;
 const WHOLE_SHEET_PROBABILITY = 0.12;
-const DESCENT_PROBABILITY = 0.6;
+const WHOLE_GROUP_PROBABILITY = 0.4;
+/** In mean panel areas. A larger subtree is slow to reinsert, and rarely fits again. */
+const MAX_SUBTREE_SIZE = 10;
 /** A targeted removal looks at this many sheets. */
 const SHEET_SAMPLE_SIZE = 8;
 const AREA_NOISE = 0.3;
@@ -41,7 +43,7 @@ export function removeSubtrees(packing: Packing, random: Random): void {
       const panelType = pickRandomItem(targets, random);
       removal = findTargetedRemoval(packing, panelType, previousSheet, random);
     }
-    removal ??= pickRandomRemoval(packing.sheets, previousSheet, random);
+    removal ??= pickRandomRemoval(packing, previousSheet, random);
 
     removedPanels.push(...listPanels(removal.path.node));
     removeSheet(packing, removal.sheet);
@@ -105,7 +107,7 @@ function findTargetedRemoval(
 }
 
 function pickRandomRemoval(
-  sheets: readonly PackedSheet[],
+  { sheets, rules }: Packing,
   previousSheet: PackedSheet | null,
   random: Random,
 ): Removal {
@@ -113,15 +115,17 @@ function pickRandomRemoval(
     previousSheet && random() < SAME_SHEET_PROBABILITY
       ? previousSheet
       : pickEmptierSheet(sheets, random);
-  const rootPath = { node: sheet.root, parent: null };
-  const isWholeSheet = random() < WHOLE_SHEET_PROBABILITY;
-  return { sheet, path: isWholeSheet ? rootPath : pickDescendant(rootPath, random) };
-}
+  const maxPanelArea = MAX_SUBTREE_SIZE * rules.problem.meanPanelArea;
 
-function pickDescendant({ node, parent }: NodePath, random: Random): NodePath {
-  if (node.axis === null) return { node, parent };
-  const childPath = { node: pickRandomItem(node.children, random), parent: { node, parent } };
-  return random() < DESCENT_PROBABILITY ? pickDescendant(childPath, random) : childPath;
+  let node = sheet.root;
+  let parent: GroupPath | null = null;
+  while (node.axis !== null) {
+    const stopProbability = parent ? WHOLE_GROUP_PROBABILITY : WHOLE_SHEET_PROBABILITY;
+    if (node.panelArea <= maxPanelArea && random() < stopProbability) break;
+    parent = { node, parent };
+    node = pickRandomItem(node.children, random);
+  }
+  return { sheet, path: { node, parent } };
 }
 
 function pickEmptierSheet(sheets: readonly PackedSheet[], random: Random): PackedSheet {

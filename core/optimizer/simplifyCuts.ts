@@ -8,7 +8,7 @@ import { removeSubtrees } from './removeSubtrees';
 import { selectSawingPlan } from './sawingCost';
 import type { Search, Steps } from './search';
 
-const ITERATIONS_PER_PANEL = 150;
+const ITERATIONS_PER_PANEL = 60;
 /** In cuts, like the sawing cost. It falls linearly to zero. */
 const START_TEMPERATURE = 0.6;
 /** Larger jobs start colder, because their budget ends before they could cool. */

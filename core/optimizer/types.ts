@@ -32,7 +32,7 @@ export interface SearchOptions {
   simpleCuts?: boolean;
   /** An abort resolves with the best layout so far. */
   signal?: { readonly aborted: boolean };
-  /** Called with the first layout, then about ten times a second, and with the result. */
+  /** Called with the first layout, after each saved sheet, about ten times a second, and with the result. */
   onProgress?: (progress: LayoutProgress) => void;
   /** Awaited between time slices. Default: a zero-delay timer. */
   yieldToEventLoop?: () => Promise<void>;
