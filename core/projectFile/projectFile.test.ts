@@ -16,6 +16,7 @@ import {
   MAX_PART_OVERRIDE_COUNT,
   SCHEMA_VERSION,
 } from '../project';
+import { createSampleQuote } from '../quote/testing/sampleQuotes';
 import { UNITS } from '../types';
 
 const EXAMPLE_TEXT = readFileSync('docs/examples/base-cabinet.json', 'utf8');
@@ -172,7 +173,7 @@ describe('importProjectFile', () => {
 });
 
 describe('serializeProjectFile', () => {
-  const quote = { currencyCode: 'EUR' };
+  const quote = createSampleQuote();
   const quotedContent = {
     ...createPlanProject(planTemplates[0], { itemId: 'a', unit: 'mm' }),
     quote,
@@ -197,9 +198,8 @@ describe('serializeProjectFile', () => {
     ]);
   });
 
-  it('writes quote when includeQuote is true', () => {
-    expect(JSON.parse(serializeProjectFile(quotedContent, { includeQuote: true })).quote).toEqual(
-      quote,
-    );
+  it('round-trips quote when includeQuote is true', async () => {
+    const text = serializeProjectFile(quotedContent, { includeQuote: true });
+    expect((await importText(text)).content.quote).toEqual(quote);
   });
 });

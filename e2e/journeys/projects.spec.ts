@@ -67,4 +67,8 @@ test('a photo chosen offline is served by the server after reconnecting', async 
   );
   await context.setOffline(false);
   expect(await (await photoResponse).headerValue('content-type')).toBe('image/jpeg');
+  await expect(page.getByRole('dialog').locator('img').last()).toHaveJSProperty(
+    'naturalWidth',
+    1024,
+  );
 });

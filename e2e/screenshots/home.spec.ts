@@ -68,6 +68,8 @@ test('Home with projects', async ({ page, openApp, saveScreenshot }) => {
   await tapButton(page, 'Add a photo');
   await pickFile(page, 'Choose from library', 'assets/icon.png');
   await expect(page.getByText('Remove photo')).toBeVisible();
+  await expect(page.getByText('All changes synced')).toBeVisible();
+  await expect(page.getByRole('dialog').locator('img').last()).toBeVisible();
   await saveScreenshot('home-photo');
   await tapButton(page, 'Done');
 

@@ -11,8 +11,10 @@ import { CardGrid, EmptyState, Screen } from '@/components/ui';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useOpenProject } from '@/hooks/useOpenProject';
 import { useProjectActions, useProjects } from '@/hooks/useProjects';
+import { useShareLinkRefresh } from '@/hooks/useShareLinks';
 
 export function HomeScreen() {
+  useShareLinkRefresh();
   const { projects } = useProjects();
   const refresh = useAsyncAction(useProjectActions().syncNow);
   const openProject = useOpenProject();

@@ -4,6 +4,8 @@ import { IconTile, Text, Touchable, type IconName } from '@/components/ui';
 import { useWindowLayout } from '@/hooks/useWindowLayout';
 import { colors, radii, spacing, type Tone } from '@core/theme';
 
+const NARROW_WINDOW_WIDTH = 360;
+
 export interface TileAction {
   label: string;
   /** Shown where a tile is wide enough for it. */
@@ -16,8 +18,9 @@ export interface TileAction {
 
 /** One row of tiles, or one tile a row with large text. */
 export function ActionTiles({ actions }: { actions: readonly TileAction[] }) {
-  const { isTablet, isCompact } = useWindowLayout();
+  const { width, isTablet, isCompact } = useWindowLayout();
   const isWide = isTablet || isCompact;
+  const phoneLabelVariant = width < NARROW_WINDOW_WIDTH ? 'caption' : 'label';
   return (
     <View style={[styles.tiles, !isCompact && styles.row]}>
       {actions.map(({ label, description, icon, tone, onPress, disabled }) => (
@@ -31,7 +34,10 @@ export function ActionTiles({ actions }: { actions: readonly TileAction[] }) {
         >
           <IconTile icon={icon} tone={tone} />
           <View style={isWide && styles.fill}>
-            <Text variant={isTablet ? 'bodyStrong' : 'label'} align={isWide ? 'left' : 'center'}>
+            <Text
+              variant={isTablet ? 'bodyStrong' : phoneLabelVariant}
+              align={isWide ? 'left' : 'center'}
+            >
               {label}
             </Text>
             {isTablet && (

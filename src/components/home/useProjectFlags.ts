@@ -1,5 +1,6 @@
 import { useStore } from 'zustand';
 
+import { useShareFlag } from '@/components/share/useShareState';
 import type { BadgeProps } from '@/components/ui';
 import { NEWER_APP_MESSAGE } from '@/services/projects/projectContent';
 import type { ProjectSummary } from '@/stores/projects/projectSummary';
@@ -25,8 +26,9 @@ export function useProjectFlags(project: ProjectSummary): ProjectFlag[] {
   const conflictSourceName = useStore(projects, (state) =>
     conflictSourceId === null ? undefined : state.projectsById[conflictSourceId]?.content.name,
   );
+  const shareFlag = useShareFlag(id);
 
-  const flags: ProjectFlag[] = [];
+  const flags: ProjectFlag[] = shareFlag ? [shareFlag] : [];
   if (refusalMessage !== null) {
     flags.push({
       badge: { label: 'Not synced', tone: 'danger' },

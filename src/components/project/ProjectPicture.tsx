@@ -24,10 +24,11 @@ export function ProjectPicture({ content, photoSource }: ProjectPictureProps) {
   }
   return (
     <Image
+      // A late error of the previous source must not count against this one.
+      key={photoSource.uri}
       testID="project-photo"
       alt=""
       source={photoSource}
-      recyclingKey={photoSource.uri}
       onError={() => setFailedLoadKey(loadKey)}
       style={StyleSheet.absoluteFill}
     />

@@ -5,7 +5,7 @@ import { Card, Text } from '@/components/ui';
 import { useUser } from '@/hooks/useSession';
 import { useWindowLayout } from '@/hooks/useWindowLayout';
 import { IDENTITY_PROVIDER_NAMES } from '@core/accounts';
-import { colors, radii, sizes, spacing } from '@core/theme';
+import { colors, radii, sizes } from '@core/theme';
 
 const METHOD_NAMES = { ...IDENTITY_PROVIDER_NAMES, password: 'E-mail' };
 

@@ -1,6 +1,7 @@
 import { Notice } from '@/components/ui';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useProjectActions } from '@/hooks/useProjects';
+import { useRootNavigation } from '@/hooks/useRootNavigation';
 import { useToast } from '@/hooks/useToast';
 
 import { useProjectFlags } from '../useProjectFlags';
@@ -10,6 +11,7 @@ import { useProjectExport } from './useProjectExport';
 
 export function ActionsPage({ project, onOpenPage, onClose }: MenuPageProps) {
   const { id, content, photoSource, readOnlyReason } = project;
+  const navigation = useRootNavigation();
   const flags = useProjectFlags(project);
   const { duplicateProject } = useProjectActions();
   const showToast = useToast();
@@ -21,6 +23,11 @@ export function ActionsPage({ project, onOpenPage, onClose }: MenuPageProps) {
   });
   const error = duplication.error ?? projectExport.error;
 
+  function openScreen(routeName: 'Share') {
+    onClose();
+    navigation.navigate(routeName, { projectId: id });
+  }
+
   return (
     <>
       {flags.map(({ badge, explanation }) => (
@@ -30,6 +37,12 @@ export function ActionsPage({ project, onOpenPage, onClose }: MenuPageProps) {
       {/* This release may hold only part of a newer app's project, so it writes no copy of it. */}
       {readOnlyReason !== 'newerApp' && (
         <>
+          <MenuRow
+            title="Share with client"
+            icon="paper-plane-outline"
+            tone="success"
+            onPress={() => openScreen('Share')}
+          />
           <MenuRow
             title="Duplicate"
             icon="copy-outline"
