@@ -9,6 +9,7 @@ import { CutStepsScreen } from '@/screens/CutStepsScreen';
 import { OptimizeProjectScreen } from '@/screens/OptimizeProjectScreen';
 import { PartDetailScreen } from '@/screens/PartDetailScreen';
 import { PlanEditorScreen } from '@/screens/PlanEditorScreen';
+import { QuoteScreen } from '@/screens/QuoteScreen';
 import { ResetPasswordScreen } from '@/screens/ResetPasswordScreen';
 import { SettingsScreen } from '@/screens/SettingsScreen';
 import { ShareScreen } from '@/screens/ShareScreen';
@@ -48,6 +49,7 @@ export function RootNavigator() {
           <Stack.Screen name="SheetLayout" component={SheetLayoutScreen} />
           <Stack.Screen name="CutSteps" component={CutStepsScreen} />
           <Stack.Screen name="Share" component={ShareScreen} />
+          <Stack.Screen name="Quote" component={QuoteScreen} />
           {/* On these screens a horizontal drag moves the view, so it must not go back. */}
           <Stack.Group screenOptions={{ gestureEnabled: false }}>
             <Stack.Screen name="PlanEditor" component={PlanEditorScreen} />

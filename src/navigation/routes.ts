@@ -32,6 +32,7 @@ export type RootParamList = {
   SheetLayout: ProjectParams;
   SheetZoom: SheetParams;
   CutSteps: ProjectParams;
+  Quote: ProjectParams;
   Share: ProjectParams;
 };
 

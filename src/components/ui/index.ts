@@ -42,5 +42,6 @@ export * from './Touchable';
 export * from './useColumnStyle';
 export { FieldScope, useCommitFields } from './FieldScope';
 export { InputContext, type InputProps } from './InputBox';
-export type { CommitResult } from './usePendingText';
+export * from './usePendingText';
 export * from './ClearedEdges';
+export * from './NumericInput';
