@@ -12,7 +12,7 @@ export const SHEET_INDEX = { collapsed: 0, medium: 1, expanded: 2 } as const;
 const COLLAPSED_HEIGHT = GRABBER_HEIGHT + sizes.touchTarget + spacing.sm;
 /** Three fields and the top of a fourth, which shows that the content scrolls. */
 const MEDIUM_CONTENT_HEIGHT = 190;
-const MAX_MEDIUM_FRACTION = 0.46;
+const MAX_MEDIUM_FRACTION = 0.48;
 const EXPANDED_FRACTION = 0.72;
 
 const SIDE_PANEL_FRACTION = 0.43;
