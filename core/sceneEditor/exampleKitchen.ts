@@ -9,36 +9,25 @@ import { createRoomProject } from './room';
 /** An L-shaped kitchen of nine cabinets, made with the same edits as a maker would make. */
 export function createExampleKitchen(createId: () => string, unit: Unit = 'mm'): ProjectContent {
   let content = createRoomProject(unit);
-  const getContext = (selectedId: string | null = null) => ({
-    content,
-    selectedId,
-    unit,
-    createId,
-  });
-  function addPlan(templateId: string, selectedId?: string) {
-    const item = createPlanItem(getPlanTemplate(templateId), { id: templateId, unit });
-    content = addPlanItem(getContext(selectedId), item);
-    return content.items.at(-1) ?? item;
+  const getContext = () => ({ content, selectedId: null, unit, createId });
+  function addPlans(...templateIds: string[]) {
+    for (const id of templateIds) {
+      content = addPlanItem(getContext(), createPlanItem(getPlanTemplate(id), { id, unit }));
+    }
   }
 
-  addPlan('blind-corner-left');
-  addPlan('sink-base');
-  const drawerBase = addPlan('kitchen-drawer-base');
-  addPlan('pantry');
+  addPlans('blind-corner-left', 'sink-base', 'kitchen-drawer-base', 'pantry');
+  addPlans('wall-cabinet', 'wall-cabinet', 'wall-cabinet');
 
-  const firstOfReturn = addPlan('kitchen-base');
-  content = replaceItems(content, [
-    placeAgainstWall(content, firstOfReturn, 'left') ?? firstOfReturn,
-  ]);
-  addPlan('kitchen-drawer-base');
+  addPlans('kitchen-base');
+  const newestItem = content.items.at(-1);
+  const movedItem = newestItem && placeAgainstWall(content, newestItem, 'left');
+  if (movedItem) content = replaceItems(content, [movedItem]);
+  addPlans('kitchen-drawer-base');
 
   const { endPanel, worktop, plinth } = componentPresets;
   for (const preset of [endPanel, worktop, worktop, plinth, plinth]) {
     content = addComponent(getContext(), preset);
   }
-
-  addPlan('wall-cabinet', drawerBase.id);
-  addPlan('wall-cabinet');
-  addPlan('wall-cabinet');
   return content;
 }

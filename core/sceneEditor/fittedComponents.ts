@@ -9,7 +9,6 @@ import {
   createIntervalFrom,
   createIntervalTo,
   getMidpoint,
-  type Interval,
   type Region,
 } from '../geometry';
 import { generateItemModel } from '../project';
@@ -17,12 +16,10 @@ import type { ComponentKind, CustomBox, ProjectContent, SceneItem } from '../typ
 import { measureGaps } from './gaps';
 import { areRegionsFacing, containsInterval, getItemBox, getItemRegion } from './itemBox';
 import { getSurroundings } from './placement';
-import { CONTACT_MARGIN_MM, findRun, getRunInterval, type RunMember } from './runs';
+import { CONTACT_MARGIN_MM, findRun, getRunInterval, splitAtJoints, type RunMember } from './runs';
 
 const WORKTOP_OVERHANG_MM = defineFigure(22, 1.25);
 const MAX_WORKTOP_LEVEL_MM = 1250;
-/** The length of a standard sheet without its trim. */
-const MAX_PLINTH_LENGTH_MM = defineFigure(2420, 95);
 const MAX_FILLER_WIDTH_MM = 300;
 
 export interface FitContext {
@@ -70,16 +67,6 @@ export const fitWorktop: FitComponent = (context) => {
   return [{ x: getRunInterval(run, 'x'), y: createIntervalFrom(topMm, defaultBox.h), z }];
 };
 
-function splitAtJoints(run: readonly RunMember[], maxLengthMm: number): Interval[] {
-  const intervals: Interval[] = [];
-  for (const { region } of run) {
-    const last = intervals.at(-1);
-    if (last && !isShorter(maxLengthMm, region.x.end - last.start)) last.end = region.x.end;
-    else intervals.push({ ...region.x });
-  }
-  return intervals;
-}
-
 /** Hides the legs of the run, and continues under its fillers. */
 export const fitPlinth: FitComponent = (context) => {
   const { content, cabinet, defaultBox, system } = context;
@@ -100,7 +87,7 @@ export const fitPlinth: FitComponent = (context) => {
     defaultBox.d,
   );
   const run = findRun(content, cabinet, needsPlinth);
-  return splitAtJoints(run, MAX_PLINTH_LENGTH_MM[system]).map((x) => ({ x, y, z }));
+  return splitAtJoints(getRunInterval(run, 'x'), run).map((x) => ({ x, y, z }));
 };
 
 /** The two ends of the cabinet's run, the nearer first, each with the free space beyond it. */

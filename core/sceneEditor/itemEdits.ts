@@ -1,8 +1,10 @@
 import { findPlanTemplate, getMountingHeightMm } from '../catalog';
-import { ORIGIN } from '../geometry';
+import { getMidpoint, ORIGIN } from '../geometry';
 import { appendNameSuffix, generateItemModel, MAX_ITEM_COUNT } from '../project';
 import type { Axis, ComponentKind, ProjectContent, SceneItem, Unit } from '../types';
+import { getItemRegion } from './itemBox';
 import { findAnchor, placeItem } from './placement';
+import { findRun, type RunMember } from './runs';
 
 export const ITEM_LIMIT_MESSAGE = `A room holds up to ${MAX_ITEM_COUNT} items. Delete one, or start another room.`;
 
@@ -59,6 +61,14 @@ export function appendItems(
   return { ...content, items };
 }
 
+/** The nearest item of `anchor`'s run that is lower than `heightMm`, or else `anchor` itself. */
+function findBaseUnit(content: ProjectContent, anchor: SceneItem, heightMm: number): SceneItem {
+  const midpointMm = getMidpoint(getItemRegion(content, anchor, anchor.rotationY).x);
+  const baseUnits = findRun(content, anchor).filter(({ region }) => region.y.end < heightMm);
+  const getDistanceMm = ({ region }: RunMember) => Math.abs(getMidpoint(region.x) - midpointMm);
+  return baseUnits.sort((a, b) => getDistanceMm(a) - getDistanceMm(b))[0]?.item ?? anchor;
+}
+
 /** Adds a copy of a plan's item beside the selection. A wall unit starts at mounting height. */
 export function addPlanItem(context: AddContext, source: SceneItem): ProjectContent {
   const { content, selectedId, unit, createId } = context;
@@ -71,7 +81,9 @@ export function addPlanItem(context: AddContext, source: SceneItem): ProjectCont
   const continuesWallRun = anchor && heightMm > 0 && getDefaultHeightMm(anchor) === heightMm;
   const position = { ...ORIGIN, y: continuesWallRun ? anchor.position.y : heightMm };
   const item = { ...source, id: createId(), position, hidden: false };
-  return appendItems(content, [placeItem(content, item, anchor)]);
+  return appendItems(content, [
+    placeItem(content, item, anchor && findBaseUnit(content, anchor, heightMm)),
+  ]);
 }
 
 export function duplicateItem({ content, selectedId, createId }: AddContext): ProjectContent {

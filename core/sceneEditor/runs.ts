@@ -1,9 +1,13 @@
-import type { Region } from '../geometry';
+import { isShorter } from '../construction';
+import type { Interval, Region } from '../geometry';
 import type { ProjectContent, SceneItem } from '../types';
 import { areLengthsEqual, areRegionsFacing, getItemRegion } from './itemBox';
 
 /** Makes a worktop that rests on a cabinet count as facing it. */
 export const CONTACT_MARGIN_MM = 1;
+
+/** The length of a 96 in sheet, the shorter of the two standard ones, without its trim. */
+const MAX_PLINTH_LENGTH_MM = 2413;
 
 /** An item with its region in the frame of its run. */
 export interface RunMember {
@@ -54,4 +58,18 @@ export function getRunInterval(members: readonly RunMember[], axis: keyof Region
     start: Math.min(...members.map(({ region }) => region[axis].start)),
     end: Math.max(...members.map(({ region }) => region[axis].end)),
   };
+}
+
+/** Divides a plinth at the joints of its run into the fewest pieces that each fit a sheet. */
+export function splitAtJoints(plinth: Interval, run: readonly RunMember[]): Interval[] {
+  const jointsMm = run
+    .map(({ region }) => region.x.end)
+    .filter((jointMm) => isShorter(plinth.start, jointMm) && isShorter(jointMm, plinth.end));
+  const pieces: Interval[] = [];
+  for (const end of [...jointsMm, plinth.end]) {
+    const last = pieces.at(-1);
+    if (last && !isShorter(MAX_PLINTH_LENGTH_MM, end - last.start)) last.end = end;
+    else pieces.push({ start: last?.end ?? plinth.start, end });
+  }
+  return pieces;
 }

@@ -52,6 +52,11 @@ describe('adding a plan', () => {
     expect(content.items[3].position).toEqual({ x: 600, y: 1430, z: 0 });
   });
 
+  it('places a wall unit above the base unit beside a selected tall unit', () => {
+    const content = addEntries(createRun(), ['pantry', 'wall-cabinet']);
+    expect(getSpan(content, 'Wall cabinet', 'x')).toEqual([1200, 1800]);
+  });
+
   it('leaves a gap of exactly 0 between inch sizes', () => {
     const keys = ['kitchen-base', 'sink-base', 'pantry'];
     const content = addEntries(createRoomProject('in'), keys, { unit: 'in' });
@@ -256,6 +261,14 @@ describe('updateItem', () => {
   it.each(['Worktop', 'Plinth'])('resizes the %s of the run', (name) => {
     const content = setWidth(addEntries(createRun(), ['worktop', 'plinth']), 'B', 800);
     expect(getSpan(content, name, 'x')).toEqual([0, 2000]);
+  });
+
+  it('splits a plinth that outgrows a sheet', () => {
+    const content = setWidth(addEntries(createRun(), ['pantry', 'plinth']), 'B', 700);
+    expect(['Plinth', 'Plinth 2'].map((name) => getSpan(content, name, 'x'))).toEqual([
+      [0, 1900],
+      [1900, 2500],
+    ]);
   });
 
   it('leaves an item that does not touch the run', () => {

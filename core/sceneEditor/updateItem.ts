@@ -1,4 +1,5 @@
 import { isShorter } from '../construction';
+import { MAX_ITEM_COUNT } from '../project';
 import type { ProjectContent, SceneItem } from '../types';
 import { normalizeMm } from '../units';
 import { measureGaps } from './gaps';
@@ -10,9 +11,16 @@ import {
   getItemRegion,
   translateItem,
 } from './itemBox';
-import { findItem, replaceItems } from './itemEdits';
+import { appendItems, findItem, replaceItems } from './itemEdits';
 import { getSurroundings } from './placement';
-import { CONTACT_MARGIN_MM, findRun, getRunInterval, spansRun } from './runs';
+import {
+  CONTACT_MARGIN_MM,
+  findRun,
+  getRunInterval,
+  spansRun,
+  splitAtJoints,
+  type RunMember,
+} from './runs';
 
 /** Moves the left and right ends of a custom box along its width. */
 export function moveBoxEnds(item: SceneItem, leftOffsetMm: number, rightOffsetMm: number) {
@@ -21,6 +29,26 @@ export function moveBoxEnds(item: SceneItem, leftOffsetMm: number, rightOffsetMm
   if (w <= 0) return item;
   const resized = { ...item, customBox: { ...item.customBox, w } };
   return translateItem(resized, { x: leftOffsetMm }, item.rotationY);
+}
+
+function createPlinthId({ items }: ProjectContent): string {
+  const ids = new Set(items.map(({ id }) => id));
+  let number = 1;
+  while (ids.has(`plinth-${number}`)) number++;
+  return `plinth-${number}`;
+}
+
+/** Replaces a plinth that no longer fits a sheet by pieces that do. */
+function splitPlinth(content: ProjectContent, plinth: SceneItem, run: readonly RunMember[]) {
+  const { x } = getItemRegion(content, plinth, plinth.rotationY);
+  const [first, ...others] = splitAtJoints(x, run).map(({ start, end }) =>
+    moveBoxEnds(plinth, start - x.start, end - x.end),
+  );
+  if (!first || content.items.length + others.length > MAX_ITEM_COUNT) return content;
+  return others.reduce(
+    (current, piece) => appendItems(current, [{ ...piece, id: createPlinthId(current) }]),
+    replaceItems(content, [first]),
+  );
 }
 
 function reflowRun(content: ProjectContent, item: SceneItem, resized: SceneItem, growthMm: number) {
@@ -51,7 +79,16 @@ function reflowRun(content: ProjectContent, item: SceneItem, resized: SceneItem,
       areIntervalsOverlapping(span.x, runRegion.x);
     return isOnRun ? moveBoxEnds(other, getOffsetMm(span.x.start), getOffsetMm(span.x.end)) : [];
   });
-  return [...members, ...spanningItems];
+  const newRun = members.map((member) => ({
+    item: member,
+    region: getItemRegion(content, member, frameDeg),
+  }));
+  return spanningItems
+    .filter(({ componentKind }) => componentKind === 'plinth')
+    .reduce(
+      (current, plinth) => splitPlinth(current, plinth, newRun),
+      replaceItems(content, [...members, ...spanningItems]),
+    );
 }
 
 /**
@@ -71,8 +108,7 @@ export function updateItem(
     subject.params.widthMm ?? getItemBox(content, subject).size.x;
   const growthMm = getWidthMm(updated) - getWidthMm(item);
   const affectsRun = growthMm !== 0 && content.items.length > 1 && !spansRun(item);
-  return replaceItems(
-    content,
-    affectsRun ? reflowRun(content, item, updated, growthMm) : [updated],
-  );
+  return affectsRun
+    ? reflowRun(content, item, updated, growthMm)
+    : replaceItems(content, [updated]);
 }

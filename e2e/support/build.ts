@@ -31,3 +31,13 @@ export async function holdPoint(page, point) {
   await touch.end();
   await expect(page.getByTestId('held-point')).toBeHidden();
 }
+
+/** A point of the area between the view picker and the floating toolbar; 0 is its centre. */
+export async function getScenePoint(page, offsetX, offsetY) {
+  const picker = await page.getByRole('radiogroup', { name: 'View' }).boundingBox();
+  const toolbar = await page.getByRole('toolbar', { name: /actions|options/ }).boundingBox();
+  const top = picker.y + picker.height;
+  const centerX = toolbar.x + toolbar.width / 2;
+  const radius = Math.min(centerX, (toolbar.y - top) / 2);
+  return { x: centerX + offsetX * radius, y: (top + toolbar.y) / 2 + offsetY * radius };
+}

@@ -1,3 +1,4 @@
+import { createId, ROOM } from './sampleScenes';
 import {
   createProjection,
   fitCameraPose,
@@ -8,7 +9,6 @@ import {
 import { generateDesign } from '../../project';
 import { applyToolEvent } from '../tools/applyToolEvent';
 import { createToolState } from '../tools/toolState';
-import { createId, ROOM } from './sampleScenes';
 
 const VIEW_RECT = { left: 0, top: 0, right: 600, bottom: 600 };
 const FRONT_NORMAL = { x: 0, y: 0, z: 1 };

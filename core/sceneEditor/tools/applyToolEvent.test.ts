@@ -2,10 +2,10 @@ import { projectPoint } from '../../drawing';
 import { createSampleBox } from '../../drawing/testing/sampleDesigns';
 import { generateDesign, MAX_ITEM_COUNT } from '../../project';
 import { duplicateItem } from '../itemEdits';
-import { createToolDriver } from '../testing/createToolDriver';
-import { createCabinet, createScene } from '../testing/sampleScenes';
 import { FINGER_RADIUS, getScreenDistance } from './pointer';
 import { getGuides, getHeldPoint, getPreviewDesign } from './preview';
+import { createToolDriver } from '../testing/createToolDriver';
+import { createCabinet, createScene } from '../testing/sampleScenes';
 
 const createPair = () => createScene([createCabinet('A'), createCabinet('B', { x: 2000, z: 800 })]);
 /** The middle of B's door, which is further from every edge than a finger's radius. */

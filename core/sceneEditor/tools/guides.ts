@@ -4,7 +4,7 @@ import { LENGTH_TOLERANCE_MM, normalizeMm } from '../../units';
 import { measureGaps, type Surroundings } from '../gaps';
 import type { Snap } from './snapping';
 
-/** A line in the scene: a distance when it has `lengthMm`, and otherwise an edge snapped to. */
+/** A line in the scene: a distance when it has `lengthMm`, and otherwise an edge. */
 export interface Guide {
   from: Vec3;
   to: Vec3;
@@ -37,9 +37,12 @@ export function createMoveGuides({ region, frameDeg, axes, snaps, surroundings }
     const { target } = snaps[axis];
     const lineAxis = axes.find((other) => other !== axis);
     if (target && lineAxis) {
+      const { start, end } = (target.region === surroundings.roomRegion ? region : target.region)[
+        lineAxis
+      ];
       const line = createLine({ ...center, [axis]: target.coordinateMm }, lineAxis, {
-        start: Math.min(region[lineAxis].start, target.region[lineAxis].start),
-        end: Math.max(region[lineAxis].end, target.region[lineAxis].end),
+        start: Math.min(region[lineAxis].start, start),
+        end: Math.max(region[lineAxis].end, end),
       });
       guides.push({ ...line, lengthMm: null });
     }

@@ -6,7 +6,7 @@ import {
   type MeasurementSystem,
 } from '../../construction';
 import { clampNumber, getEyeDirection, type Projection, type ScreenPoint } from '../../drawing';
-import { AXES, enclosePoints, getMaxCorner } from '../../geometry';
+import { AXES, enclosePoints, getCenter, getCorners } from '../../geometry';
 import { classifyCustomBox, createCustomBoxItem, MAX_SCENE_LENGTH_MM } from '../../project';
 import type {
   Axis,
@@ -160,14 +160,22 @@ export function createPieceItem(id: string, { position, size }: Bounds): SceneIt
   });
 }
 
-/** The sizes of a piece along three edges, apart from any of at most `thicknessMm`. */
-export function createPieceGuides(bounds: Bounds, thicknessMm: number): Guide[] {
+/** The edges of a piece. Those that start at `firstPoint`, far from the finger, show their length. */
+export function createPieceGuides(bounds: Bounds, firstPoint: Vec3): Guide[] {
   const { position, size } = bounds;
-  const maxCorner = getMaxCorner(bounds);
-  const corner = { ...maxCorner, y: position.y };
-  return AXES.filter((axis) => size[axis] > thicknessMm).map((axis) => ({
-    from: { ...corner, [axis]: position[axis] },
-    to: { ...corner, [axis]: maxCorner[axis] },
-    lengthMm: size[axis],
-  }));
+  const center = getCenter(bounds);
+  const sizedAxes = AXES.filter((axis) => size[axis] > MAX_PANEL_THICKNESS_MM);
+  return sizedAxes.flatMap((axis) =>
+    getCorners(bounds)
+      .filter((corner) => corner[axis] === position[axis])
+      .map((from) => {
+        const isAtFirstPoint = AXES.every(
+          (other) =>
+            other === axis ||
+            Math.sign(from[other] - center[other]) === Math.sign(firstPoint[other] - center[other]),
+        );
+        const to = { ...from, [axis]: from[axis] + size[axis] };
+        return { from, to, lengthMm: isAtFirstPoint ? size[axis] : null };
+      }),
+  );
 }

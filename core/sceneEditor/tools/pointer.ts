@@ -4,8 +4,8 @@ import type { Axis, Vec3 } from '../../types';
 
 export const HOLD_DURATION_MS = 400;
 /** Screen distances, in points. */
-export const SNAP_TOLERANCE = 12;
-export const FINGER_RADIUS = 28;
+const SNAP_TOLERANCE = 10;
+export const FINGER_RADIUS = 24;
 const JITTER_DISTANCE = 4;
 
 /** From a lower eye the floor is too foreshortened to drag on. */
@@ -53,8 +53,8 @@ export function intersectPlane(
 }
 
 /**
- * Where a held point is after the finger has moved from `start` to `finger`. A point under the
- * fingertip follows only once the finger has uncovered it; until then the result is null.
+ * Where a held point is after the finger has moved from `start` to `finger`, or null while it has
+ * not moved. A point under the fingertip first slides out, ahead of the finger or behind it.
  */
 export function followFinger(
   heldPoint: ScreenPoint,
@@ -67,13 +67,12 @@ export function followFinger(
   const directionY = (finger.y - start.y) / travel;
   const distance = getScreenDistance(start, heldPoint);
   const ahead = (heldPoint.x - start.x) * directionX + (heldPoint.y - start.y) * directionY;
-  const lag =
-    distance < FINGER_RADIUS
-      ? ahead + Math.sqrt(ahead ** 2 - distance ** 2 + FINGER_RADIUS ** 2)
-      : 0;
-  if (travel <= lag) return null;
-  return {
-    x: heldPoint.x + directionX * (travel - lag),
-    y: heldPoint.y + directionY * (travel - lag),
-  };
+  let pointTravel = travel;
+  if (distance < FINGER_RADIUS) {
+    const halfChord = Math.sqrt(ahead ** 2 - distance ** 2 + FINGER_RADIUS ** 2);
+    pointTravel +=
+      ahead > JITTER_DISTANCE ? Math.min(halfChord - ahead, travel) : -halfChord - ahead;
+  }
+  if (pointTravel <= 0) return null;
+  return { x: heldPoint.x + directionX * pointTravel, y: heldPoint.y + directionY * pointTravel };
 }

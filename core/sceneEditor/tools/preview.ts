@@ -25,10 +25,10 @@ export function getPreviewDesign(
   return { ...design, items: [...design.items, ...generateDesign({ items, settings }).items] };
 }
 
-export function getGuides({ pointer, pieceOptions }: ToolState): Guide[] {
+export function getGuides({ pointer, firstPoint }: ToolState): Guide[] {
   if (pointer.phase === 'dragging') return pointer.step.guides;
-  if (pointer.phase !== 'pointing' || !pointer.bounds) return [];
-  return createPieceGuides(pointer.bounds, pieceOptions.panelThicknessMm);
+  if (pointer.phase !== 'pointing' || !pointer.bounds || !firstPoint) return [];
+  return createPieceGuides(pointer.bounds, firstPoint);
 }
 
 export function getHeldPoint(pointer: PointerState) {

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { DraftHeader } from '@/components/editor/draft/DraftHeader';
 import { DraftNotices } from '@/components/editor/draft/DraftNotices';
@@ -57,8 +58,12 @@ export function BuildEditor({
           />
         )}
         header={<DraftHeader projectId={projectId} />}
-        topControls={<ViewPicker value={viewName} onChange={(name) => viewport?.setView(name)} />}
-        edgeControls={<HistoryButtons projectId={projectId} />}
+        topControls={
+          <View style={styles.topControls}>
+            <ViewPicker value={viewName} onChange={(name) => viewport?.setView(name)} />
+            <HistoryButtons projectId={projectId} />
+          </View>
+        }
         toolbar={<BuildToolbar editor={editor} />}
         footer={<ToolTabs editor={editor} />}
         {...paneSlots}
@@ -78,3 +83,7 @@ export function BuildEditor({
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  topControls: { flexDirection: 'row', justifyContent: 'space-between', pointerEvents: 'box-none' },
+});

@@ -4,6 +4,7 @@ import { useDesignChecks } from '@/components/editor/controls/useDesignChecks';
 import { Button } from '@/components/ui';
 import { useDraftActions } from '@/hooks/useDraft';
 import { useToast } from '@/hooks/useToast';
+import { classifyCustomBox } from '@core/project';
 import { applyFinishToAll } from '@core/sceneEditor';
 
 import { BoxSizeFields } from './BoxSizeFields';
@@ -56,7 +57,9 @@ export function ItemPane({ editor, item }: ItemProps) {
           }))
         }
       />
-      <FinishControls projectId={editor.projectId} itemId={item.id} />
+      {classifyCustomBox(customBox, componentKind) !== 'placeholder' && (
+        <FinishControls projectId={editor.projectId} itemId={item.id} />
+      )}
       <PanelControls editor={editor} item={item} />
     </>
   );

@@ -16,6 +16,12 @@ export function SelectionSummary({ editor, item }: ItemProps) {
   );
   const isEditing = editor.pane === 'item';
   const openLabel = editor.isReadOnly ? 'Details' : 'Edit';
+
+  function toggleEditing() {
+    editor.showPane(isEditing ? 'summary' : 'item');
+    editor.sendEvent({ type: 'selectTool', tool: 'move' });
+  }
+
   return (
     <PaneSummary
       leading={<ItemTile editor={editor} item={item} />}
@@ -26,7 +32,7 @@ export function SelectionSummary({ editor, item }: ItemProps) {
         label={isEditing ? 'Done' : openLabel}
         variant="secondary"
         size="small"
-        onPress={() => editor.showPane(isEditing ? 'summary' : 'item')}
+        onPress={toggleEditing}
       />
     </PaneSummary>
   );

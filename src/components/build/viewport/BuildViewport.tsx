@@ -5,7 +5,6 @@ import { useStore } from 'zustand';
 import { useCommitFields } from '@/components/ui';
 import { SceneViewport, type SceneViewportHandle } from '@/components/viewport';
 import { usePreviewValue } from '@/hooks/useCommittedDraft';
-import { useLengthDisplay } from '@/hooks/useLengthDisplay';
 import type { ScreenInsets, ScreenPoint, ViewName } from '@core/drawing';
 import { generateDesign } from '@core/project';
 import { getPreviewDesign, PREVIEW_PIECE_ID, type ToolEvent } from '@core/sceneEditor';
@@ -28,7 +27,6 @@ interface BuildViewportProps extends EditorProps {
 export function BuildViewport({ ref, editor, insets, viewName, onViewChange }: BuildViewportProps) {
   const { projectId, toolStore, sendEvent, isReadOnly } = editor;
   const content = usePreviewValue(projectId, (preview) => preview) ?? editor.content;
-  const display = useLengthDisplay();
   const commitFields = useCommitFields();
   const state = useStore(toolStore);
   const { pointer, selectedId, tool } = state;
@@ -57,7 +55,10 @@ export function BuildViewport({ ref, editor, insets, viewName, onViewChange }: B
   const holdGesture = useHoldGesture(sendPointerEvent, !isReadOnly);
   const isDragging = pointer.phase === 'dragging';
   // The selection's tint would hide the finish that is being chosen.
-  const editedTab = editor.pane === 'item' && editor.selectedItem ? editor.itemTab : null;
+  const choosesFinish =
+    editor.pane === 'item' &&
+    (editor.itemTab === 'finish' || Boolean(editor.selectedItem?.customBox));
+  const tintedIds = [selectedId, state.alignTargetId, PREVIEW_PIECE_ID].filter((id) => id !== null);
   const showsHint =
     content.items.length > 0 && tool === 'move' && editor.pane === 'summary' && !isReadOnly;
 
@@ -69,14 +70,10 @@ export function BuildViewport({ ref, editor, insets, viewName, onViewChange }: B
       viewState={{
         hiddenItemIds,
         ghostItemIds: GHOST_ITEM_IDS,
-        selectedItemIds:
-          editedTab === 'finish'
-            ? []
-            : [selectedId, state.alignTargetId].filter((id) => id !== null),
+        selectedItemIds: choosesFinish ? [] : tintedIds,
         overlappingItemIds: isDragging ? pointer.step.overlappingIds : editor.overlappingIds,
       }}
       insets={insets}
-      dimensions={editedTab === 'size' && !isDragging ? display : null}
       autoFit={!isDragging && tool !== 'piece'}
       dragAction={viewName === 'threeQuarter' ? 'orbit' : 'pan'}
       gesture={holdGesture}

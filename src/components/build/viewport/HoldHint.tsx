@@ -1,8 +1,8 @@
 import { useEffect } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import * as z from 'zod';
 
-import { Entrance, Icon, LIMITED_FONT_SCALE, Text, Touchable } from '@/components/ui';
+import { Icon, LIMITED_FONT_SCALE, Text, Touchable } from '@/components/ui';
 import { usePersistedValue } from '@/hooks/usePersistedValue';
 import type { PersistedValueDefinition } from '@/stores/persistedStore';
 import type { ScreenInsets } from '@core/drawing';
@@ -23,7 +23,7 @@ export function HoldHint({ insets, isDragging }: { insets: ScreenInsets; isDragg
   if (!isLoaded || isDismissed) return null;
 
   return (
-    <Entrance style={[styles.frame, insets]}>
+    <View style={[styles.frame, insets]}>
       <Touchable
         accessibilityHint="Dismisses this tip"
         onPress={() => void updateValue(() => true)}
@@ -40,7 +40,7 @@ export function HoldHint({ insets, isDragging }: { insets: ScreenInsets; isDragg
         </Text>
         <Icon name="close" size={sizes.iconSmall} color="grabber" />
       </Touchable>
-    </Entrance>
+    </View>
   );
 }
 
@@ -49,7 +49,7 @@ const styles = StyleSheet.create({
     position: 'absolute',
     alignItems: 'center',
     justifyContent: 'flex-end',
-    paddingLeft: spacing.lg,
+    paddingHorizontal: spacing.lg,
     paddingBottom: spacing.sm,
     pointerEvents: 'box-none',
   },

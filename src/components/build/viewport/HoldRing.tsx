@@ -14,7 +14,7 @@ import { colors, spacing } from '@core/theme';
 
 const AnimatedCircle = Animated.createAnimatedComponent(Circle);
 
-const RADIUS = FINGER_RADIUS + spacing.md;
+const RADIUS = FINGER_RADIUS + spacing.lg;
 const CIRCUMFERENCE = 2 * Math.PI * RADIUS;
 /** A tap ends before this much of the hold has passed, and so shows no ring. */
 const MIN_VISIBLE_PROGRESS = 0.25;
