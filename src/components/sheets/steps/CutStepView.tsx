@@ -15,7 +15,7 @@ import { FenceCard } from './FenceCard';
 /** One cut: its measurement, its place on the sheet and what it yields. */
 export function CutStepView({ step, cutList }: { step: CutStep; cutList: CutList }) {
   const { unit } = useLengthDisplay();
-  const { isLandscape } = useWindowLayout();
+  const { isLandscape, isDesktop } = useWindowLayout();
   const text = describeCutStep(step, unit);
   const finishedPanels = getFinishedPanels(step);
 
@@ -42,7 +42,9 @@ export function CutStepView({ step, cutList }: { step: CutStep; cutList: CutList
           ))}
         </Card>
       </View>
-      {isLandscape && <View style={styles.column}>{sheetCard}</View>}
+      {isLandscape && (
+        <View style={isDesktop ? styles.wideColumn : styles.column}>{sheetCard}</View>
+      )}
     </View>
   );
 }
@@ -50,5 +52,6 @@ export function CutStepView({ step, cutList }: { step: CutStep; cutList: CutList
 const styles = StyleSheet.create({
   columns: { flexDirection: 'row', gap: spacing.md },
   column: { flex: 1, gap: spacing.md },
+  wideColumn: { flex: 2 },
   card: { gap: spacing.sm },
 });
