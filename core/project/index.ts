@@ -5,4 +5,5 @@ export * from './designChecks';
 export * from './generateDesign';
 export * from './limits';
 export * from './projectSchema';
+export * from './quoteSchema';
 export * from './textSchema';

@@ -1,5 +1,6 @@
 import { MAX_NAME_LENGTH, nameSchema } from '../project';
 import { createTombstone, getConflictCopyName, resolveWrite } from './index';
+import { createSampleQuote } from '../quote/testing/sampleQuotes';
 
 const [EARLIER, STORED_TIME, LATER] = [9, 10, 11].map((hour) =>
   new Date(Date.UTC(2030, 0, 1, hour)).toISOString(),
@@ -90,7 +91,7 @@ describe('conflict copy', () => {
       { items: [{ params: { widthMm: 600 } }] },
       { items: [{ params: { widthMm: 601 } }] },
     ],
-    ['a quote', { quote: { currencyCode: 'EUR' } }, {}],
+    ['a quote', { quote: createSampleQuote() }, {}],
     ['a deleted winner', {}, { deleted: true }],
   ])('is made when the only difference is %s', (_title, overrides, storedOverrides) => {
     const write = createSave({ name: 'Stored', ...overrides });
@@ -111,7 +112,7 @@ describe('conflict copy', () => {
 describe('winning save', () => {
   it('removes a quote that the request lacks', () => {
     const { row } = resolveAgainstStored(createSave({ version: 3 }), {
-      quote: { currencyCode: 'EUR' },
+      quote: createSampleQuote(),
     });
     expect(row.quote).toBeUndefined();
   });

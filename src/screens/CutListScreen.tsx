@@ -8,6 +8,7 @@ import { CutListOptionsSheet } from '@/components/cutList/CutListOptionsSheet';
 import { SaveChangesButton } from '@/components/cutList/SaveChangesButton';
 import { useHasEditor } from '@/components/cutList/useHasEditor';
 import { LeaveGuard } from '@/components/editor/draft/LeaveGuard';
+import { QuoteButton } from '@/components/quote/QuoteButton';
 import {
   IconButton,
   Screen,
@@ -27,7 +28,7 @@ export function CutListScreen({ navigation, route }: RootScreenProps<'CutList'>)
   const { unit } = useLengthDisplay();
   const { isTablet } = useWindowLayout();
   const columnStyle = useColumnStyle('content');
-  const hasEditor = useHasEditor(projectId);
+  const hasEditor = useHasEditor(projectId, 'CutList');
   const [tab, setTab] = useState<CutListTab>('parts');
   const [areOptionsOpen, setAreOptionsOpen] = useState(false);
   if (!project) return <MissingProject />;
@@ -51,6 +52,7 @@ export function CutListScreen({ navigation, route }: RootScreenProps<'CutList'>)
       >
         {!hasEditor && <SaveChangesButton projectId={projectId} />}
         {isTablet && <View style={styles.headerTabs}>{tabs}</View>}
+        <QuoteButton projectId={projectId} />
         <IconButton
           icon="options-outline"
           label="Cut list options"

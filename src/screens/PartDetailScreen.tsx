@@ -18,7 +18,7 @@ export function PartDetailScreen({ navigation, route }: RootScreenProps<'PartDet
   const project = useCutList(projectId);
   const { unit } = useLengthDisplay();
   const { isTablet } = useWindowLayout();
-  const hasEditor = useHasEditor(projectId);
+  const hasEditor = useHasEditor(projectId, 'CutList');
   if (!project) return <MissingProject />;
 
   const part = project.cutList.parts.find(({ id }) => id === partId);

@@ -1,5 +1,5 @@
 import { createCabinetTable } from './cabinetTable';
-import { createDesignPictures } from './designPictures';
+import { createDesignPictures } from '../designPictures';
 import type { ReportInput } from './reportInput';
 import {
   BAND_ALLOWANCE_MM,
@@ -24,6 +24,7 @@ import {
   type TextStyle,
 } from '../pdf';
 
+const PICTURE_HEIGHT_PT = 220;
 const FIGURE_COLUMN_PT = 96;
 const STATS_GAP_PT = 12;
 
@@ -98,7 +99,7 @@ function createHardwareTable({ cutList, display }: ReportInput, widthPt: number)
 export function createSummarySection(input: ReportInput, widthPt: number): Block[] {
   return [
     createTextBlock(input.projectName, textStyles.title, widthPt),
-    createDesignPictures(input.design, input.display, widthPt),
+    createDesignPictures(input.design, input.display, widthPt, PICTURE_HEIGHT_PT),
     createStatsBlock(input, widthPt),
     ...createSheetsTable(input, widthPt),
     ...createBandTable(input, widthPt),

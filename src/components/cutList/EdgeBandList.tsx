@@ -14,7 +14,7 @@ import { formatLength } from '@core/units';
 
 import { FactRow } from './FactRow';
 
-function BandRoll({ finishId }: { finishId: FinishId }) {
+export function BandRoll({ finishId }: { finishId: FinishId }) {
   return (
     <View style={[styles.ring, styles.roll, { backgroundColor: finishes[finishId].color }]}>
       <View style={[styles.ring, styles.rollCore]} />

@@ -3,7 +3,7 @@ import { describeHardwareQty, type HardwareTotal } from '@core/cutList';
 import type { HardwareKind, Unit } from '@core/types';
 import { formatLength } from '@core/units';
 
-const HARDWARE_ICONS: Record<HardwareKind, IconName> = {
+export const HARDWARE_ICONS: Record<HardwareKind, IconName> = {
   hinge: 'book-outline',
   slide: 'swap-horizontal-outline',
   handle: 'hand-left-outline',

@@ -1,0 +1,149 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { createBuildProject } from '@core/project';
+import { getClientTotal } from '@core/quote';
+import { createQuotedCabinet } from '@core/quote/testing/sampleQuotes';
+
+import {
+  enterValue,
+  getTextInput,
+  pressButton,
+  renderSignedInApp,
+} from '../../dev/testing/renderApp';
+
+const OAK_SHEET_LABEL = 'Oak melamine · 18 mm, per sheet';
+const quotedCabinet = createQuotedCabinet();
+const unquotedCabinet = { ...quotedCabinet, quote: undefined };
+
+/** Opens the quote of the first of `projects`. */
+async function openQuote(projects = [quotedCabinet], routeName = 'Quote') {
+  const app = await renderSignedInApp({ projects });
+  const [projectId] = app.projectIds;
+  await app.navigate(routeName, { projectId });
+  return {
+    ...app,
+    draftActions: app.account.drafts.getState().getDraftActions(projectId),
+    getSavedContent: () => app.account.projects.getState().projectsById[projectId].content,
+  };
+}
+
+describe('a new quote', () => {
+  it("starts in the device's currency with every price missing", async () => {
+    await openQuote([unquotedCabinet]);
+    expect(screen.getByRole('button', { name: 'Currency, GBP' })).toBeOnTheScreen();
+    expect(screen.getByText('11 lines to price')).toBeOnTheScreen();
+  });
+
+  it("starts from the last quote's prices", async () => {
+    const app = await openQuote([unquotedCabinet, quotedCabinet]);
+    await pressButton('Save');
+    expect(app.getSavedContent().quote.unitPricesMinor).toEqual(
+      quotedCabinet.quote.unitPricesMinor,
+    );
+  });
+
+  it('closes without a question while it is unedited', async () => {
+    const app = await openQuote([unquotedCabinet]);
+    await pressButton('Back');
+    expect(app.getRouteName()).toBe('Home');
+  });
+});
+
+describe('editing', () => {
+  it('saves a price that is still being typed', async () => {
+    const app = await openQuote();
+    fireEvent.changeText(getTextInput(OAK_SHEET_LABEL), '€162,50');
+    await pressButton('Save');
+    // 456.88 + 125.64 markup + 110.68 tax
+    expect(screen.getByText('€693.20')).toBeOnTheScreen();
+    expect(getClientTotal(app.getSavedContent()).amountMinor).toBe(69_320);
+  });
+
+  it('keeps an ambiguous price in its field and does not save it', async () => {
+    const app = await openQuote();
+    await enterValue(OAK_SHEET_LABEL, '1,200');
+    await pressButton('Save');
+    expect(getTextInput(OAK_SHEET_LABEL).props).toMatchObject({
+      value: '1,200',
+      'aria-invalid': true,
+    });
+    expect(app.getSavedContent().quote).toEqual(quotedCabinet.quote);
+  });
+
+  it('adds an extra line to the total', async () => {
+    await openQuote();
+    await pressButton(/^Add a line/);
+    await enterValue('Name', 'Lighting');
+    await pressButton('Add');
+    await enterValue('Lighting', '100');
+    expect(screen.getByText('€693.20')).toBeOnTheScreen();
+  });
+
+  it('removes an extra line', async () => {
+    const app = await openQuote();
+    await pressButton('Change Delivery');
+    await pressButton('Remove');
+    expect(app.draftActions.getContent().quote.extraLines).toEqual([]);
+  });
+
+  it('keeps the figures when the currency changes', async () => {
+    await openQuote();
+    await pressButton('Currency, EUR');
+    await enterValue('Search currencies', 'kuwait');
+    fireEvent.press(screen.getByRole('radio', { name: /Kuwaiti/ }));
+    await pressButton('Keep the figures');
+    expect(getTextInput(OAK_SHEET_LABEL).props.value).toBe('62.500');
+  });
+
+  it('reports a sheet count that a design change made stale', async () => {
+    const app = await openQuote();
+    await pressButton('Change Oak melamine · 18 mm');
+    await enterValue('Sheets to charge', '0.5');
+    await pressButton('Done');
+    const [item] = quotedCabinet.items;
+    const items = [{ ...item, params: { ...item.params, widthMm: 500 } }];
+    await act(async () => app.draftActions.edit((content) => ({ ...content, items })));
+    expect(screen.getByText(/changed after you entered 0.5 sheets/)).toBeOnTheScreen();
+  });
+
+  it('asks before leaving unsaved prices', async () => {
+    await openQuote();
+    await enterValue(OAK_SHEET_LABEL, '70');
+    await pressButton('Back');
+    expect(screen.getByText('Save your changes?')).toBeOnTheScreen();
+  });
+
+  it('keeps typed text in the draft on the way back to the cut list', async () => {
+    const app = await openQuote([quotedCabinet], 'CutList');
+    await pressButton('Quote');
+    fireEvent.changeText(getTextInput('Hours of work'), '8');
+    await pressButton('Back');
+    expect(app.getRouteName()).toBe('CutList');
+    expect(app.draftActions.getContent().quote.labourHours).toBe(8);
+  });
+});
+
+describe('the PDF', () => {
+  it('is shared with the total and a client name that is still being typed', async () => {
+    const { services } = await openQuote();
+    await pressButton('Quote PDF');
+    fireEvent.changeText(getTextInput('Client'), 'Ana Ruiz');
+    await pressButton('Save and share');
+    await screen.findByText('PDF saved to your files.');
+    expect(services.files.sharedFileNames).toEqual(['Base cabinet quote.pdf']);
+    expect(services.files.saved.get('Base cabinet quote.pdf').html).toMatch(/Ana Ruiz.*€541\.47/s);
+  });
+
+  it('is refused while a price is missing', async () => {
+    await openQuote();
+    fireEvent.changeText(getTextInput(OAK_SHEET_LABEL), '');
+    await pressButton('Quote PDF');
+    expect(screen.getByText('No total to send yet')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Save and share' })).toBeNull();
+  });
+});
+
+it('shows no quote for an empty design', async () => {
+  await openQuote([createBuildProject('mm')]);
+  expect(screen.getByText('Nothing to quote yet')).toBeOnTheScreen();
+});
