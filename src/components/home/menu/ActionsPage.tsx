@@ -23,7 +23,7 @@ export function ActionsPage({ project, onOpenPage, onClose }: MenuPageProps) {
   });
   const error = duplication.error ?? projectExport.error;
 
-  function openScreen(routeName: 'Share') {
+  function openScreen(routeName: 'Share' | 'Quote') {
     onClose();
     navigation.navigate(routeName, { projectId: id });
   }
@@ -42,6 +42,12 @@ export function ActionsPage({ project, onOpenPage, onClose }: MenuPageProps) {
             icon="paper-plane-outline"
             tone="success"
             onPress={() => openScreen('Share')}
+          />
+          <MenuRow
+            title="Quote"
+            icon="pricetag-outline"
+            tone="success"
+            onPress={() => openScreen('Quote')}
           />
           <MenuRow
             title="Duplicate"

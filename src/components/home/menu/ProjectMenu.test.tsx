@@ -19,7 +19,10 @@ import { addDevice, signUpDevice } from '../../../../dev/testing/launchStores';
 import { enterValue, pressButton, renderApp } from '../../../../dev/testing/renderApp';
 
 describe('project menu', () => {
-  it.each([['Share', 'Share with client']])('opens %s from %s', async (routeName, buttonName) => {
+  it.each([
+    ['Share', 'Share with client'],
+    ['Quote', 'Quote'],
+  ])('opens %s from %s', async (routeName, buttonName) => {
     const app = await renderProject();
     await pressMenuButtons(buttonName);
     expect(app.getRouteName()).toBe(routeName);
