@@ -3,6 +3,7 @@ export * from './describeRun';
 export * from './describeRunProblem';
 export * from './drawing/drawSheet';
 export * from './drawing/sheetProjection';
+export { createLayoutInput } from './layoutInput';
 export { optimizeCutList } from './optimizeCutList';
 export * from './packedRun';
 export * from './problems';
