@@ -26,6 +26,8 @@ const HEADER_HEIGHT_PT = 32;
 const FOOTER_HEIGHT_PT = 22;
 const LOGO_SIZE_PT = 10;
 const INLINE_GAP_PT = 4;
+/** A glyph can extend past its advance width, and the page's SVG would clip it. */
+const GLYPH_OVERHANG_PT = 1;
 
 /** The width to create a framed document's blocks at. */
 export function getBodyWidthPt(paperSize: PaperSize): number {
@@ -38,7 +40,7 @@ function drawHeader({ projectName, documentName, date }: PageFrame, widthPt: num
   const name = truncateText(projectName, textStyles.strong, nameWidthPt);
   return [
     drawText(name, { x: 0, y: 0 }, textStyles.strong),
-    drawText(caption, { x: widthPt, y: 0 }, textStyles.secondary, 'end'),
+    drawText(caption, { x: widthPt - GLYPH_OVERHANG_PT, y: 0 }, textStyles.secondary, 'end'),
     drawLine({ x: 0, y: HEADER_RULE_Y_PT }, { x: widthPt, y: HEADER_RULE_Y_PT }),
   ];
 }
@@ -47,7 +49,7 @@ function drawFooter(footnote: string, pageLabel: string, widthPt: number): Marku
   return [
     markup`<svg width="${LOGO_SIZE_PT}" height="${LOGO_SIZE_PT}">${trustSvg(createLogoSvg())}</svg>`,
     drawText(`Kerfbench · ${footnote}`, { x: LOGO_SIZE_PT + INLINE_GAP_PT, y: 0 }, textStyles.note),
-    drawText(pageLabel, { x: widthPt, y: 0 }, textStyles.note, 'end'),
+    drawText(pageLabel, { x: widthPt - GLYPH_OVERHANG_PT, y: 0 }, textStyles.note, 'end'),
   ];
 }
 

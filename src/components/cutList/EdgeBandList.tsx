@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { EmptyState, ListGroup, ListRow, Text } from '@/components/ui';
+import { EmptyState, LIMITED_FONT_SCALE, ListGroup, ListRow, Text } from '@/components/ui';
 import {
   describeBandAllowance,
   describeEdgeBand,
@@ -42,7 +42,12 @@ export function EdgeBandList({ edgeBands, unit }: { edgeBands: EdgeBandTotal[]; 
             title={describeEdgeBand(edgeBand, unit)}
             subtitle={formatCount(edgeCount, 'edge')}
             trailing={
-              <Text variant="title" color="accentText" numeric>
+              <Text
+                variant="heading"
+                color="accentText"
+                maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+                numeric
+              >
                 {formatOrderLength(orderLengthMm, unit)}
               </Text>
             }
