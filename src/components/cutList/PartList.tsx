@@ -1,6 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ChipGroup, SectionHeader, Text, useColumnStyle, type Option } from '@/components/ui';
 import { useLengthDisplay } from '@/hooks/useLengthDisplay';
@@ -29,8 +30,10 @@ interface PartListProps {
 
 function useRowLayout(unit: Unit) {
   const { width, fontScale } = useWindowLayout();
-  if (width / fontScale >= sizes.tabletBreakpoint) return 'table';
-  return width / fontScale >= MIN_SPLIT_WIDTHS[unit] ? 'split' : 'stacked';
+  const { left, right } = useSafeAreaInsets();
+  const textWidth = (width - left - right) / fontScale;
+  if (textWidth >= sizes.contentWidth) return 'table';
+  return textWidth >= MIN_SPLIT_WIDTHS[unit] ? 'split' : 'stacked';
 }
 
 export function PartList({ cutList, notices, onOpenPart }: PartListProps) {
