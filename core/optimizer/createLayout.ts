@@ -2,11 +2,18 @@ import { createCutSequence } from './cutSequence';
 import type { Solution } from './cutTree';
 import type { PanelType, Problem } from './problem';
 import { selectSawingPlan } from './sawingCost';
+import type { Steps } from './search';
 import { sumBy } from './sumBy';
 import type { Layout, LayoutInput, LayoutPart, LayoutSheet, Placement } from './types';
 
+const SHEETS_PER_STEP = 10;
+
 /** Converts the search's trees into the public result. */
-export function createLayout(problem: Problem, solution: Solution, lowerBound: number): Layout {
+export function* createLayout(
+  problem: Problem,
+  solution: Solution,
+  lowerBound: number,
+): Steps<Layout> {
   const placedCounts = new Map<PanelType, number>();
   function takePart(panelType: PanelType): LayoutPart {
     const index = placedCounts.get(panelType) ?? 0;
@@ -29,6 +36,7 @@ export function createLayout(problem: Problem, solution: Solution, lowerBound: n
     });
     sheets.push(sequence.sheet);
     placements.push(...sequence.placements);
+    if (sheets.length % SHEETS_PER_STEP === 0) yield;
   }
 
   const sheetCount = sheets.length;

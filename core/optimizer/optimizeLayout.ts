@@ -7,7 +7,7 @@ import { createRandom } from './random';
 import { reduceSheetCount } from './reduceSheetCount';
 import type { Search, Steps } from './search';
 import { simplifyCuts } from './simplifyCuts';
-import { createSliceTimer } from './sliceTimer';
+import { createSliceTimer, type SliceTimer } from './sliceTimer';
 import type { Layout, LayoutInput, SearchOptions } from './types';
 import { assertValidLayoutInput } from './validateLayoutInput';
 
@@ -29,32 +29,26 @@ export async function optimizeLayout(request: LayoutInput & SearchOptions): Prom
   const problem = createProblem(request);
   const lowerBound = computeLowerBound(problem);
 
-  const construction = constructQuickSolution(problem);
-  let step = construction.next();
-  for (; !step.done; step = construction.next()) {
-    if (timer.isSliceOver(timer.getElapsedMs())) await timer.startNextSlice();
-  }
-
   const search: Search = {
     problem,
     lowerBound,
     random: createRandom(request.seed ?? DEFAULT_SEED),
     stageLimit: request.simpleCuts ? SIMPLE_CUTS_STAGE_LIMIT : DEFAULT_STAGE_LIMIT,
     budgetFraction: 0,
-    bestSolution: step.value,
+    bestSolution: await runInSlices(constructQuickSolution(problem), timer),
   };
   let reportedSolution = search.bestSolution;
-  let layout = createLayout(problem, reportedSolution, lowerBound);
+  let layout = await runInSlices(createLayout(problem, reportedSolution, lowerBound), timer);
   let nextProgressMs = 0;
-  function reportProgress(fraction: number) {
+  async function reportProgress(fraction: number) {
     if (reportedSolution !== search.bestSolution) {
       reportedSolution = search.bestSolution;
-      layout = createLayout(problem, reportedSolution, lowerBound);
+      layout = await runInSlices(createLayout(problem, reportedSolution, lowerBound), timer);
     }
     nextProgressMs = timer.getElapsedMs() + PROGRESS_INTERVAL_MS;
     onProgress?.({ layout, fraction });
   }
-  reportProgress(0);
+  await reportProgress(0);
 
   const steps = improveSolution(search);
   for (let iteration = 0; iteration < (iterationLimit ?? Infinity); iteration++) {
@@ -63,15 +57,14 @@ export async function optimizeLayout(request: LayoutInput & SearchOptions): Prom
     const timeFraction = elapsedMs / timeoutMs;
     search.budgetFraction = iterationLimit ? iteration / iterationLimit : timeFraction;
 
-    // A report starts a slice, because converting a large solution takes much of one.
     const isReportDue =
       elapsedMs >= nextProgressMs || search.bestSolution.length < layout.sheetCount;
-    if (isReportDue || timer.isSliceOver(elapsedMs)) await timer.startNextSlice();
-    if (isReportDue) reportProgress(Math.max(search.budgetFraction, timeFraction));
+    if (timer.isSliceOver(elapsedMs)) await timer.startNextSlice();
+    if (isReportDue) await reportProgress(Math.max(search.budgetFraction, timeFraction));
     if (signal?.aborted || steps.next().done) break;
   }
 
-  reportProgress(1);
+  await reportProgress(1);
   return layout;
 }
 
@@ -79,10 +72,8 @@ export async function optimizeLayout(request: LayoutInput & SearchOptions): Prom
 export function createQuickLayout(input: LayoutInput): Layout {
   assertValidLayoutInput(input);
   const problem = createProblem(input);
-  const construction = constructQuickSolution(problem);
-  let step = construction.next();
-  while (!step.done) step = construction.next();
-  return createLayout(problem, step.value, computeLowerBound(problem));
+  const solution = runToCompletion(constructQuickSolution(problem));
+  return runToCompletion(createLayout(problem, solution, computeLowerBound(problem)));
 }
 
 /** A sheet count that no layout of these parts can beat. */
@@ -95,4 +86,19 @@ function* improveSolution(search: Search): Steps {
   yield* improveConstruction(search);
   yield* reduceSheetCount(search);
   yield* simplifyCuts(search);
+}
+
+async function runInSlices<Result>(steps: Steps<Result>, timer: SliceTimer): Promise<Result> {
+  for (;;) {
+    const step = steps.next();
+    if (step.done) return step.value;
+    if (timer.isSliceOver(timer.getElapsedMs())) await timer.startNextSlice();
+  }
+}
+
+function runToCompletion<Result>(steps: Steps<Result>): Result {
+  for (;;) {
+    const step = steps.next();
+    if (step.done) return step.value;
+  }
 }
