@@ -20,6 +20,8 @@ export interface LengthFieldProps extends Pick<
   precision?: LengthPrecision;
   /** Called only after the user typed. Applies the length, or returns why it is refused. */
   onCommit: (lengthMm: number) => CommitResult;
+  /** Called when the typed text is not a length. With `live`, on each keystroke. */
+  onParseError?: (message: string) => void;
   /** Commits on each keystroke too. */
   live?: boolean;
   allowNegative?: boolean;
@@ -41,6 +43,7 @@ function SingleUnitLengthField({
   unit,
   precision,
   onCommit,
+  onParseError,
   live = false,
   allowNegative,
   disabled,
@@ -49,9 +52,10 @@ function SingleUnitLengthField({
     displayText: formatLengthValue(valueMm, unit, precision),
     commitText(text) {
       const result = parseLength(text, unit, { allowNegative });
-      return result.ok
-        ? onCommit(result.lengthMm)
-        : describeLengthError(result.errorCode, label, unit);
+      if (result.ok) return onCommit(result.lengthMm);
+      const message = describeLengthError(result.errorCode, label, unit);
+      onParseError?.(message);
+      return message;
     },
     live,
   });

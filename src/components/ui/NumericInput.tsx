@@ -8,7 +8,7 @@ import { InputBox } from './InputBox';
 import { MAX_FONT_SCALE, Text } from './Text';
 import type { PendingText } from './usePendingText';
 
-const BOX_WIDTH = 116;
+export const NUMERIC_INPUT_WIDTH = 116;
 /** `decimal-pad` has no minus key. */
 const SIGNED_KEYBOARD_TYPE = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
 
@@ -18,6 +18,8 @@ interface NumericInputProps {
   invalid: boolean;
   suffix?: string;
   placeholder?: string;
+  /** In points, before text scaling. */
+  width?: number;
   allowNegative?: boolean;
   disabled?: boolean;
 }
@@ -29,6 +31,7 @@ export function NumericInput({
   invalid,
   suffix,
   placeholder,
+  width = NUMERIC_INPUT_WIDTH,
   allowNegative,
   disabled,
 }: NumericInputProps) {
@@ -53,7 +56,7 @@ export function NumericInput({
         onFocus={field.handleFocus}
         onBlur={field.handleBlur}
         style={styles.input}
-        boxStyle={[styles.box, { width: BOX_WIDTH * Math.min(fontScale, MAX_FONT_SCALE) }]}
+        boxStyle={[styles.box, { width: width * Math.min(fontScale, MAX_FONT_SCALE) }]}
         trailing={
           suffix ? (
             <Text variant="caption" color="textMuted" aria-hidden>
