@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 
-import { openCard, tapButton } from './controls';
+import { tapButton } from './controls';
 import { startTouch } from './touch';
 
 export function selectTool(page, name) {
@@ -16,7 +16,7 @@ export async function addItem(page, name) {
 
 export async function selectItem(page, name) {
   await tapButton(page, 'Item list');
-  await openCard(page, name);
+  await page.getByRole('dialog').getByRole('button', { name }).click();
 }
 
 /** Rests a finger on `point` until the app takes it as a hold. */

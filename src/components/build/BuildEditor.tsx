@@ -5,6 +5,7 @@ import { DraftHeader } from '@/components/editor/draft/DraftHeader';
 import { DraftNotices } from '@/components/editor/draft/DraftNotices';
 import { HistoryButtons } from '@/components/editor/draft/HistoryButtons';
 import { EditorLayout } from '@/components/editor/layout/EditorLayout';
+import { usePaneLayout } from '@/components/editor/layout/usePaneLayout';
 import { ViewPicker } from '@/components/editor/view/ViewPicker';
 import type { SceneViewportHandle } from '@/components/viewport';
 import { useBackButton } from '@/hooks/useBackButton';
@@ -14,6 +15,7 @@ import type { ProjectContent } from '@core/types';
 import { AddDrawer } from './add/AddDrawer';
 import type { AddEntry, AddSection } from './add/addEntries';
 import { BuildToolbar } from './BuildToolbar';
+import { ItemListSection } from './items/ItemListSection';
 import { ItemListSheet } from './items/ItemListSheet';
 import { getPaneSlots } from './panes/paneSlots';
 import { ToolTabs } from './ToolTabs';
@@ -27,6 +29,7 @@ export function BuildEditor({
   projectId: string;
   content: ProjectContent;
 }) {
+  const { isLargeWindow } = usePaneLayout();
   const [viewport, setViewport] = useState<SceneViewportHandle | null>(null);
   const [viewName, setViewName] = useState<ViewName>('threeQuarter');
   const [addSection, setAddSection] = useState<AddSection>('cabinet');
@@ -44,6 +47,8 @@ export function BuildEditor({
     sendEvent({ type: 'addItems', addItems });
   }
 
+  const showsItemList =
+    isLargeWindow && editor.tool !== 'align' && (pane === 'summary' || pane === 'tool');
   const { children, ...paneSlots } = getPaneSlots(editor);
   return (
     <>
@@ -70,6 +75,7 @@ export function BuildEditor({
       >
         <DraftNotices projectId={projectId} />
         {children}
+        {showsItemList && <ItemListSection editor={editor} />}
       </EditorLayout>
       {dialog === 'add' && (
         <AddDrawer

@@ -6,7 +6,7 @@ import { ProjectPicture } from '@/components/project';
 import { useWindowLayout } from '@/hooks/useWindowLayout';
 import { createExampleKitchen } from '@core/sceneEditor';
 
-const WINDOW_HEIGHT_FRACTION = 0.34;
+const WINDOW_HEIGHT_FRACTION = 0.28;
 
 const getKitchen = once(() => createExampleKitchen(() => uniqueId('example-kitchen-')));
 

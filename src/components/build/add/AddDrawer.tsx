@@ -57,12 +57,7 @@ export function AddDrawer({ section, onChangeSection, onAdd, onClose }: AddDrawe
   return (
     <ModalSheet title="Add to the room" scrolls={false} onClose={onClose}>
       <View style={styles.search}>
-        <SearchField
-          label="Search plans and components"
-          surface="inset"
-          value={query}
-          onChangeText={setQuery}
-        />
+        <SearchField label="Search" surface="inset" value={query} onChangeText={setQuery} />
       </View>
       <ScrollView
         horizontal

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Text } from '@/components/ui';
+import { Button, Text, type ButtonProps } from '@/components/ui';
 import { sizes, spacing } from '@core/theme';
 
 /** Two lines of text must fit a collapsed sheet. */
@@ -44,6 +44,11 @@ export function PaneSummary({ leading, title, subtitle, children }: PaneSummaryP
   );
 }
 
+/** Keeps the row's height with large text. */
+export function SummaryButton(props: Pick<ButtonProps, 'label' | 'variant' | 'onPress'>) {
+  return <Button {...props} size="small" style={styles.button} />;
+}
+
 const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
@@ -51,5 +56,6 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     minHeight: sizes.touchTarget,
   },
+  button: { paddingVertical: 0 },
   text: { flex: 1, paddingLeft: spacing.xs },
 });

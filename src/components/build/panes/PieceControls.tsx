@@ -11,7 +11,7 @@ import type { CustomBox } from '@core/types';
 
 import { BoundedLengthField } from './BoundedLengthField';
 import { BoxSizeFields } from './BoxSizeFields';
-import { PaneSummary } from './PaneSummary';
+import { PaneSummary, SummaryButton } from './PaneSummary';
 import type { EditorProps } from '../useBuildEditor';
 
 export function PieceSummary({ editor }: EditorProps) {
@@ -24,15 +24,14 @@ export function PieceSummary({ editor }: EditorProps) {
       subtitle="Press and hold to set it"
     >
       {firstPoint && (
-        <Button
+        <SummaryButton
           label="Restart"
           variant="neutral"
-          size="small"
           onPress={() => sendEvent({ type: 'selectTool', tool: 'piece' })}
         />
       )}
       {!firstPoint && !hasSidePanel && pane !== 'tool' && (
-        <Button label="Sizes" variant="secondary" size="small" onPress={() => showPane('tool')} />
+        <SummaryButton label="Sizes" variant="secondary" onPress={() => showPane('tool')} />
       )}
     </PaneSummary>
   );

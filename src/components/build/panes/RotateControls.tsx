@@ -40,7 +40,7 @@ export function RotateControls({ editor, item }: ItemProps) {
       />
       <NumberField
         label="Angle"
-        hint="Anticlockwise, seen from above"
+        hint="Anticlockwise from above"
         text={String(item.rotationY)}
         suffix="°"
         allowNegative

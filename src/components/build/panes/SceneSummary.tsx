@@ -1,7 +1,7 @@
-import { Button, IconTile } from '@/components/ui';
+import { IconTile } from '@/components/ui';
 import { formatCount } from '@core/cutList';
 
-import { PaneSummary } from './PaneSummary';
+import { PaneSummary, SummaryButton } from './PaneSummary';
 import type { EditorProps } from '../useBuildEditor';
 
 /** The pane's header while nothing is selected. */
@@ -25,7 +25,7 @@ export function SceneSummary({ editor }: EditorProps) {
         hasOverlaps ? `${overlappingIds.length} overlapping, in red` : 'Tap one to select it'
       }
     >
-      <Button label="Cut list" size="small" onPress={editor.openCutList} />
+      <SummaryButton label="Cut list" onPress={editor.openCutList} />
     </PaneSummary>
   );
 }

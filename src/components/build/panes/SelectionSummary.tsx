@@ -1,9 +1,8 @@
 import { useStore } from 'zustand';
 
-import { Button } from '@/components/ui';
 import { useLengthDisplay } from '@/hooks/useLengthDisplay';
 
-import { PaneSummary } from './PaneSummary';
+import { PaneSummary, SummaryButton } from './PaneSummary';
 import { describeItemStatus } from '../items/describeItemStatus';
 import { ItemTile } from '../items/ItemTile';
 import type { ItemProps } from '../useBuildEditor';
@@ -28,10 +27,9 @@ export function SelectionSummary({ editor, item }: ItemProps) {
       title={item.name}
       subtitle={describeItemStatus(editor, item, unit) + (isSnapped ? ' · Snapped' : '')}
     >
-      <Button
+      <SummaryButton
         label={isEditing ? 'Done' : openLabel}
         variant="secondary"
-        size="small"
         onPress={toggleEditing}
       />
     </PaneSummary>

@@ -36,7 +36,7 @@ export function HoldHint({ insets, isDragging }: { insets: ScreenInsets; isDragg
           maxFontSizeMultiplier={LIMITED_FONT_SCALE}
           style={styles.text}
         >
-          Hold an item, then drag to move it
+          Hold an item, then drag it
         </Text>
         <Icon name="close" size={sizes.iconSmall} color="grabber" />
       </Touchable>
