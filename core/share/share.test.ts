@@ -67,9 +67,9 @@ describe('listDesignFinishes', () => {
 });
 
 describe('describeOverallSize', () => {
-  it('adds the fronts to the depth', () => {
+  it('adds the 18 mm fronts to the 560 mm depth', () => {
     expect(describeOverallSize(generateDesign(createPlan('base-cabinet')), 'mm')).toBe(
-      '600 × 720 × 580 mm overall, without handles',
+      '600 × 720 × 578 mm overall, without handles',
     );
   });
 

@@ -36,13 +36,15 @@ export function DesignPage({ snapshot, unit, children }: DesignPageProps) {
             onSelect={setSelectedItemId}
           />
         )}
-        {total && (
-          <dl class="total">
-            <dt>Total price</dt>
-            <dd>{formatMoney(total, navigator.language)}</dd>
-          </dl>
-        )}
-        {children}
+        <div class="sheet-footer">
+          {total && (
+            <dl class="total">
+              <dt>Total price</dt>
+              <dd>{formatMoney(total, navigator.language)}</dd>
+            </dl>
+          )}
+          {children}
+        </div>
       </div>
     </main>
   );

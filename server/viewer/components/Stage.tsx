@@ -5,9 +5,11 @@ import type { SceneViewState } from '../../../core/scene';
 import type { Design, Unit } from '../../../core/types';
 import { createController } from '../scene/createController';
 import { useFrameLayout } from '../scene/useFrameLayout';
-import { CameraButtons, ToggleButton } from './toolbarButtons';
 import { DesignDrawing } from './DesignDrawing';
 import { SceneCanvas } from './SceneCanvas';
+import { CameraButtons, ToggleButton } from './toolbarButtons';
+
+const MAX_LARGE_NAME_LENGTH = 44;
 
 interface StageProps {
   name: string;
@@ -20,7 +22,7 @@ type FrontsState = Required<Pick<SceneViewState, 'openAmount' | 'motionAmounts'>
 
 function describeGestures(hasWebGl: boolean, hasFronts: boolean): string {
   if (!hasWebGl) return "This browser can't show 3D, so here is a drawing.";
-  return hasFronts ? 'Drag to turn · Tap a front to open it' : 'Drag to turn';
+  return hasFronts ? 'Drag to turn · Tap a door or drawer to open it' : 'Drag to turn';
 }
 
 /** The title, the 3D view or the drawing that replaces it, and their toolbar. */
@@ -48,7 +50,7 @@ export function Stage({ name, design, unit, selectedItemId }: StageProps) {
       <header class="stage-header">
         <div class="titles">
           <p class="eyebrow">Design for your approval</p>
-          <h1>{name}</h1>
+          <h1 class={name.length > MAX_LARGE_NAME_LENGTH ? 'long-name' : 'name'}>{name}</h1>
         </div>
         <img class="logo" src="view/logo.svg" alt="Kerfbench" />
       </header>

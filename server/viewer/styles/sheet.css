@@ -50,10 +50,10 @@
 }
 
 .finishes {
-  display: flex;
-  flex-wrap: wrap;
-  justify-content: center;
-  gap: var(--space-sm) var(--space-lg);
+  display: grid;
+  grid-template-columns: repeat(auto-fit, minmax(8.75rem, max-content));
+  justify-content: space-evenly;
+  gap: var(--space-sm);
   padding-top: var(--space-md);
   border-top: 1px solid var(--color-divider);
 }
@@ -148,10 +148,25 @@
   font: var(--font-heading);
 }
 
+.sheet-footer,
 .response {
   display: grid;
   gap: var(--space-md);
-  margin-top: auto;
+}
+
+/* Keeps a focused item clear of the sticky footer. */
+html:has(.items :focus-visible) {
+  scroll-padding-bottom: 14rem;
+}
+
+/* The total and the form stay in view while the details scroll beneath them. */
+.sheet-footer:has(.actions) {
+  position: sticky;
+  bottom: 0;
+  margin-bottom: calc(-1 * var(--space-lg));
+  padding-bottom: var(--space-lg);
+  background: var(--color-card);
+  box-shadow: 0 calc(-1 * var(--space-xs)) var(--space-sm) var(--space-xs) var(--color-card);
 }
 
 .actions {

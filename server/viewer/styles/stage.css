@@ -24,6 +24,10 @@
   font: var(--font-caption);
 }
 
+.long-name {
+  font: var(--font-subheading);
+}
+
 .logo {
   width: var(--size-touch-target);
   aspect-ratio: 1;
@@ -36,7 +40,8 @@
 /* The part of the stage that the header and the toolbar leave free. */
 .frame {
   flex: 1;
-  min-height: max(200px, 36vh);
+  min-height: max(200px, 34vh);
+  margin-top: var(--space-xs);
 }
 
 canvas,

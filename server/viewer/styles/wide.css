@@ -1,8 +1,14 @@
 /* On a wide window the sheet is a side panel. */
 @media (min-width: 40em) and (orientation: landscape) {
   .page {
+    position: relative;
     flex-direction: row;
     height: 100%;
+  }
+
+  /* The canvas then fills the page, so a zoomed design passes behind the panel. */
+  .stage {
+    position: static;
   }
 
   .frame {
@@ -16,6 +22,11 @@
     overflow-y: auto;
     border-radius: var(--radius-card);
   }
+
+  .sheet-footer:has(.actions) {
+    bottom: calc(-1 * var(--space-lg));
+    margin-top: auto;
+  }
 }
 
 @media (min-width: 40em) and (min-height: 40em) {
@@ -23,8 +34,16 @@
     padding: var(--space-xxl) var(--space-xxl) 0;
   }
 
-  .stage-header h1:not(.eyebrow) {
+  .name {
     font: var(--font-title);
+  }
+
+  .long-name {
+    font: var(--font-heading);
+  }
+
+  .frame {
+    margin: var(--space-xxl) var(--space-xxl) var(--space-lg);
   }
 
   .toolbar {
