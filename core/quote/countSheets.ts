@@ -1,5 +1,11 @@
-import { validateLayoutInput, type LayoutInput } from '../optimizer';
-import { createProblem, type PanelType, type Problem, type Size } from '../optimizer/problem';
+import {
+  createProblem,
+  validateLayoutInput,
+  type LayoutInput,
+  type PanelType,
+  type Problem,
+  type Size,
+} from '../optimizer';
 
 type SizeMeasure = (size: Size) => number;
 /** The two rectangles left when `panel` is cut from a corner of `space`. The last is used first. */

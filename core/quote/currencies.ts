@@ -8,7 +8,7 @@ const CURRENCIES: readonly Currency[] = [
   { code: 'AED', name: 'UAE dirham', sign: 'Dh' },
   { code: 'ARS', name: 'Argentine peso', sign: '$' },
   { code: 'AUD', name: 'Australian dollar', sign: '$' },
-  { code: 'BDT', name: 'Bangladeshi taka', sign: '৳' },
+  { code: 'BDT', name: 'Bangladeshi taka', sign: 'Tk' },
   { code: 'BHD', name: 'Bahraini dinar', sign: 'BD' },
   { code: 'BOB', name: 'Bolivian boliviano', sign: 'Bs' },
   { code: 'BRL', name: 'Brazilian real', sign: 'R$' },

@@ -1,5 +1,13 @@
-import { describeBoard, describeEdgeBand, describeHardware, formatCount } from '../cutList';
+import {
+  describeBoard,
+  describeBoardMaterial,
+  describeEdgeBand,
+  describeHardware,
+  formatCount,
+} from '../cutList';
+import { finishes } from '../theme';
 import type { Unit } from '../types';
+import { formatLength, formatSizeValues } from '../units';
 import { formatFactor } from './numberInput';
 import type { LineSubject, PriceUnit, QuoteCalculation } from './types';
 
@@ -26,6 +34,28 @@ export function describeLine(line: LineSubject, unit: Unit): string {
     case 'extra':
       return line.name;
   }
+}
+
+/** `describeLine` in two short lines, for a narrow row. A sheet's subtitle adds its size. */
+export function getLineHeading(
+  line: LineSubject,
+  unit: Unit,
+): { title: string; subtitle?: string } {
+  if (line.kind === 'sheet') {
+    const { sheetLengthMm, sheetWidthMm } = line.sheetSize;
+    const thickness = formatLength(line.board.thicknessMm, unit, 'exact');
+    const size = formatSizeValues([sheetLengthMm, sheetWidthMm], unit, 'fine');
+    return { title: describeBoardMaterial(line.board), subtitle: `${thickness} · ${size}` };
+  }
+  if (line.kind === 'hardware' && line.lengthMm !== undefined) {
+    return { title: line.label, subtitle: `${formatLength(line.lengthMm, unit)} long` };
+  }
+  if (line.kind === 'band') {
+    const { finishId, thicknessMm } = line.edgeBand;
+    const subtitle = `${formatLength(thicknessMm, unit, 'exact')} thick`;
+    return { title: `${finishes[finishId].name} band`, subtitle };
+  }
+  return { title: describeLine(line, unit) };
 }
 
 /** "2.5 sheets", "3.4 m", "16 pieces". */

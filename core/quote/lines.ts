@@ -27,15 +27,14 @@ function getLengthQuantity(lengthMm: number, lengthUnit: PricedLengthUnit): numb
 function createSheetLine(boardQuantity: BoardQuantity, quote: Quote): UnpricedLine {
   const { boardKey, sheetSize, estimatedSheetCount, fingerprint } = boardQuantity;
   const override = quote.sheetCountOverrides[boardKey];
-  const isOverridden = override?.fingerprint === fingerprint;
+  const isStale = override !== undefined && override.fingerprint !== fingerprint;
   return {
     ...boardQuantity,
     kind: 'sheet',
     key: `sheet:${boardKey}:${getSheetSizeKey(sheetSize)}`,
     priceUnit: 'sheet',
-    quantity: isOverridden ? override.sheetCount : estimatedSheetCount,
-    isOverridden,
-    staleSheetCount: override && !isOverridden ? override.sheetCount : null,
+    quantity: isStale ? null : (override?.sheetCount ?? estimatedSheetCount),
+    staleSheetCount: isStale ? override.sheetCount : null,
   };
 }
 

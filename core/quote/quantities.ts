@@ -1,8 +1,7 @@
 import { sumValues } from '../construction';
 import { createCutList, type BoardGroup } from '../cutList';
 import { findContentErrors, generateDesign, needsNewerApp } from '../project';
-import type { SheetSize } from '../sheetLayout';
-import { createLayoutInput } from '../sheetLayout/layoutInput';
+import { createLayoutInput, type SheetSize } from '../sheetLayout';
 import type { ProjectContent, QuoteSheetSettings } from '../types';
 import { countSheets } from './countSheets';
 import type { BoardQuantity, DesignQuantities } from './types';

@@ -32,27 +32,24 @@ export function setBoardSheetSize(quote: Quote, boardKey: string, sheetSize: She
   return { ...quote, sheetSettings: { ...quote.sheetSettings, boardSheetSizes } };
 }
 
-/** A null `sheetCount` returns to the estimate. */
+/** With null or the estimate itself, the count follows the design again. */
 export function setSheetCount(
   quote: Quote,
-  { boardKey, fingerprint }: BoardQuantity,
+  { boardKey, fingerprint, estimatedSheetCount }: BoardQuantity,
   sheetCount: number | null,
 ): Quote {
-  const override = sheetCount === null ? null : { sheetCount, fingerprint };
+  const isEstimate = sheetCount === null || sheetCount === estimatedSheetCount;
+  const override = isEstimate ? null : { sheetCount, fingerprint };
   return { ...quote, sheetCountOverrides: setEntry(quote.sheetCountOverrides, boardKey, override) };
-}
-
-/** Removes a count that was entered for other parts, and keeps one that applies. */
-export function removeStaleSheetCount(quote: Quote, board: BoardQuantity): Quote {
-  const isCurrent = quote.sheetCountOverrides[board.boardKey]?.fingerprint === board.fingerprint;
-  return isCurrent ? quote : setSheetCount(quote, board, null);
 }
 
 /** A null `priceMinor` makes the price missing. */
 export function setLinePrice(quote: Quote, line: QuoteLine, priceMinor: number | null): Quote {
   if (line.kind === 'extra') return updateExtraLine(quote, line.key, { amountMinor: priceMinor });
   const unitPricesMinor = setEntry(quote.unitPricesMinor, line.key, priceMinor);
-  if (line.kind !== 'sheet') return { ...quote, unitPricesMinor };
+  if (line.kind !== 'sheet' || line.boardKey in quote.sheetSettings.boardSheetSizes) {
+    return { ...quote, unitPricesMinor };
+  }
   // A sheet's price belongs to its size, so the next quote must start from that size too.
   return { ...setBoardSheetSize(quote, line.boardKey, line.sheetSize), unitPricesMinor };
 }

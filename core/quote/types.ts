@@ -25,8 +25,7 @@ export type PriceUnit = 'sheet' | PricedLengthUnit | 'each' | 'pair' | 'hundred'
 export type LineSubject =
   | ({
       kind: 'sheet';
-      isOverridden: boolean;
-      /** A count that the maker entered for other parts or another sheet size. It is not used. */
+      /** A count entered for other parts or another sheet size. `quantity` is then missing. */
       staleSheetCount: number | null;
     } & BoardQuantity)
   | { kind: 'band'; edgeBand: EdgeBand }

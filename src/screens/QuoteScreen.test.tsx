@@ -13,10 +13,13 @@ import {
 
 const OAK_SHEET_LABEL = 'Oak melamine · 18 mm, per sheet';
 const quotedCabinet = createQuotedCabinet();
+const staleCountCabinet = createQuotedCabinet({
+  sheetCountOverrides: { 'melamine:oak:18': { sheetCount: 3, fingerprint: 'earlier' } },
+});
 const unquotedCabinet = { ...quotedCabinet, quote: undefined };
 
-/** Opens the quote of the first of `projects`. */
-async function openQuote(projects = [quotedCabinet], routeName = 'Quote') {
+/** Opens `routeName` for the first of `projects`. */
+async function openProject(projects = [quotedCabinet], routeName = 'Quote') {
   const app = await renderSignedInApp({ projects });
   const [projectId] = app.projectIds;
   await app.navigate(routeName, { projectId });
@@ -29,13 +32,13 @@ async function openQuote(projects = [quotedCabinet], routeName = 'Quote') {
 
 describe('a new quote', () => {
   it("starts in the device's currency with every price missing", async () => {
-    await openQuote([unquotedCabinet]);
+    await openProject([unquotedCabinet]);
     expect(screen.getByRole('button', { name: 'Currency, GBP' })).toBeOnTheScreen();
     expect(screen.getByText('11 lines to price')).toBeOnTheScreen();
   });
 
   it("starts from the last quote's prices", async () => {
-    const app = await openQuote([unquotedCabinet, quotedCabinet]);
+    const app = await openProject([unquotedCabinet, quotedCabinet]);
     await pressButton('Save');
     expect(app.getSavedContent().quote.unitPricesMinor).toEqual(
       quotedCabinet.quote.unitPricesMinor,
@@ -43,7 +46,7 @@ describe('a new quote', () => {
   });
 
   it('closes without a question while it is unedited', async () => {
-    const app = await openQuote([unquotedCabinet]);
+    const app = await openProject([unquotedCabinet]);
     await pressButton('Back');
     expect(app.getRouteName()).toBe('Home');
   });
@@ -51,7 +54,7 @@ describe('a new quote', () => {
 
 describe('editing', () => {
   it('saves a price that is still being typed', async () => {
-    const app = await openQuote();
+    const app = await openProject();
     fireEvent.changeText(getTextInput(OAK_SHEET_LABEL), '€162,50');
     await pressButton('Save');
     // 456.88 + 125.64 markup + 110.68 tax
@@ -60,7 +63,7 @@ describe('editing', () => {
   });
 
   it('keeps an ambiguous price in its field and does not save it', async () => {
-    const app = await openQuote();
+    const app = await openProject();
     await enterValue(OAK_SHEET_LABEL, '1,200');
     await pressButton('Save');
     expect(getTextInput(OAK_SHEET_LABEL).props).toMatchObject({
@@ -71,7 +74,7 @@ describe('editing', () => {
   });
 
   it('adds an extra line to the total', async () => {
-    await openQuote();
+    await openProject();
     await pressButton(/^Add a line/);
     await enterValue('Name', 'Lighting');
     await pressButton('Add');
@@ -80,14 +83,14 @@ describe('editing', () => {
   });
 
   it('removes an extra line', async () => {
-    const app = await openQuote();
+    const app = await openProject();
     await pressButton('Change Delivery');
     await pressButton('Remove');
     expect(app.draftActions.getContent().quote.extraLines).toEqual([]);
   });
 
   it('keeps the figures when the currency changes', async () => {
-    await openQuote();
+    await openProject();
     await pressButton('Currency, EUR');
     await enterValue('Search currencies', 'kuwait');
     fireEvent.press(screen.getByRole('radio', { name: /Kuwaiti/ }));
@@ -96,7 +99,7 @@ describe('editing', () => {
   });
 
   it('reports a sheet count that a design change made stale', async () => {
-    const app = await openQuote();
+    const app = await openProject();
     await pressButton('Change Oak melamine · 18 mm');
     await enterValue('Sheets to charge', '0.5');
     await pressButton('Done');
@@ -106,15 +109,31 @@ describe('editing', () => {
     expect(screen.getByText(/changed after you entered 0.5 sheets/)).toBeOnTheScreen();
   });
 
+  it('returns to the estimate of a stale sheet count', async () => {
+    await openProject([staleCountCabinet]);
+    await pressButton('Change Oak melamine · 18 mm');
+    await pressButton('Use estimate');
+    expect(screen.getByText('€541.47')).toBeOnTheScreen();
+  });
+
+  it("takes a sheet count from the project's layout", async () => {
+    const app = await openProject([staleCountCabinet], 'OptimizeProject');
+    await pressButton('Run');
+    await app.navigate('Quote', { projectId: app.projectIds[0] });
+    await pressButton('Change Oak melamine · 18 mm');
+    await pressButton('Charge 1');
+    expect(screen.getByText('€541.47')).toBeOnTheScreen();
+  });
+
   it('asks before leaving unsaved prices', async () => {
-    await openQuote();
+    await openProject();
     await enterValue(OAK_SHEET_LABEL, '70');
     await pressButton('Back');
     expect(screen.getByText('Save your changes?')).toBeOnTheScreen();
   });
 
   it('keeps typed text in the draft on the way back to the cut list', async () => {
-    const app = await openQuote([quotedCabinet], 'CutList');
+    const app = await openProject([quotedCabinet], 'CutList');
     await pressButton('Quote');
     fireEvent.changeText(getTextInput('Hours of work'), '8');
     await pressButton('Back');
@@ -125,7 +144,7 @@ describe('editing', () => {
 
 describe('the PDF', () => {
   it('is shared with the total and a client name that is still being typed', async () => {
-    const { services } = await openQuote();
+    const { services } = await openProject();
     await pressButton('Quote PDF');
     fireEvent.changeText(getTextInput('Client'), 'Ana Ruiz');
     await pressButton('Save and share');
@@ -135,7 +154,7 @@ describe('the PDF', () => {
   });
 
   it('is refused while a price is missing', async () => {
-    await openQuote();
+    await openProject();
     fireEvent.changeText(getTextInput(OAK_SHEET_LABEL), '');
     await pressButton('Quote PDF');
     expect(screen.getByText('No total to send yet')).toBeOnTheScreen();
@@ -144,6 +163,6 @@ describe('the PDF', () => {
 });
 
 it('shows no quote for an empty design', async () => {
-  await openQuote([createBuildProject('mm')]);
+  await openProject([createBuildProject('mm')]);
   expect(screen.getByText('Nothing to quote yet')).toBeOnTheScreen();
 });

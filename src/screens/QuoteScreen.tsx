@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 import { MissingProject } from '@/components/app/MissingProject';
 import { useHasEditor } from '@/components/cutList/useHasEditor';
 import { LeaveGuard } from '@/components/editor/draft/LeaveGuard';
+import { useCommitOnRotation } from '@/components/editor/layout/useCommitOnRotation';
 import { QuoteForm } from '@/components/quote/QuoteForm';
 import { Screen, useCommitFields } from '@/components/ui';
 import { useCommittedDraft } from '@/hooks/useCommittedDraft';
@@ -13,6 +14,7 @@ export function QuoteScreen({ navigation, route }: RootScreenProps<'Quote'>) {
   const draft = useCommittedDraft(projectId);
   const hasEditor = useHasEditor(projectId, 'Quote');
   const commitFields = useCommitFields();
+  useCommitOnRotation();
   // Going back does not blur the focused field.
   useEffect(() => navigation.addListener('beforeRemove', commitFields), [navigation, commitFields]);
   if (!draft) return <MissingProject />;

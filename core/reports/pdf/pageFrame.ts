@@ -18,6 +18,8 @@ export interface PageFrame {
   date: Date;
   /** "Sizes in mm". */
   footnote: string;
+  /** Omits the header from the first page, whose body starts with its own. */
+  hasLetterhead?: boolean;
 }
 
 const MARGIN_PT = 36;
@@ -27,11 +29,16 @@ const FOOTER_HEIGHT_PT = 22;
 const LOGO_SIZE_PT = 10;
 const INLINE_GAP_PT = 4;
 /** A glyph can extend past its advance width, and the page's SVG would clip it. */
-const GLYPH_OVERHANG_PT = 1;
+export const GLYPH_OVERHANG_PT = 1;
 
 /** The width to create a framed document's blocks at. */
 export function getBodyWidthPt(paperSize: PaperSize): number {
   return getDrawableSize(getPdfPage(paperSize, MARGIN_PT)).widthPt;
+}
+
+export function getBodyHeightPt(paperSize: PaperSize): number {
+  const { heightPt } = getDrawableSize(getPdfPage(paperSize, MARGIN_PT));
+  return heightPt - HEADER_HEIGHT_PT - FOOTER_HEIGHT_PT;
 }
 
 function drawHeader({ projectName, documentName, date }: PageFrame, widthPt: number): Markup[] {
@@ -57,13 +64,13 @@ function drawFooter(footnote: string, pageLabel: string, widthPt: number): Marku
 export function createFramedDocument(frame: PageFrame, sections: readonly Block[][]): PdfDocument {
   const page = getPdfPage(frame.paperSize, MARGIN_PT);
   const { widthPt, heightPt } = getDrawableSize(page);
-  const bodyHeightPt = heightPt - HEADER_HEIGHT_PT - FOOTER_HEIGHT_PT;
+  const bodyHeightPt = getBodyHeightPt(frame.paperSize);
   const bodies = sections.flatMap((blocks) => paginateBlocks(blocks, bodyHeightPt));
   const header = drawHeader(frame, widthPt);
 
   const pages = bodies.map((body, index) => {
     const footer = drawFooter(frame.footnote, `Page ${index + 1} of ${bodies.length}`, widthPt);
-    return markup`${header}
+    return markup`${frame.hasLetterhead && index === 0 ? [] : header}
 ${translateShapes(body.shapes, { x: 0, y: HEADER_HEIGHT_PT })}
 ${translateShapes(footer, { x: 0, y: heightPt - LOGO_SIZE_PT })}`;
   });

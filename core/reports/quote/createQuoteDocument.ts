@@ -1,5 +1,14 @@
 import { createDesignPictures } from '../designPictures';
-import { createFramedDocument, getBodyWidthPt, prependHeading, type PdfDocument } from '../pdf';
+import {
+  createFramedDocument,
+  getBodyHeightPt,
+  getBodyWidthPt,
+  prependHeading,
+  stackBlocks,
+  type Block,
+  type PaperSize,
+  type PdfDocument,
+} from '../pdf';
 import {
   createFinishSection,
   createItemTable,
@@ -9,28 +18,46 @@ import {
 import { createLetterhead } from './letterhead';
 import { createPriceSection } from './priceSection';
 import type { QuoteDocumentInput } from './quoteDocumentInput';
-import { createCaption, createParagraphs } from './quoteStyles';
+import { createCaption, createParagraphs, SECTION_GAP_PT } from './quoteStyles';
 
-/** With these, a letterhead, the price and a few lines of terms fit a Letter page. */
-const ITEM_PICTURE_HEIGHT_PT = 240;
-const ROOM_PICTURE_HEIGHT_PT = 290;
+const MIN_PICTURE_HEIGHT_PT = 190;
+const MAX_PICTURE_HEIGHT_PT = 320;
 
-/** The client's quote. A design of several items lists them on a page of their own. */
+/** Fills the first page beside `summary` and `terms`, or beside `summary` if the terms are long. */
+function getPictureHeightPt(summary: Block[], terms: Block[], paperSize: PaperSize): number {
+  const freeHeightPt = [[...summary, ...terms], summary]
+    .map((blocks) => getBodyHeightPt(paperSize) - stackBlocks(blocks).heightPt - SECTION_GAP_PT)
+    .find((heightPt) => heightPt >= MIN_PICTURE_HEIGHT_PT);
+  return Math.min(freeHeightPt ?? MIN_PICTURE_HEIGHT_PT, MAX_PICTURE_HEIGHT_PT);
+}
+
+/** The client's quote: the design, the price and the terms, then the items of a room. */
 export function createQuoteDocument(input: QuoteDocumentInput): PdfDocument {
   const { projectName, design, details, display, paperSize, date } = input;
   const widthPt = getBodyWidthPt(paperSize);
-  const pictureHeightPt = design.items.length > 1 ? ROOM_PICTURE_HEIGHT_PT : ITEM_PICTURE_HEIGHT_PT;
-  const footnote = `Prices in ${input.currencyCode}`;
-  return createFramedDocument({ paperSize, projectName, documentName: 'Quote', date, footnote }, [
-    [
-      createLetterhead(input, widthPt),
-      createDesignPictures(design, display, widthPt, pictureHeightPt),
-      ...createPlaceholderNote(design, widthPt),
-      ...createSizeSection(design, display.unit, widthPt),
-      ...createFinishSection(design, widthPt),
-      createPriceSection(input, widthPt),
-      ...prependHeading(createCaption('Terms', widthPt), createParagraphs(details.terms, widthPt)),
-    ],
-    createItemTable(design, display.unit, widthPt),
-  ]);
+  const letterhead = createLetterhead(input, widthPt);
+  const summary = [
+    ...createPlaceholderNote(design, widthPt),
+    ...createSizeSection(design, display.unit, widthPt),
+    ...createFinishSection(design, widthPt),
+    createPriceSection(input, widthPt),
+  ];
+  const terms = prependHeading(
+    createCaption('Terms', widthPt),
+    createParagraphs(details.terms, widthPt),
+  );
+  const pictureHeightPt = getPictureHeightPt([letterhead, ...summary], terms, paperSize);
+  const blocks = [
+    letterhead,
+    createDesignPictures(design, display, widthPt, pictureHeightPt),
+    ...summary,
+    ...terms,
+    ...createItemTable(design, display.unit, widthPt),
+  ];
+  const unitName = display.unit === 'in' ? 'inches' : display.unit;
+  const footnote = `Sizes in ${unitName} · Prices in ${input.currencyCode}`;
+  return createFramedDocument(
+    { paperSize, projectName, documentName: 'Quote', date, footnote, hasLetterhead: true },
+    [blocks],
+  );
 }

@@ -24,7 +24,7 @@ import {
 } from '../pdf';
 import { CAPTION_GAP_PT, createCaption } from './quoteStyles';
 
-const GRID_COLUMN_COUNT = 3;
+const GRID_COLUMN_COUNT = 4;
 const SIZE_NAMES = ['Width', 'Height', 'Depth'];
 const SWATCH_SIZE_PT = 24;
 const SWATCH_RADIUS_PT = 7;
@@ -93,12 +93,17 @@ function describeItemFinishes(item: DesignItem): string {
     .join(' · ');
 }
 
+/** Build names the copies of an item "Wall cabinet 2", "Wall cabinet 3". */
+function removeCopyNumber(name: string): string {
+  return name.replace(/ \d{1,2}$/, '');
+}
+
 /** The items of a design that has several. Items of one name, size and finish share a row. */
 export function createItemTable(design: Design, unit: Unit, widthPt: number): Block[] {
   if (design.items.length < 2) return [];
   const groups = groupBy(design.items.filter(isQuoted), (item) =>
     JSON.stringify([
-      item.name,
+      removeCopyNumber(item.name),
       getItemSizeMm(item),
       item.model.parts.map((part) => part.qty),
       describeItemFinishes(item),
@@ -112,7 +117,7 @@ export function createItemTable(design: Design, unit: Unit, widthPt: number): Bl
     {
       title: '',
       style: textStyles.strong,
-      getText: ({ item }) => item.name,
+      getText: ({ item, qty }) => (qty > 1 ? removeCopyNumber(item.name) : item.name),
       getDetail: ({ item }) => describeItemFinishes(item),
     },
     {

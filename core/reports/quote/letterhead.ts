@@ -1,6 +1,13 @@
 import dayjs from 'dayjs';
 
-import { createTextBlock, drawText, stackBlocks, textStyles, type Block } from '../pdf';
+import {
+  createTextBlock,
+  drawText,
+  GLYPH_OVERHANG_PT,
+  stackBlocks,
+  textStyles,
+  type Block,
+} from '../pdf';
 import type { QuoteDocumentInput } from './quoteDocumentInput';
 import { CAPTION_GAP_PT, createParagraphs, quoteTextStyles, SECTION_GAP_PT } from './quoteStyles';
 
@@ -35,8 +42,8 @@ export function createLetterhead(input: QuoteDocumentInput, widthPt: number): Bl
     heightPt: Math.max(heightPt, dateY + paragraph.lineHeightPt),
     shapes: [
       ...shapes,
-      drawText('Quote', { x: widthPt, y: 0 }, documentTitle, 'end'),
-      drawText(date, { x: widthPt, y: dateY }, paragraph, 'end'),
+      drawText('Quote', { x: widthPt - GLYPH_OVERHANG_PT, y: 0 }, documentTitle, 'end'),
+      drawText(date, { x: widthPt - GLYPH_OVERHANG_PT, y: dateY }, paragraph, 'end'),
     ],
   };
 }

@@ -1,17 +1,37 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { FieldMessage, Icon, NumericInput, Text, Touchable, usePendingText } from '@/components/ui';
+import {
+  FieldMessage,
+  Icon,
+  NUMERIC_INPUT_WIDTH,
+  NumericInput,
+  Text,
+  Touchable,
+  usePendingText,
+} from '@/components/ui';
 import { useWindowLayout } from '@/hooks/useWindowLayout';
 import type { NumberInputResult } from '@core/quote';
 import { sizes, spacing, typography } from '@core/theme';
 
-/** The least window width at which `leading` leaves the title enough room. */
-const MIN_LEADING_WIDTH = 350;
+import { useHasRowIcons } from './useHasRowIcons';
+
+const CHARACTER_WIDTH = 10;
+const INPUT_PADDING = 28;
+const MIN_DESCRIPTION_WIDTH = 96;
+
+/** Wide enough for a long amount, such as 1250000.00 Rp. */
+function getInputWidth(text: string, suffix: string): number {
+  return Math.max(NUMERIC_INPUT_WIDTH, INPUT_PADDING + (text + suffix).length * CHARACTER_WIDTH);
+}
 
 interface AmountRowProps {
   title: string;
-  /** The line under the title, such as a quantity and what it costs. */
+  /** Names the input for screen readers. Default: `title`. */
+  label?: string;
+  /** Tells apart products of one title: "18 mm · 2440 × 1220". */
+  subtitle?: string;
+  /** Such as a quantity and what it costs. */
   detail?: string;
   /** Flags the row as missing a value. */
   warning?: string | null;
@@ -31,8 +51,9 @@ interface AmountRowProps {
 
 /** One line of a quote with its input: a price, a quantity or a percentage. */
 export function AmountRow(props: AmountRowProps) {
-  const { title, detail, warning, leading, unitName, disabled } = props;
-  const { width, isCompact } = useWindowLayout();
+  const { title, label = title, subtitle, detail, warning, leading, unitName, disabled } = props;
+  const { isCompact } = useWindowLayout();
+  const hasIcon = useHasRowIcons();
   const field = usePendingText({
     displayText: props.text,
     commitText(text) {
@@ -48,6 +69,11 @@ export function AmountRow(props: AmountRowProps) {
       <Text variant="bodyStrong" numberOfLines={4}>
         {title}
       </Text>
+      {subtitle ? (
+        <Text variant="caption" color="textMuted" numeric>
+          {subtitle}
+        </Text>
+      ) : null}
       {detail ? (
         <View style={styles.caption}>
           <Text
@@ -78,12 +104,12 @@ export function AmountRow(props: AmountRowProps) {
   return (
     <View style={styles.field}>
       <View style={styles.row}>
-        {width >= MIN_LEADING_WIDTH && !isCompact && leading}
+        {hasIcon && leading && <View style={styles.leading}>{leading}</View>}
         {action ? (
           <Touchable
             feedback="fade"
             aria-label={action.label}
-            accessibilityHint={[detail, warning].filter(Boolean).join('. ')}
+            accessibilityHint={[subtitle, detail, warning].filter(Boolean).join('. ')}
             onPress={action.onPress}
             style={descriptionStyle}
           >
@@ -96,10 +122,11 @@ export function AmountRow(props: AmountRowProps) {
         )}
         <View style={styles.input}>
           <NumericInput
-            label={unitName ? `${title}, ${unitName}` : title}
+            label={unitName ? `${label}, ${unitName}` : label}
             field={field}
             invalid={Boolean(field.error)}
             suffix={props.suffix}
+            width={getInputWidth(props.text, props.suffix)}
             disabled={disabled}
           />
           {unitName ? (
@@ -123,7 +150,13 @@ const styles = StyleSheet.create({
     columnGap: spacing.md,
     rowGap: spacing.sm,
   },
-  description: { flex: 1, justifyContent: 'center', minHeight: sizes.touchTarget },
+  description: {
+    flex: 1,
+    justifyContent: 'center',
+    minWidth: MIN_DESCRIPTION_WIDTH,
+    minHeight: sizes.touchTarget,
+  },
+  leading: { width: sizes.touchTarget, alignItems: 'center' },
   fullWidth: { minWidth: '100%' },
   caption: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   captionText: { flexShrink: 1 },

@@ -11,13 +11,7 @@ import { useLastRun } from '@/hooks/useLastRun';
 import { useLengthDisplay } from '@/hooks/useLengthDisplay';
 import { formatCount } from '@core/cutList';
 import { MAX_QUOTE_QUANTITY } from '@core/project';
-import {
-  describeLine,
-  removeStaleSheetCount,
-  setBoardSheetSize,
-  setSheetCount,
-  type SheetLine,
-} from '@core/quote';
+import { describeLine, setBoardSheetSize, setSheetCount, type SheetLine } from '@core/quote';
 import { isSameSheetSize } from '@core/sheetLayout';
 
 import { FactorRow } from './FactorRow';
@@ -38,7 +32,7 @@ interface BoardDialogProps {
 
 /** How many sheets of one board are charged, and their size. */
 export function BoardDialog({ editor, line, onClose }: BoardDialogProps) {
-  const { boardKey, quantity, estimatedSheetCount, isOverridden } = line;
+  const { boardKey, quantity, estimatedSheetCount } = line;
   const { unit } = useLengthDisplay();
   const commitFields = useCommitFields();
   const layoutSheetCount = useLayoutSheetCount(editor.projectId, line);
@@ -48,10 +42,7 @@ export function BoardDialog({ editor, line, onClose }: BoardDialogProps) {
   }
 
   function commitAndClose() {
-    if (!commitFields()) return;
-    if (line.staleSheetCount !== null)
-      editor.editQuote((quote) => removeStaleSheetCount(quote, line));
-    onClose();
+    if (commitFields()) onClose();
   }
 
   return (
@@ -60,7 +51,7 @@ export function BoardDialog({ editor, line, onClose }: BoardDialogProps) {
       onClose={commitAndClose}
       footer={
         <ButtonRow>
-          {isOverridden && estimatedSheetCount !== null && (
+          {estimatedSheetCount !== null && quantity !== estimatedSheetCount && (
             <Button label="Use estimate" variant="neutral" onPress={() => changeCount(null)} />
           )}
           <Button label="Done" onPress={commitAndClose} />

@@ -80,11 +80,11 @@ export function CurrencyDialog({ editor, onClose }: { editor: QuoteEditor; onClo
         contentContainerStyle={styles.list}
         renderItem={({ item: { code, name, sign } }) => (
           <OptionCard
-            title={name}
+            title={name === code ? code : `${code} · ${name}`}
             checked={code === currencyCode}
             trailing={
-              <Text variant="label" color="textSecondary">
-                {sign === code ? code : `${sign} · ${code}`}
+              <Text color="textSecondary" aria-hidden>
+                {sign}
               </Text>
             }
             onPress={() => chooseCurrency(code)}

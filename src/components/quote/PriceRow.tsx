@@ -9,6 +9,7 @@ import {
   describeQuantity,
   formatPriceInput,
   getCurrency,
+  getLineHeading,
   parsePrice,
   priceUnitNames,
   setLinePrice,
@@ -51,11 +52,14 @@ export function PriceRow({ editor, line, onOpen }: PriceRowProps) {
   const { decimalSeparator } = useServices().locale;
   const { currencyCode } = editor.quote;
   const { kind, quantity, priceUnit, unitPriceMinor, amountMinor } = line;
-  const title = describeLine(line, unit);
+  const label = describeLine(line, unit);
 
   function describeAmount(): string | undefined {
     if (kind === 'extra') return editor.isReadOnly ? undefined : 'Rename or remove';
-    if (quantity === null) return kind === 'sheet' ? "A part doesn't fit" : undefined;
+    if (line.kind === 'sheet' && quantity === null) {
+      return line.staleSheetCount === null ? "A part doesn't fit" : 'Check the count';
+    }
+    if (quantity === null) return undefined;
     const quantityText = describeQuantity(quantity, priceUnit, decimalSeparator);
     return amountMinor === null
       ? quantityText
@@ -66,11 +70,12 @@ export function PriceRow({ editor, line, onOpen }: PriceRowProps) {
     <AmountRow
       // Discards typed text with its currency, so that it is never parsed in another one.
       key={currencyCode}
-      title={title}
+      {...getLineHeading(line, unit)}
+      label={label}
       detail={describeAmount()}
       warning={describeMissingValue(line)}
       leading={<LinePicture line={line} />}
-      action={onOpen && { label: `Change ${title}`, onPress: onOpen }}
+      action={onOpen && { label: `Change ${label}`, onPress: onOpen }}
       text={
         unitPriceMinor === null
           ? ''

@@ -60,7 +60,7 @@ export function QuotePdfDialog({ editor, price, onClose }: QuotePdfDialogProps) 
   return (
     <ModalSheet
       title="Quote PDF"
-      subtitle={`The design and ${editor.formatAmount(price.totalMinor)}, without your costs or markup.`}
+      subtitle="Your costs and markup are left out."
       onClose={() => commitFields() && onClose()}
       footer={<ExportFooter action={pdfExport} anchorRef={anchorRef} />}
     >

@@ -8,11 +8,13 @@ import { colors } from '@core/theme';
 import { describeSubtotal, SECTION_TITLES } from './CostSection';
 import { FactorRow } from './FactorRow';
 import { PriceCard } from './PriceCard';
+import { useHasRowIcons } from './useHasRowIcons';
 import type { QuoteEditor } from './useQuoteEditor';
 
 /** From the costs to the client's price. */
 export function QuoteSummary({ editor }: { editor: QuoteEditor }) {
   const { quote, lines, totals, isReadOnly, editQuote, formatAmount } = editor;
+  const hasIcons = useHasRowIcons();
   const lineKinds = [...new Set(lines.map((line) => line.kind))];
   return (
     <>
@@ -40,7 +42,7 @@ export function QuoteSummary({ editor }: { editor: QuoteEditor }) {
         />
         <SwitchRow
           flush
-          icon="link-outline"
+          icon={hasIcons ? 'link-outline' : undefined}
           title="Show the total on the link"
           subtitle={
             totals
@@ -66,8 +68,6 @@ export function QuoteSummary({ editor }: { editor: QuoteEditor }) {
             <View style={styles.divider} />
             <FactRow label="All costs" value={formatAmount(totals.costMinor)} />
             <FactRow label="Markup" value={formatAmount(totals.markupMinor)} />
-            <View style={styles.divider} />
-            <FactRow label="Price before tax" value={formatAmount(totals.price.subtotalMinor)} />
           </>
         )}
       </Card>

@@ -30,7 +30,7 @@ export function SheetCosts({ editor }: { editor: QuoteEditor }) {
         <Notice
           key={line.key}
           tone="warning"
-          title={`${describeLine(line, unit)} was recounted`}
+          title={`${describeLine(line, unit)} needs a new count`}
           message={`Its parts or its sheet size changed after you entered ${describeQuantity(line.staleSheetCount, 'sheet', decimalSeparator)}.`}
           action={{
             label: 'Check the count',
