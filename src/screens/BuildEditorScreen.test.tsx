@@ -6,12 +6,7 @@ import { getPlanTemplate } from '@core/catalog';
 import { createPlanProject } from '@core/project';
 import { createCabinet, createScene } from '@core/sceneEditor/testing/sampleScenes';
 
-import {
-  enterValue,
-  getTextInput,
-  pressButton,
-  renderSignedInApp,
-} from '../../dev/testing/renderApp';
+import { enterValue, getTextInput, renderSignedInApp } from '../../dev/testing/renderApp';
 
 const CABINETS = [createCabinet('Sink'), createCabinet('Hob', { x: 2000, z: 800 })];
 
@@ -26,7 +21,7 @@ async function openRoom(items = CABINETS, otherProjects = []) {
 async function openRoomWithSelection() {
   const room = await openRoom();
   await pressControl('Item list');
-  await pressButton(/B · Hob/);
+  fireEvent.press(await screen.findByText('B · Hob'));
   return { ...room, getSelectedItem: () => room.getItems()[1] };
 }
 
@@ -108,8 +103,8 @@ describe('the selected item', () => {
   it('aligns to an item chosen from the list', async () => {
     const room = await openRoomWithSelection();
     await pressControl('Align');
-    await pressButton(/Tap the item to align to/);
-    await pressButton(/A · Sink/);
+    fireEvent.press(await screen.findByText('Tap the item to align to'));
+    fireEvent.press(await screen.findByText('A · Sink'));
     await pressControl('Align back');
     expect(room.getSelectedItem().position.z).toBe(0);
   });
