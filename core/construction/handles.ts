@@ -43,10 +43,12 @@ export function getDoorHandleHoles(input: {
   targetHeightMm: number;
   centersMm: number;
   system: MeasurementSystem;
+  edgeDistanceMm?: number;
+  endDistanceMm?: number;
 }): [HandleHole, HandleHole] {
   const { heightMm, targetHeightMm, centersMm, system } = input;
-  const xMm = HANDLE_EDGE_DISTANCE_MM[system];
-  const lowestMm = HANDLE_END_DISTANCE_MM[system];
+  const xMm = input.edgeDistanceMm ?? HANDLE_EDGE_DISTANCE_MM[system];
+  const lowestMm = input.endDistanceMm ?? HANDLE_END_DISTANCE_MM[system];
   const highestMm = heightMm - lowestMm - centersMm;
   const lowerHoleMm = Math.min(highestMm, Math.max(lowestMm, targetHeightMm - centersMm / 2));
   return [

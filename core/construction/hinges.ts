@@ -24,15 +24,38 @@ export interface Hinge {
   screwOffsetMm: number;
 }
 
-const BLUM = { brand: 'Blum', screwSpacingMm: 45, screwOffsetMm: 9.5 };
-const HETTICH = { brand: 'Hettich', screwSpacingMm: 52, screwOffsetMm: 5.5 };
+/** One maker's full and half overlay hinges, which share a drilling pattern. */
+export interface HingeSeries extends Pick<Hinge, 'brand' | 'screwSpacingMm' | 'screwOffsetMm'> {
+  fullConstantMm: number;
+  halfConstantMm: number;
+}
 
-export const HINGES: readonly Hinge[] = [
-  { ...BLUM, overlay: 'full', constantMm: 11 },
-  { ...BLUM, overlay: 'half', constantMm: 1.5 },
-  { ...HETTICH, overlay: 'full', constantMm: 12.5 },
-  { ...HETTICH, overlay: 'half', constantMm: 3 },
+export const HINGE_SERIES: readonly [HingeSeries, ...HingeSeries[]] = [
+  {
+    brand: 'Blum',
+    fullConstantMm: 11,
+    halfConstantMm: 1.5,
+    screwSpacingMm: 45,
+    screwOffsetMm: 9.5,
+  },
+  {
+    brand: 'Hettich',
+    fullConstantMm: 12.5,
+    halfConstantMm: 3,
+    screwSpacingMm: 52,
+    screwOffsetMm: 5.5,
+  },
 ];
+
+export function getSeriesHinges(series: HingeSeries): Hinge[] {
+  const { brand, screwSpacingMm, screwOffsetMm } = series;
+  return [
+    { brand, screwSpacingMm, screwOffsetMm, overlay: 'full', constantMm: series.fullConstantMm },
+    { brand, screwSpacingMm, screwOffsetMm, overlay: 'half', constantMm: series.halfConstantMm },
+  ];
+}
+
+export const HINGES: readonly Hinge[] = HINGE_SERIES.flatMap(getSeriesHinges);
 
 const HINGE_COUNT_LIMITS = [
   { hingeCount: 2, maxHeightMm: 900, maxMassKg: 6 },
@@ -74,8 +97,9 @@ export function getHingePositions(
   doorHeightMm: number,
   hingeCount: number,
   system: MeasurementSystem,
+  endDistanceMm = HINGE_END_DISTANCE_MM[system],
 ): number[] {
-  let positionMm = HINGE_END_DISTANCE_MM[system];
+  let positionMm = endDistanceMm;
   const shares = new Array<number>(hingeCount - 1).fill(1);
   const spacingsMm = splitLength(doorHeightMm - 2 * positionMm, shares, system);
   return [0, ...spacingsMm].map((spacingMm) => {
@@ -88,12 +112,13 @@ export function getHingePositions(
 export function findHingeBoring(
   overlayMm: number,
   hinges: readonly Hinge[] = HINGES,
+  cupDiameterMm = HINGE_CUP_DIAMETER_MM,
 ): HingeBoring | null {
   for (const plateHeightMm of HINGE_PLATE_HEIGHTS_MM) {
     for (const hinge of hinges) {
       const distanceMm = normalizeMm(overlayMm - hinge.constantMm + plateHeightMm);
       if (distanceMm >= BORING_DISTANCE_MM.min && distanceMm <= BORING_DISTANCE_MM.max) {
-        const cupCenterMm = normalizeMm(distanceMm + HINGE_CUP_DIAMETER_MM / 2);
+        const cupCenterMm = normalizeMm(distanceMm + cupDiameterMm / 2);
         return { hinge, plateHeightMm, boringDistanceMm: distanceMm, cupCenterMm };
       }
     }

@@ -116,6 +116,12 @@ function findOutlineEdge(
   return null;
 }
 
+export function createLabelRect(label: string, { x, y }: ScreenPoint): ScreenRect {
+  const halfWidth = (label.length * LABEL_CHARACTER_WIDTH) / 2 + LABEL_PADDING;
+  const halfHeight = LABEL_HEIGHT / 2;
+  return { left: x - halfWidth, top: y - halfHeight, right: x + halfWidth, bottom: y + halfHeight };
+}
+
 /** Centres the label on its line, or beside it when the line is short or the spot is taken. */
 function getLabelRect(
   label: string,
@@ -124,8 +130,7 @@ function getLabelRect(
   viewWidth: number,
 ): ScreenRect {
   const { start, end, outward } = line;
-  const halfWidth = (label.length * LABEL_CHARACTER_WIDTH) / 2 + LABEL_PADDING;
-  const halfHeight = LABEL_HEIGHT / 2;
+  const { right: halfWidth, bottom: halfHeight } = createLabelRect(label, { x: 0, y: 0 });
   const middle = interpolatePoint(start, end, 0.5);
   const fitsOnLine =
     Math.abs(end.x - start.x) / 2 > halfWidth + LABEL_CLEARANCE ||
@@ -136,12 +141,7 @@ function getLabelRect(
     const { x: centerX, y } = movePoint(middle, outward, offset);
     const overflow = centerX - clampNumber(centerX, halfWidth + 1, viewWidth - halfWidth - 1);
     const x = centerX - clampNumber(overflow, -halfWidth, halfWidth);
-    const rect = {
-      left: x - halfWidth,
-      top: y - halfHeight,
-      right: x + halfWidth,
-      bottom: y + halfHeight,
-    };
+    const rect = createLabelRect(label, { x, y });
     if (!occupiedRects.some((occupied) => areRectsOverlapping(rect, occupied))) return rect;
   }
 }

@@ -3,7 +3,7 @@ import type { DimensionLine } from './dimensionLines';
 import { createElement, formatLine } from './svgMarkup';
 
 /** react-native-svg reads only the first family; browsers skip it. */
-const FONT_FAMILY = 'System, -apple-system, Roboto, system-ui, sans-serif';
+export const SVG_FONT_FAMILY = 'System, -apple-system, Roboto, system-ui, sans-serif';
 const LINE_WIDTH = 1.3;
 const END_RADIUS = 2.8;
 /** From the middle of a digit to its baseline, as a share of the font size. */
@@ -36,7 +36,7 @@ function drawLabel({ label, labelRect: { left, top, right, bottom } }: Dimension
     x: (left + right) / 2,
     y: (top + bottom) / 2 + fontSize * BASELINE_OFFSET,
     fill: colors.accentText,
-    'font-family': FONT_FAMILY,
+    'font-family': SVG_FONT_FAMILY,
     'font-size': fontSize,
     'font-weight': 'bold',
     'text-anchor': 'middle',

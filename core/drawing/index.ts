@@ -9,4 +9,5 @@ export * from './projection';
 export * from './room';
 export * from './screenGeometry';
 export * from './solids';
+export * from './svgMarkup';
 export * from './views';
