@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { DeviceEventEmitter, Dimensions } from 'react-native';
 
 import { createBuildProject } from '@core/project';
 import { getClientTotal } from '@core/quote';
@@ -6,8 +7,8 @@ import { createQuotedCabinet } from '@core/quote/testing/sampleQuotes';
 
 import {
   enterValue,
+  flushUpdates,
   getTextInput,
-  pressButton,
   renderSignedInApp,
 } from '../../dev/testing/renderApp';
 
@@ -30,6 +31,12 @@ async function openProject(projects = [quotedCabinet], routeName = 'Quote') {
   };
 }
 
+/** A query by role and name is slow on a screen with this many controls. */
+async function pressLabel(label) {
+  fireEvent.press(screen.getByLabelText(label));
+  await flushUpdates();
+}
+
 describe('a new quote', () => {
   it("starts in the device's currency with every price missing", async () => {
     await openProject([unquotedCabinet]);
@@ -39,7 +46,7 @@ describe('a new quote', () => {
 
   it("starts from the last quote's prices", async () => {
     const app = await openProject([unquotedCabinet, quotedCabinet]);
-    await pressButton('Save');
+    await pressLabel('Save');
     expect(app.getSavedContent().quote.unitPricesMinor).toEqual(
       quotedCabinet.quote.unitPricesMinor,
     );
@@ -47,7 +54,7 @@ describe('a new quote', () => {
 
   it('closes without a question while it is unedited', async () => {
     const app = await openProject([unquotedCabinet]);
-    await pressButton('Back');
+    await pressLabel('Back');
     expect(app.getRouteName()).toBe('Home');
   });
 });
@@ -56,7 +63,7 @@ describe('editing', () => {
   it('saves a price that is still being typed', async () => {
     const app = await openProject();
     fireEvent.changeText(getTextInput(OAK_SHEET_LABEL), '€162,50');
-    await pressButton('Save');
+    await pressLabel('Save');
     // 456.88 + 125.64 markup + 110.68 tax
     expect(screen.getByText('€693.20')).toBeOnTheScreen();
     expect(getClientTotal(app.getSavedContent()).amountMinor).toBe(69_320);
@@ -65,7 +72,7 @@ describe('editing', () => {
   it('keeps an ambiguous price in its field and does not save it', async () => {
     const app = await openProject();
     await enterValue(OAK_SHEET_LABEL, '1,200');
-    await pressButton('Save');
+    await pressLabel('Save');
     expect(getTextInput(OAK_SHEET_LABEL).props).toMatchObject({
       value: '1,200',
       'aria-invalid': true,
@@ -75,34 +82,34 @@ describe('editing', () => {
 
   it('adds an extra line to the total', async () => {
     await openProject();
-    await pressButton(/^Add a line/);
+    fireEvent.press(screen.getByText('Add a line'));
     await enterValue('Name', 'Lighting');
-    await pressButton('Add');
+    await pressLabel('Add');
     await enterValue('Lighting', '100');
     expect(screen.getByText('€693.20')).toBeOnTheScreen();
   });
 
   it('removes an extra line', async () => {
     const app = await openProject();
-    await pressButton('Change Delivery');
-    await pressButton('Remove');
+    await pressLabel('Change Delivery');
+    await pressLabel('Remove');
     expect(app.draftActions.getContent().quote.extraLines).toEqual([]);
   });
 
   it('keeps the figures when the currency changes', async () => {
     await openProject();
-    await pressButton('Currency, EUR');
+    await pressLabel('Currency, EUR');
     await enterValue('Search currencies', 'kuwait');
-    fireEvent.press(screen.getByRole('radio', { name: /Kuwaiti/ }));
-    await pressButton('Keep the figures');
+    fireEvent.press(screen.getByText(/Kuwaiti/));
+    await pressLabel('Keep the figures');
     expect(getTextInput(OAK_SHEET_LABEL).props.value).toBe('62.500');
   });
 
   it('reports a sheet count that a design change made stale', async () => {
     const app = await openProject();
-    await pressButton('Change Oak melamine · 18 mm');
+    await pressLabel('Change Oak melamine · 18 mm');
     await enterValue('Sheets to charge', '0.5');
-    await pressButton('Done');
+    await pressLabel('Done');
     const [item] = quotedCabinet.items;
     const items = [{ ...item, params: { ...item.params, widthMm: 500 } }];
     await act(async () => app.draftActions.edit((content) => ({ ...content, items })));
@@ -111,32 +118,32 @@ describe('editing', () => {
 
   it('returns to the estimate of a stale sheet count', async () => {
     await openProject([staleCountCabinet]);
-    await pressButton('Change Oak melamine · 18 mm');
-    await pressButton('Use estimate');
+    await pressLabel('Change Oak melamine · 18 mm');
+    await pressLabel('Use estimate');
     expect(screen.getByText('€541.47')).toBeOnTheScreen();
   });
 
   it("takes a sheet count from the project's layout", async () => {
     const app = await openProject([staleCountCabinet], 'OptimizeProject');
-    await pressButton('Run');
+    await pressLabel('Run');
     await app.navigate('Quote', { projectId: app.projectIds[0] });
-    await pressButton('Change Oak melamine · 18 mm');
-    await pressButton('Charge 1');
+    await pressLabel('Change Oak melamine · 18 mm');
+    await pressLabel('Charge 1');
     expect(screen.getByText('€541.47')).toBeOnTheScreen();
   });
 
   it('asks before leaving unsaved prices', async () => {
     await openProject();
     await enterValue(OAK_SHEET_LABEL, '70');
-    await pressButton('Back');
+    await pressLabel('Back');
     expect(screen.getByText('Save your changes?')).toBeOnTheScreen();
   });
 
   it('keeps typed text in the draft on the way back to the cut list', async () => {
     const app = await openProject([quotedCabinet], 'CutList');
-    await pressButton('Quote');
+    await pressLabel('Quote');
     fireEvent.changeText(getTextInput('Hours of work'), '8');
-    await pressButton('Back');
+    await pressLabel('Back');
     expect(app.getRouteName()).toBe('CutList');
     expect(app.draftActions.getContent().quote.labourHours).toBe(8);
   });
@@ -145,9 +152,9 @@ describe('editing', () => {
 describe('the PDF', () => {
   it('is shared with the total and a client name that is still being typed', async () => {
     const { services } = await openProject();
-    await pressButton('Quote PDF');
+    await pressLabel('Quote PDF');
     fireEvent.changeText(getTextInput('Client'), 'Ana Ruiz');
-    await pressButton('Save and share');
+    await pressLabel('Save and share');
     await screen.findByText('PDF saved to your files.');
     expect(services.files.sharedFileNames).toEqual(['Base cabinet quote.pdf']);
     expect(services.files.saved.get('Base cabinet quote.pdf').html).toMatch(/Ana Ruiz.*€541\.47/s);
@@ -156,13 +163,24 @@ describe('the PDF', () => {
   it('is refused while a price is missing', async () => {
     await openProject();
     fireEvent.changeText(getTextInput(OAK_SHEET_LABEL), '');
-    await pressButton('Quote PDF');
+    await pressLabel('Quote PDF');
     expect(screen.getByText('No total to send yet')).toBeOnTheScreen();
-    expect(screen.queryByRole('button', { name: 'Save and share' })).toBeNull();
+    expect(screen.queryByText('Save and share')).toBeNull();
   });
 });
 
 it('shows no quote for an empty design', async () => {
   await openProject([createBuildProject('mm')]);
   expect(screen.getByText('Nothing to quote yet')).toBeOnTheScreen();
+});
+
+it('hides the footer while the keyboard is open in a short window', async () => {
+  Dimensions.set({ window: { ...Dimensions.get('window'), height: 390 } });
+  await openProject();
+  await act(async () =>
+    DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates: { height: 200 } }),
+  );
+  expect(screen.queryByText('Quote PDF')).toBeNull();
+  await act(async () => DeviceEventEmitter.emit('keyboardDidHide'));
+  expect(screen.getByText('Quote PDF')).toBeOnTheScreen();
 });

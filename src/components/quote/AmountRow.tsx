@@ -14,8 +14,6 @@ import { useWindowLayout } from '@/hooks/useWindowLayout';
 import type { NumberInputResult } from '@core/quote';
 import { sizes, spacing, typography } from '@core/theme';
 
-import { useHasRowIcons } from './useHasRowIcons';
-
 const CHARACTER_WIDTH = 10;
 const INPUT_PADDING = 28;
 const MIN_DESCRIPTION_WIDTH = 96;
@@ -52,8 +50,7 @@ interface AmountRowProps {
 /** One line of a quote with its input: a price, a quantity or a percentage. */
 export function AmountRow(props: AmountRowProps) {
   const { title, label = title, subtitle, detail, warning, leading, unitName, disabled } = props;
-  const { isCompact } = useWindowLayout();
-  const hasIcon = useHasRowIcons();
+  const { isCompact, isNarrow } = useWindowLayout();
   const field = usePendingText({
     displayText: props.text,
     commitText(text) {
@@ -104,7 +101,7 @@ export function AmountRow(props: AmountRowProps) {
   return (
     <View style={styles.field}>
       <View style={styles.row}>
-        {hasIcon && leading && <View style={styles.leading}>{leading}</View>}
+        {!isNarrow && !isCompact && leading && <View style={styles.leading}>{leading}</View>}
         {action ? (
           <Touchable
             feedback="fade"

@@ -10,7 +10,7 @@ import { QuotePdfDialog } from './QuotePdfDialog';
 import type { QuoteEditor } from './useQuoteEditor';
 
 /** The running total, and the button that makes the client's PDF. */
-export function QuoteFooter({ editor }: { editor: QuoteEditor }) {
+export function QuoteFooter({ editor, hidesBar }: { editor: QuoteEditor; hidesBar: boolean }) {
   const { totals, quote, formatAmount } = editor;
   const validateFields = useValidateFields();
   const [isExporting, setIsExporting] = useState(false);
@@ -19,31 +19,33 @@ export function QuoteFooter({ editor }: { editor: QuoteEditor }) {
 
   return (
     <>
-      <ActionBar>
-        <View accessible aria-live="polite">
-          <Text
-            variant={totals ? 'heading' : 'subheading'}
-            maxFontSizeMultiplier={LIMITED_FONT_SCALE}
-            numeric
-          >
-            {totals ? formatAmount(totals.price.totalMinor) : 'No total yet'}
-          </Text>
-          <Text
-            variant="caption"
-            color={totals ? 'textMuted' : 'warning'}
-            maxFontSizeMultiplier={LIMITED_FONT_SCALE}
-          >
-            {totals ? totalName : describeMissingTotal(editor)}
-          </Text>
-        </View>
-        {/* It stays enabled without a total, since a field may hold the last price uncommitted. */}
-        <Button
-          label="Quote PDF"
-          icon="document-outline"
-          variant={totals ? 'primary' : 'secondary'}
-          onPress={() => setIsExporting(validateFields())}
-        />
-      </ActionBar>
+      {!hidesBar && (
+        <ActionBar>
+          <View accessible aria-live="polite">
+            <Text
+              variant={totals ? 'heading' : 'subheading'}
+              maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+              numeric
+            >
+              {totals ? formatAmount(totals.price.totalMinor) : 'No total yet'}
+            </Text>
+            <Text
+              variant="caption"
+              color={totals ? 'textMuted' : 'warning'}
+              maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+            >
+              {totals ? totalName : describeMissingTotal(editor)}
+            </Text>
+          </View>
+          {/* It stays enabled without a total, since a field may hold the last price uncommitted. */}
+          <Button
+            label="Quote PDF"
+            icon="document-outline"
+            variant={totals ? 'primary' : 'secondary'}
+            onPress={() => setIsExporting(validateFields())}
+          />
+        </ActionBar>
+      )}
       {isExporting && totals && (
         <FieldScope>
           <QuotePdfDialog editor={editor} price={totals.price} onClose={closeDialog} />

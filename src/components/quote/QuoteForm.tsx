@@ -13,6 +13,7 @@ import { QuoteFooter } from './QuoteFooter';
 import { QuoteHeader } from './QuoteHeader';
 import { QuoteSummary } from './QuoteSummary';
 import { UnquotableProject } from './UnquotableProject';
+import { useHidesBars } from './useHidesBars';
 import { useQuoteEditor } from './useQuoteEditor';
 
 type QuoteTab = 'costs' | 'price';
@@ -21,6 +22,7 @@ type QuoteTab = 'costs' | 'price';
 export function QuoteForm({ projectId, content }: { projectId: string; content: ProjectContent }) {
   const editor = useQuoteEditor(projectId, content);
   const { isDesktop } = useWindowLayout();
+  const hidesBars = useHidesBars();
   const columnStyle = useColumnStyle();
   const validateFields = useValidateFields();
   const [tab, setTab] = useState<QuoteTab>('costs');
@@ -34,7 +36,7 @@ export function QuoteForm({ projectId, content }: { projectId: string; content: 
   return (
     <>
       <QuoteHeader editor={editor} width={width} />
-      {!isDesktop && (
+      {!isDesktop && !hidesBars && (
         <View style={[columnStyle, styles.tabs]}>
           <SegmentedControl
             role="tab"
@@ -60,7 +62,7 @@ export function QuoteForm({ projectId, content }: { projectId: string; content: 
           )}
         </View>
       </ScrollContent>
-      <QuoteFooter editor={editor} />
+      <QuoteFooter editor={editor} hidesBar={hidesBars} />
     </>
   );
 }

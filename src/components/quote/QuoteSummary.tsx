@@ -2,19 +2,19 @@ import { StyleSheet, View } from 'react-native';
 
 import { FactRow } from '@/components/cutList/FactRow';
 import { Card, IconTile, ListGroup, SectionHeader, SwitchRow } from '@/components/ui';
+import { useWindowLayout } from '@/hooks/useWindowLayout';
 import { MAX_MARKUP_PCT, MAX_TAX_PCT } from '@core/project';
 import { colors } from '@core/theme';
 
 import { describeSubtotal, SECTION_TITLES } from './CostSection';
 import { FactorRow } from './FactorRow';
 import { PriceCard } from './PriceCard';
-import { useHasRowIcons } from './useHasRowIcons';
 import type { QuoteEditor } from './useQuoteEditor';
 
 /** From the costs to the client's price. */
 export function QuoteSummary({ editor }: { editor: QuoteEditor }) {
   const { quote, lines, totals, isReadOnly, editQuote, formatAmount } = editor;
-  const hasIcons = useHasRowIcons();
+  const { isNarrow, isCompact } = useWindowLayout();
   const lineKinds = [...new Set(lines.map((line) => line.kind))];
   return (
     <>
@@ -42,7 +42,7 @@ export function QuoteSummary({ editor }: { editor: QuoteEditor }) {
         />
         <SwitchRow
           flush
-          icon={hasIcons ? 'link-outline' : undefined}
+          icon={isNarrow || isCompact ? undefined : 'link-outline'}
           title="Show the total on the link"
           subtitle={
             totals
