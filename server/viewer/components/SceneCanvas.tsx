@@ -38,7 +38,6 @@ export function SceneCanvas({ controller, label, inputs, ...callbacks }: SceneCa
     <>
       <canvas
         ref={canvasRef}
-        tabIndex={0}
         role="application"
         aria-label={`${label}. Arrow keys turn it, plus and minus zoom, and Home resets the view.`}
       />

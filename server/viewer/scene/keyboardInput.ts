@@ -21,6 +21,8 @@ export const CAMERA_KEY_ACTIONS = {
 const actionsByKey = new Map<string, CameraAction>(Object.entries(CAMERA_KEY_ACTIONS));
 
 export function listenToKeyboard(canvas: HTMLCanvasElement, controller: SceneController): void {
+  // Set here, so that a canvas without WebGL never takes the focus before it is removed.
+  canvas.tabIndex = 0;
   canvas.addEventListener('keydown', (event) => {
     const applyAction = actionsByKey.get(event.key);
     // With a modifier, these keys zoom the page or navigate.

@@ -123,6 +123,9 @@ button[aria-pressed='true'] {
 .comment::placeholder {
   color: var(--color-text-muted);
   opacity: 1;
+  overflow: hidden;
+  text-overflow: ellipsis;
+  white-space: nowrap;
 }
 
 .comment:focus-visible {

@@ -23,7 +23,7 @@
 
 .stats {
   display: grid;
-  grid-template-columns: repeat(3, 1fr);
+  grid-template-columns: repeat(auto-fit, minmax(5.5rem, 1fr));
   gap: var(--space-sm);
   text-align: center;
 }
@@ -154,19 +154,22 @@
   gap: var(--space-md);
 }
 
-/* Keeps a focused item clear of the sticky footer. */
-html:has(.items :focus-visible) {
-  scroll-padding-bottom: 14rem;
-}
+/* In a shorter window, a sticky footer would hide the details. */
+@media (min-height: 40em) {
+  /* Keeps a focused item clear of the sticky footer. */
+  html:has(.items :focus-visible) {
+    scroll-padding-bottom: 14rem;
+  }
 
-/* The total and the form stay in view while the details scroll beneath them. */
-.sheet-footer:has(.actions) {
-  position: sticky;
-  bottom: 0;
-  margin-bottom: calc(-1 * var(--space-lg));
-  padding-bottom: var(--space-lg);
-  background: var(--color-card);
-  box-shadow: 0 calc(-1 * var(--space-xs)) var(--space-sm) var(--space-xs) var(--color-card);
+  /* The total and the form stay in view while the details scroll beneath them. */
+  .sheet-footer:has(.actions) {
+    position: sticky;
+    bottom: 0;
+    margin-bottom: calc(-1 * var(--space-lg));
+    padding-bottom: var(--space-lg);
+    background: var(--color-card);
+    box-shadow: 0 calc(-1 * var(--space-xs)) var(--space-sm) var(--space-xs) var(--color-card);
+  }
 }
 
 .actions {
