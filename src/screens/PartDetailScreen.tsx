@@ -1,12 +1,14 @@
 import { StyleSheet, View } from 'react-native';
 
 import { MissingProject } from '@/components/app/MissingProject';
+import { MissingPart } from '@/components/cutList/MissingPart';
 import { PartControls } from '@/components/cutList/PartControls';
 import { PartFacts } from '@/components/cutList/PartFacts';
 import { PartOverview } from '@/components/cutList/PartOverview';
 import { SaveChangesButton } from '@/components/cutList/SaveChangesButton';
 import { useHasEditor } from '@/components/cutList/useHasEditor';
-import { Button, EmptyState, Screen, ScreenHeader, ScrollContent } from '@/components/ui';
+import { PartToolList } from '@/components/tools/PartToolList';
+import { Screen, ScreenHeader, ScrollContent } from '@/components/ui';
 import { useCutList } from '@/hooks/useCutList';
 import { useLengthDisplay } from '@/hooks/useLengthDisplay';
 import { useWindowLayout } from '@/hooks/useWindowLayout';
@@ -22,22 +24,7 @@ export function PartDetailScreen({ navigation, route }: RootScreenProps<'PartDet
   if (!project) return <MissingProject />;
 
   const part = project.cutList.parts.find(({ id }) => id === partId);
-  if (!part) {
-    return (
-      <Screen>
-        <ScrollContent>
-          <EmptyState
-            icon="layers-outline"
-            tone="neutral"
-            title="This part is gone"
-            message="The design has changed and no longer has it."
-          >
-            <Button label="Back to the cut list" onPress={navigation.goBack} />
-          </EmptyState>
-        </ScrollContent>
-      </Screen>
-    );
-  }
+  if (!part) return <MissingPart projectId={projectId} />;
 
   const facts = <PartFacts part={part} unit={unit} />;
   const columnStyle = [styles.column, isTablet && styles.tabletColumn];
@@ -57,6 +44,7 @@ export function PartDetailScreen({ navigation, route }: RootScreenProps<'PartDet
           {isTablet && facts}
         </View>
         <View style={columnStyle}>
+          <PartToolList projectId={projectId} content={project.content} part={part} />
           <PartControls projectId={projectId} project={project} part={part} unit={unit} />
           {!isTablet && facts}
         </View>
