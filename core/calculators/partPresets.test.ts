@@ -90,6 +90,15 @@ test('doors of one size get a preset for each overlay', () => {
   ]);
 });
 
+test('the middle hinge of a door clears the shelf behind it', () => {
+  const { content } = createPlan(getPlanTemplate('base-cabinet'), 'mm');
+  content.items[0].params.heightMm = 1000;
+  const { model } = generateDesign(content).items[0];
+  const [{ values }] = runPartTools({ content, model, unit: 'mm' }, 'hingeDrilling');
+  // The shelf is 489.5 to 507.5 below the door's top.
+  expect(values['Hinge 2, moved to clear a shelf']).toBe('543 mm');
+});
+
 test('a side has no presets', () => {
   const { content, model } = createPlan(getPlanTemplate('base-cabinet'), 'mm');
   expect(

@@ -2,7 +2,12 @@ import isEqual from 'lodash/isEqual';
 import uniqWith from 'lodash/uniqWith';
 
 import type { ToolId, ToolInputs } from './toolDefinitions';
-import { findPlanTemplate, findValidLayout, type PlanLayout } from '../catalog';
+import {
+  findPlanTemplate,
+  findValidLayout,
+  listShelvesBehindDoor,
+  type PlanLayout,
+} from '../catalog';
 import {
   findHingeBoring,
   HANDLE_REACH_HEIGHT_MM,
@@ -52,7 +57,12 @@ function createPresets<Input>(
   });
 }
 
-function getHingeInput(layout: PlanLayout, part: Part, door: Door): ToolInputs['hingeDrilling'] {
+function getHingeInput(
+  layout: PlanLayout,
+  part: Part,
+  door: Door,
+  shelves: readonly Interval[],
+): ToolInputs['hingeDrilling'] {
   const overlayMm = normalizeMm(door.overlayMm);
   const brand = findHingeBoring(overlayMm)?.hinge.brand;
   return {
@@ -63,6 +73,7 @@ function getHingeInput(layout: PlanLayout, part: Part, door: Door): ToolInputs['
     thicknessMm: part.thicknessMm,
     material: part.material,
     overlayMm,
+    shelves,
   };
 }
 
@@ -126,11 +137,13 @@ function getDoorPresets(layout: PlanLayout, part: Part): PartPresets {
       (panel) => containsCenter(region.x, panel, 'x') && containsCenter(region.y, panel, 'y'),
     ),
   );
+  // Every door of the part clears the same shelves, so that one set of stops bores them all.
+  const shelves = doors.flatMap((door) => listShelvesBehindDoor(layout, door));
   return {
     hingeDrilling: createPresets(
       'Door',
       layout,
-      doors.map((door) => getHingeInput(layout, part, door)),
+      doors.map((door) => getHingeInput(layout, part, door, shelves)),
     ),
     handlePlacement: createPresets(
       'Door',

@@ -1,5 +1,6 @@
 export * from './catalog';
 export * from './generator/generateParts';
+export { listShelvesBehindDoor } from './layout/doorLayout';
 export type { PlanLayout } from './layout/types';
 export {
   getDefaultParams,

@@ -1,6 +1,12 @@
 import type { ConstructionSettings } from '../types';
 import { convertToMm, normalizeMm } from '../units';
-import { defineFigure, floorToStep, isShorter, type MeasurementSystem } from './measurementSystem';
+import {
+  defineFigure,
+  floorToStep,
+  isShorter,
+  roundToStep,
+  type MeasurementSystem,
+} from './measurementSystem';
 
 export const STOCK_SLIDE_LENGTHS_MM: Record<MeasurementSystem, readonly number[]> = {
   metric: [250, 300, 350, 400, 450, 500, 550, 600, 650, 700],
@@ -10,6 +16,8 @@ export const SLIDE_REAR_CLEARANCE_MM = 10;
 
 /** The opening less the box's outside width. */
 export const SIDE_MOUNT_CLEARANCE_MM = defineFigure(26, 1 + 1 / 32);
+/** The step that cut sizes are stated to in inches. */
+const INCH_CUT_STEP_MM = convertToMm(1 / 32, 'in');
 export const SIDE_MOUNT_BOTTOM_RECESS_MM = defineFigure(10, 3 / 8);
 
 /** The opening less the box's inside width. */
@@ -59,6 +67,15 @@ export function findSlideLengthMm(
   return stockMm.filter((lengthMm) => !isShorter(availableMm, lengthMm)).pop() ?? null;
 }
 
+/**
+ * The opening less the box's inside width. In inches it is a whole number of cut steps, so that
+ * with metric board both cut sizes round the same way and their errors do not add up at the slides.
+ */
+function getSideMountDeductionMm(thicknessMm: number, system: MeasurementSystem): number {
+  const deductionMm = SIDE_MOUNT_CLEARANCE_MM[system] + 2 * thicknessMm;
+  return system === 'inch' ? roundToStep(deductionMm, INCH_CUT_STEP_MM) : deductionMm;
+}
+
 /** The box behind one drawer front, or null when no stock slide fits `insideDepthMm`. */
 export function getDrawerBox(input: {
   openingWidthMm: number;
@@ -78,7 +95,7 @@ export function getDrawerBox(input: {
   const thicknessMm = isBoardTooThick ? UNDERMOUNT_MAX_THICKNESS_MM[system] : boardMm;
   const insideWidthMm = isUndermount
     ? openingWidthMm - UNDERMOUNT_CLEARANCE_MM[system]
-    : openingWidthMm - SIDE_MOUNT_CLEARANCE_MM[system] - 2 * thicknessMm;
+    : openingWidthMm - getSideMountDeductionMm(thicknessMm, system);
   const lengthMm = slideLengthMm - (isUndermount ? UNDERMOUNT_LENGTH_DEDUCTION_MM[system] : 0);
   const maxHeightMm = frontHeightMm - 2 * (carcassThicknessMm + DRAWER_BOX_CLEARANCE_MM);
   const engagementMm = DRAWER_BOTTOM_ENGAGEMENT_MM[system];

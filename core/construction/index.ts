@@ -5,6 +5,7 @@ export * from './fasteners';
 export * from './fronts';
 export * from './handles';
 export * from './hangingRails';
+export * from './hingeClearance';
 export * from './hinges';
 export * from './lineBoring';
 export * from './materials';

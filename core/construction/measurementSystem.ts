@@ -1,8 +1,7 @@
-import type { Unit } from '../types';
+import type { ConstructionSettings, Unit } from '../types';
 import { convertToMm, LENGTH_TOLERANCE_MM, normalizeMm } from '../units';
 
-/** Selects a design's allowances and the step that its part sizes are rounded to. */
-export type MeasurementSystem = 'metric' | 'inch';
+export type MeasurementSystem = ConstructionSettings['measurementSystem'];
 
 /** A construction figure in millimetres: its metric value and its round inch counterpart. */
 export type Figure = Readonly<Record<MeasurementSystem, number>>;
@@ -12,7 +11,6 @@ export function defineFigure(millimetres: number, inches: number): Figure {
 }
 
 export const SIZE_STEP_MM = defineFigure(1, 1 / 16);
-const FINEST_INCH_STEP_MM = convertToMm(1 / 64, 'in');
 
 export function getUnitSystem(unit: Unit): MeasurementSystem {
   return unit === 'in' ? 'inch' : 'metric';
@@ -33,21 +31,6 @@ export function roundToStep(lengthMm: number, stepMm: number): number {
 /** Whether `lengthMm` is less than `limitMm` by more than floating-point error. */
 export function isShorter(lengthMm: number, limitMm: number): boolean {
   return lengthMm < limitMm - LENGTH_TOLERANCE_MM;
-}
-
-function countMultiples(lengthsMm: readonly number[], stepMm: number): number {
-  return lengthsMm.filter((lengthMm) => !isShorter(floorToStep(lengthMm, stepMm), lengthMm)).length;
-}
-
-/** The system in which more of `lengthsMm` are round. 762 mm is also 30 in, hence `tieBreaker`. */
-export function detectMeasurementSystem(
-  lengthsMm: readonly number[],
-  tieBreaker: MeasurementSystem,
-): MeasurementSystem {
-  const metricCount = countMultiples(lengthsMm, SIZE_STEP_MM.metric);
-  const inchCount = countMultiples(lengthsMm, FINEST_INCH_STEP_MM);
-  if (metricCount === inchCount) return tieBreaker;
-  return metricCount > inchCount ? 'metric' : 'inch';
 }
 
 export function sumValues(values: readonly number[]): number {

@@ -79,6 +79,7 @@ export const sceneItemSchema = z
   ) satisfies z.ZodType<SceneItem>;
 
 const constructionSettingsSchema = z.object({
+  measurementSystem: z.enum(['metric', 'inch']).default('metric'),
   backThicknessMm: createSettingSchema('backThicknessMm'),
   carcassBandMm: createSettingSchema('carcassBandMm'),
   frontBandMm: createSettingSchema('frontBandMm'),

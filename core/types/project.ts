@@ -53,6 +53,8 @@ export interface SceneItem {
 }
 
 export interface ConstructionSettings {
+  /** Selects the allowances and the step that part sizes are rounded to. Not the display unit. */
+  measurementSystem: 'metric' | 'inch';
   /** Backs and drawer bottoms. */
   backThicknessMm: number;
   carcassBandMm: number;

@@ -17,6 +17,7 @@ import {
   isShorter,
   MAX_DOOR_MASS_KG,
   MAX_DOOR_WIDTH_MM,
+  offsetHingesFromShelves,
   type Hinge,
 } from '../../construction';
 import type { Unit } from '../../types';
@@ -90,7 +91,13 @@ function calculateResult(
   }
 
   const { cupCenterMm } = boring;
-  const positionsMm = getHingePositions(input.heightMm, hingeCount, system, input.endDistanceMm);
+  const evenPositionsMm = getHingePositions(
+    input.heightMm,
+    hingeCount,
+    system,
+    input.endDistanceMm,
+  );
+  const positionsMm = offsetHingesFromShelves(evenPositionsMm, input.shelves, system);
   const formatExact = (lengthMm: number) => formatLength(lengthMm, unit, 'exact');
   return {
     ok: true,
@@ -106,7 +113,7 @@ function calculateResult(
       {
         title: 'Cup centres from the top',
         rows: positionsMm.map((positionMm, index) => ({
-          label: `Hinge ${index + 1}`,
+          label: `Hinge ${index + 1}${positionMm === evenPositionsMm[index] ? '' : ', moved to clear a shelf'}`,
           value: formatExact(positionMm),
         })),
       },
@@ -140,6 +147,7 @@ export const hingeDrilling: Calculator<HingeDrillingInput> = {
     endDistanceMm: HINGE_END_DISTANCE_MM[system],
     cupDiameterMm: HINGE_CUP_DIAMETER_MM,
     cupDepthMm: HINGE_CUP_DEPTH_MM,
+    shelves: [],
   }),
   getForm: () => HINGE_DRILLING_FORM,
   calculateResult,

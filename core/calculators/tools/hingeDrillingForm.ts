@@ -1,4 +1,5 @@
 import { defineFigure, HINGE_SERIES, type DoorPanel, type HingeSeries } from '../../construction';
+import type { Interval } from '../../geometry';
 import {
   createLimitsUpTo,
   defineLengthField,
@@ -13,6 +14,8 @@ export interface HingeDrillingInput extends DoorPanel, HingeSeries {
   endDistanceMm: number;
   cupDiameterMm: number;
   cupDepthMm: number;
+  /** Of the design that the door belongs to, measured down from the door's top. */
+  shelves: readonly Interval[];
 }
 
 const OFFSET_LIMITS = createLimitsUpTo(defineFigure(30, 1.25));

@@ -203,3 +203,9 @@ describe('options', () => {
     expect(() => generateModel('base-drawers', { heightMm: 400 })).toThrow(RangeError);
   });
 });
+
+it('keeps the metric allowances when the sizes are round in inches', () => {
+  const params = { widthMm: 812.8, heightMm: 1117.6, depthMm: 508 };
+  const { parts } = generateParts(getPlanTemplate('chest-of-drawers'), params);
+  expect(parts.find(({ role }) => role === 'plinth').widthMm).toBe(80);
+});

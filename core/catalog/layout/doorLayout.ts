@@ -13,9 +13,10 @@ import {
   getMidpoint,
   type Interval,
 } from '../../geometry';
+import { normalizeMm } from '../../units';
 import type { DoorName, HorizontalSide } from '../structure';
 import { fitFront } from './frontLayout';
-import type { BayLayout, PlanLayout, SectionLayout } from './types';
+import type { BayLayout, DoorLayout, PlanLayout, SectionLayout } from './types';
 
 /** The part of a bay's height that one door, or one pair, closes. */
 interface Doorway {
@@ -51,7 +52,8 @@ function layOutDoor(
   if (isShorter(getIntervalSize(x), MIN_DOOR_WIDTH_MM)) layout.violations.push('doorTooNarrow');
   if (isShorter(getIntervalSize(y), MIN_DOOR_HEIGHT_MM)) layout.violations.push('doorTooLow');
   const overlayMm = hingeSide === 'left' ? bay.opening.start - x.start : x.end - bay.opening.end;
-  layout.doors.push({ name, region: { x, y, z: layout.carcass.frontZ }, hingeSide, overlayMm });
+  const region = { x, y, z: layout.carcass.frontZ };
+  layout.doors.push({ name, bay, region, hingeSide, overlayMm });
 }
 
 /** Assumes a neighbour of the same depth. The door hangs on the side away from the corner. */
@@ -94,4 +96,15 @@ export function layOutDoors(layout: PlanLayout, sections: readonly SectionLayout
       layOutDoor(layout, doorway, cover, isRightOfCenter ? 'right' : 'left');
     }
   }
+}
+
+/** The shelves that the door's hinges must clear, each measured down from the door's top. */
+export function listShelvesBehindDoor(layout: PlanLayout, { bay, region }: DoorLayout): Interval[] {
+  return layout.shelfStacks
+    .filter((stack) => stack.bay === bay)
+    .flatMap((stack) => stack.undersidesMm)
+    .filter((undersideMm) => region.y.start < undersideMm && undersideMm < region.y.end)
+    .map((undersideMm) =>
+      createIntervalTo(normalizeMm(region.y.end - undersideMm), layout.params.thicknessMm),
+    );
 }

@@ -1,8 +1,4 @@
-import {
-  detectMeasurementSystem,
-  DOUBLE_RAIL_HEIGHTS_MM,
-  SINGLE_RAIL_HEIGHTS_MM,
-} from '../../construction';
+import { DOUBLE_RAIL_HEIGHTS_MM, SINGLE_RAIL_HEIGHTS_MM } from '../../construction';
 import type { ConstructionSettings } from '../../types';
 import type { PlanTemplate, ResolvedParams } from '../planTemplate';
 import { layOutBays } from './bayLayout';
@@ -40,10 +36,7 @@ export function layOutPlan(
   settings: ConstructionSettings,
 ): PlanLayout {
   const { structure } = template;
-  const system = detectMeasurementSystem(
-    [params.widthMm, params.heightMm, params.depthMm],
-    settings.slideLengthSystem,
-  );
+  const system = settings.measurementSystem;
   const layout: PlanLayout = {
     structure,
     params,

@@ -77,6 +77,7 @@ export interface DrawerStack {
 
 export interface DoorLayout {
   name: DoorName;
+  bay: BayLayout;
   region: Region;
   hingeSide: HorizontalSide;
   /** How much of the upright on `hingeSide` the door covers. */

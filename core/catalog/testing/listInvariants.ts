@@ -32,7 +32,8 @@ function* checkSizes({ model }: Subject) {
 
 /** Whole millimetres in give whole millimetres out, and 32nds of an inch give 32nds. */
 function* checkRoundSizes({ model, params, construction }: Subject) {
-  const stepMm = construction.slideLengthSystem === 'inch' ? 25.4 / 32 : 1;
+  if (construction.slideLengthSystem !== construction.measurementSystem) return;
+  const stepMm = construction.measurementSystem === 'inch' ? 25.4 / 32 : 1;
   const { widthMm, heightMm, depthMm, thicknessMm } = params;
   const boardsMm = [construction.backThicknessMm, construction.drawerBoxThicknessMm ?? 0];
   const inputsMm = [widthMm, heightMm, depthMm, thicknessMm, ...boardsMm];

@@ -23,6 +23,9 @@ const STOCK_SLIDES_MM = {
   inch: Array.from({ length: 10 }, (_, index) => (10 + 2 * index) * 25.4),
 };
 
+/** An inch box is sized in steps of 1/32 in, which is 0.4 a side. */
+const MAX_SIDE_CLEARANCE_MM = { metric: 13.2, inch: 13.3 };
+
 function listDoors({ model, panels }: Subject) {
   return model.motions.flatMap((motion) => {
     if (motion.kind !== 'swing') return [];
@@ -67,7 +70,7 @@ function* checkDrawers(subject: Subject) {
       const gapMm = measureGap(box, face, fixedPanels);
       const fits = isUndermount
         ? Math.abs(gapMm + sides[0].part.thicknessMm - 21) < 0.1 && gapMm > 4.9
-        : gapMm >= 12.9 && gapMm <= 13.2;
+        : gapMm >= 12.9 && gapMm <= MAX_SIDE_CLEARANCE_MM[construction.measurementSystem];
       if (!fits) yield `${id} has a side clearance of ${gapMm}`;
     }
     for (const face of [DOWN, UP, REAR]) {

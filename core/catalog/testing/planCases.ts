@@ -21,7 +21,7 @@ function createSettingArbitrary(key: keyof typeof constructionSettingLimits, ste
   return createMultipleArbitrary(minMm, maxMm, stepMm);
 }
 
-function createCaseArbitrary(template: PlanTemplate, stepMm: number, slideSystems: string[]) {
+function createCaseArbitrary(template: PlanTemplate, stepMm: number, systems: string[]) {
   const createParamEntry = ({ key, kind, min, max }: ParamDef) => [
     key,
     createMultipleArbitrary(min, max, kind === 'count' ? 1 : stepMm),
@@ -29,6 +29,7 @@ function createCaseArbitrary(template: PlanTemplate, stepMm: number, slideSystem
   return fc.record({
     params: fc.record(Object.fromEntries(template.params.map(createParamEntry))),
     construction: fc.record({
+      measurementSystem: fc.constantFrom(...systems),
       backThicknessMm: createSettingArbitrary('backThicknessMm', stepMm),
       carcassBandMm: createSettingArbitrary('carcassBandMm', stepMm),
       frontBandMm: createSettingArbitrary('frontBandMm', stepMm),
@@ -38,7 +39,7 @@ function createCaseArbitrary(template: PlanTemplate, stepMm: number, slideSystem
         freq: 2,
       }),
       slideMount: fc.constantFrom('side', 'undermount'),
-      slideLengthSystem: fc.constantFrom(...slideSystems),
+      slideLengthSystem: fc.constantFrom(...systems),
     }),
   }) as fc.Arbitrary<Omit<PlanCase, 'template'>>;
 }
@@ -58,7 +59,7 @@ export function repairParams(
   params: PlanParams,
   construction: ConstructionSettings,
 ) {
-  const limitField = construction.slideLengthSystem === 'inch' ? 'inchLimit' : 'limit';
+  const limitField = construction.measurementSystem === 'inch' ? 'inchLimit' : 'limit';
   let repaired = params;
   for (let attempt = 0; attempt <= template.params.length; attempt++) {
     const [error] = validateParams(template, repaired, { construction });

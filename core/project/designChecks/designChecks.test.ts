@@ -68,7 +68,8 @@ describe('runDesignChecks', () => {
 
   it('offers a round inch size for an inch design', () => {
     const params = { widthMm: 914.4, heightMm: 2133.6, depthMm: 457.2 };
-    const [check] = runDesignChecks(createItem('two-door-wardrobe', params), settings);
+    const inchSettings = createBuildProject('in').settings;
+    const [check] = runDesignChecks(createItem('two-door-wardrobe', params), inchSettings);
     expect(check.fix).toMatchObject({ key: 'depthMm', value: 558.8 });
   });
 

@@ -9,14 +9,19 @@ import {
   type Option,
 } from '@/components/ui';
 import { useCommittedDraft } from '@/hooks/useCommittedDraft';
-import { useDraftActions } from '@/hooks/useDraft';
 import { useLengthDisplay } from '@/hooks/useLengthDisplay';
 import { useReadOnlyMessage } from '@/hooks/useReadOnlyMessage';
-import { constructionSettingLimits, defineFigure, getUnitSystem } from '@core/construction';
-import { describeContentError, findContentErrors } from '@core/project';
+import {
+  constructionSettingLimits,
+  convertConstructionSettings,
+  defineFigure,
+  getUnitSystem,
+  type MeasurementSystem,
+} from '@core/construction';
 import type { ConstructionSettings, ProjectContent } from '@core/types';
 import { formatLength } from '@core/units';
 
+import { useCommitConstruction } from './useCommitConstruction';
 import { PaneSection } from '../layout/PaneSection';
 
 type SettingKey = keyof ConstructionSettings;
@@ -24,6 +29,10 @@ type LengthSettingKey = keyof typeof constructionSettingLimits;
 
 const INITIAL_DRAWER_BOX_THICKNESS_MM = defineFigure(16, 5 / 8);
 
+const SYSTEM_OPTIONS: Option<MeasurementSystem>[] = [
+  { value: 'metric', label: 'Metric stock' },
+  { value: 'inch', label: 'Inch stock' },
+];
 const SLIDE_MOUNT_OPTIONS: Option<ConstructionSettings['slideMount']>[] = [
   { value: 'side', label: 'Side-mount' },
   { value: 'undermount', label: 'Undermount' },
@@ -33,18 +42,10 @@ const SLIDE_LENGTH_OPTIONS: Option<ConstructionSettings['slideLengthSystem']>[] 
   { value: 'inch', label: 'Inch lengths' },
 ];
 
-function applySettings(
-  content: ProjectContent,
-  changes: Partial<ConstructionSettings>,
-): ProjectContent {
-  const construction = { ...content.settings.construction, ...changes };
-  return { ...content, settings: { ...content.settings, construction } };
-}
-
 /** The project's construction settings. A change that makes any item unbuildable is refused. */
 export function ConstructionControls({ projectId }: { projectId: string }) {
   const content = useCommittedDraft(projectId)?.content;
-  const { edit, getContent } = useDraftActions(projectId);
+  const commitConstruction = useCommitConstruction(projectId);
   const disabled = useReadOnlyMessage(projectId) !== null;
   const { unit } = useLengthDisplay();
   const [refusal, setRefusal] = useState<{
@@ -55,16 +56,13 @@ export function ConstructionControls({ projectId }: { projectId: string }) {
   if (!content) return null;
   const settings = content.settings.construction;
 
-  /** Returns why the value is refused, or null. */
-  const commitSetting = <Key extends SettingKey>(key: Key, value: ConstructionSettings[Key]) => {
-    const [error] = findContentErrors(applySettings(getContent() ?? content, { [key]: value }));
-    if (error) return `With that setting, ${describeContentError(error, unit)}`;
-    edit((current) => applySettings(current, { [key]: value }));
-    return null;
-  };
-
   const chooseSetting = <Key extends SettingKey>(key: Key, value: ConstructionSettings[Key]) =>
-    setRefusal({ key, message: commitSetting(key, value), content });
+    setRefusal({ key, message: commitConstruction({ [key]: value }), content });
+
+  const chooseSystem = (system: MeasurementSystem) => {
+    const message = commitConstruction(convertConstructionSettings(settings, system));
+    setRefusal({ key: 'measurementSystem', message, content });
+  };
 
   const renderRefusal = (key: SettingKey) =>
     refusal?.key === key && refusal.content === content && <FieldMessage error={refusal.message} />;
@@ -75,7 +73,9 @@ export function ConstructionControls({ projectId }: { projectId: string }) {
     function commitLength(lengthMm: number) {
       const limitedMm = clamp(lengthMm, minMm, maxMm);
       // A limit is shown rounded, and is accepted when it is typed as shown.
-      if (formatLimit(lengthMm) === formatLimit(limitedMm)) return commitSetting(key, limitedMm);
+      if (formatLimit(lengthMm) === formatLimit(limitedMm)) {
+        return commitConstruction({ [key]: limitedMm });
+      }
       return `${label} must be from ${formatLimit(minMm)} to ${formatLimit(maxMm)}.`;
     }
     const valueMm = settings[key];
@@ -96,6 +96,14 @@ export function ConstructionControls({ projectId }: { projectId: string }) {
   return (
     <>
       <PaneSection title="Construction" detail="For the whole project">
+        <SegmentedControl
+          label="Stock sizes"
+          options={SYSTEM_OPTIONS}
+          value={settings.measurementSystem}
+          disabled={disabled}
+          onChange={chooseSystem}
+        />
+        {renderRefusal('measurementSystem')}
         {renderLengthField('backThicknessMm', 'Back thickness', 'Drawer bottoms too')}
         {renderLengthField('frontGapMm', 'Front gap', 'Between doors and drawers')}
       </PaneSection>
