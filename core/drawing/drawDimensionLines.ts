@@ -1,9 +1,7 @@
-import { colors, typography } from '../theme';
+import { colors, SVG_FONT_FAMILY, typography } from '../theme';
 import type { DimensionLine } from './dimensionLines';
 import { createElement, formatLine } from './svgMarkup';
 
-/** react-native-svg reads only the first family; browsers skip it. */
-export const SVG_FONT_FAMILY = 'System, -apple-system, Roboto, system-ui, sans-serif';
 const LINE_WIDTH = 1.3;
 const END_RADIUS = 2.8;
 /** From the middle of a digit to its baseline, as a share of the font size. */

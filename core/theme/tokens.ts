@@ -87,6 +87,9 @@ export const typography = {
 } as const;
 export type TextVariant = keyof typeof typography;
 
+/** For text in an SVG. react-native-svg reads only the first family, which browsers skip. */
+export const SVG_FONT_FAMILY = 'System, -apple-system, Roboto, system-ui, sans-serif';
+
 export const sizes = {
   touchTarget: 44,
   button: 56,

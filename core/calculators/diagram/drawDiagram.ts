@@ -1,13 +1,7 @@
 import type { DiagramLayout } from './layOutDiagram';
 import type { LineStyle, PolygonStyle, Shape } from './types';
-import {
-  createElement,
-  drawDimensionLines,
-  formatLine,
-  formatPolygon,
-  SVG_FONT_FAMILY,
-} from '../../drawing';
-import { colors, finishes, sceneColors, typography } from '../../theme';
+import { createElement, drawDimensionLines, formatLine, formatPolygon } from '../../drawing';
+import { colors, finishes, sceneColors, SVG_FONT_FAMILY, typography } from '../../theme';
 
 const POLYGON_STYLES: Record<PolygonStyle, { fill: string; stroke: string }> = {
   face: { fill: colors.panelFill, stroke: colors.panelStroke },

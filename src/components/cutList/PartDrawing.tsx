@@ -11,7 +11,7 @@ import {
   type DrawingRect,
 } from '@core/cutList';
 import type { ScreenPoint } from '@core/drawing';
-import { colors, typography } from '@core/theme';
+import { colors, SVG_FONT_FAMILY, typography } from '@core/theme';
 import { EDGE_KEYS, type Part, type Unit } from '@core/types';
 import { formatLengthValue, formatSize } from '@core/units';
 
@@ -26,7 +26,7 @@ const DIMENSION_END_RADIUS = 2.8;
 const PILL = { height: 24, padding: 9, characterWidth: 7.4 };
 const GRAIN_ARROW_PATH = 'M-20 0H20M-14 -5L-20 0L-14 5M14 -5L20 0L14 5';
 
-function getCentre({ x, y, width, height }: DrawingRect): ScreenPoint {
+function getCenter({ x, y, width, height }: DrawingRect): ScreenPoint {
   return { x: x + width / 2, y: y + height / 2 };
 }
 
@@ -36,7 +36,7 @@ function Label({ x, y, text, color }: ScreenPoint & { text: string; color: strin
       x={x}
       y={y}
       fill={color}
-      fontFamily="System, Roboto, sans-serif"
+      fontFamily={SVG_FONT_FAMILY}
       fontSize={typography.caption.fontSize}
       fontWeight="bold"
       textAnchor="middle"
@@ -73,7 +73,7 @@ function Dimension({ span, text, transform }: { span: number; text: string; tran
 export function PartDrawing({ part, unit }: { part: Part; unit: Unit }) {
   const [width, setWidth] = useState(INITIAL_WIDTH);
   const panel = getPanelRect(part, width);
-  const centre = getCentre(panel);
+  const center = getCenter(panel);
   const size = formatSize([part.lengthMm, part.widthMm], unit, CUT_PRECISION);
 
   return (
@@ -103,7 +103,7 @@ export function PartDrawing({ part, unit }: { part: Part; unit: Unit }) {
         {EDGE_KEYS.map((edgeKey) => (
           <Label
             key={edgeKey}
-            {...getCentre(getEdgeStrip(panel, edgeKey, -EDGE_LABEL_OFFSET, 0))}
+            {...getCenter(getEdgeStrip(panel, edgeKey, -EDGE_LABEL_OFFSET, 0))}
             text={getEdgeName(edgeKey)}
             color={part.edges[edgeKey] ? colors.accentText : colors.textMuted}
           />
@@ -111,7 +111,7 @@ export function PartDrawing({ part, unit }: { part: Part; unit: Unit }) {
         {part.grainLocked && (
           <Path
             d={GRAIN_ARROW_PATH}
-            transform={`translate(${centre.x} ${centre.y})`}
+            transform={`translate(${center.x} ${center.y})`}
             fill="none"
             stroke={colors.panelStroke}
             strokeWidth={2 * LINE_WIDTH}

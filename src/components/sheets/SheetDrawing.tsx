@@ -9,9 +9,8 @@ import {
   type RunSheet,
   type SheetDrawingOptions,
 } from '@core/sheetLayout';
+import { SVG_FONT_FAMILY } from '@core/theme';
 
-/** Phones take the first family, and browsers the first that they have. */
-const FONT_FAMILY = 'System, Roboto, sans-serif';
 /** The smallest text grows with the sheet's drawn length, between these sizes. */
 const FONT_SIZE_RANGE = { min: 8, max: 13 };
 const DRAWN_LENGTH_PER_FONT_SIZE = 64;
@@ -33,7 +32,7 @@ export const SheetDrawing = memo(function SheetDrawing({
   );
   const markup = drawSheet(
     { boardLayout, sheetIndex },
-    { ...options, unit, minFontSize, fontFamily: FONT_FAMILY },
+    { ...options, unit, minFontSize, fontFamily: SVG_FONT_FAMILY },
   );
   return <SvgXml testID="sheet-drawing" aria-hidden xml={markup} />;
 });

@@ -1,6 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Directory } from 'expo-file-system';
 
+import { hasErrorCode } from '../device/hasErrorCode';
+
 const DIRECTORY_URI_KEY = 'exportDirectoryUri';
 const CANCELLED_CODE = 'ERR_PICKER_CANCELLED';
 
@@ -10,7 +12,7 @@ async function pickDirectory(): Promise<Directory | null> {
     await AsyncStorage.setItem(DIRECTORY_URI_KEY, directory.uri);
     return directory;
   } catch (error) {
-    if (error instanceof Error && 'code' in error && error.code === CANCELLED_CODE) return null;
+    if (hasErrorCode(error, CANCELLED_CODE)) return null;
     throw error;
   }
 }
