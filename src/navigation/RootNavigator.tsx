@@ -8,6 +8,7 @@ import { CutListScreen } from '@/screens/CutListScreen';
 import { CutStepsScreen } from '@/screens/CutStepsScreen';
 import { OptimizeProjectScreen } from '@/screens/OptimizeProjectScreen';
 import { PartDetailScreen } from '@/screens/PartDetailScreen';
+import { PaywallScreen } from '@/screens/PaywallScreen';
 import { PlanEditorScreen } from '@/screens/PlanEditorScreen';
 import { QuoteScreen } from '@/screens/QuoteScreen';
 import { ResetPasswordScreen } from '@/screens/ResetPasswordScreen';
@@ -17,6 +18,7 @@ import { SheetLayoutScreen } from '@/screens/SheetLayoutScreen';
 import { SheetZoomScreen } from '@/screens/SheetZoomScreen';
 import { SignInScreen } from '@/screens/SignInScreen';
 import { SignUpScreen } from '@/screens/SignUpScreen';
+import { ToolScreen } from '@/screens/ToolScreen';
 import { useServices } from '@/stores/StoresProvider';
 
 import type { RootParamList } from './routes';
@@ -50,6 +52,12 @@ export function RootNavigator() {
           <Stack.Screen name="CutSteps" component={CutStepsScreen} />
           <Stack.Screen name="Share" component={ShareScreen} />
           <Stack.Screen name="Quote" component={QuoteScreen} />
+          <Stack.Screen name="Tool" component={ToolScreen} />
+          <Stack.Screen
+            name="Paywall"
+            component={PaywallScreen}
+            options={{ animation: 'slide_from_bottom' }}
+          />
           {/* On these screens a horizontal drag moves the view, so it must not go back. */}
           <Stack.Group screenOptions={{ gestureEnabled: false }}>
             <Stack.Screen name="PlanEditor" component={PlanEditorScreen} />

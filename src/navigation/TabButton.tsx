@@ -10,6 +10,7 @@ const TAB_ICONS: Record<keyof TabParamList, { idle: IconName; selected: IconName
   Catalog: { idle: 'grid-outline', selected: 'grid' },
   Build: { idle: 'cube-outline', selected: 'cube' },
   Optimize: { idle: 'cut-outline', selected: 'cut' },
+  Tools: { idle: 'construct-outline', selected: 'construct' },
 };
 
 interface TabButtonProps {

@@ -2,11 +2,14 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { ToolId } from '@core/calculators';
+
 export type TabParamList = {
   Home: undefined;
   Catalog: undefined;
   Build: undefined;
   Optimize: undefined;
+  Tools: undefined;
 };
 
 interface ProjectParams {
@@ -32,6 +35,8 @@ export type RootParamList = {
   SheetLayout: ProjectParams;
   SheetZoom: SheetParams;
   CutSteps: ProjectParams;
+  Paywall: undefined;
+  Tool: { toolId: ToolId; source?: ProjectParams & { partId: string } };
   Quote: ProjectParams;
   Share: ProjectParams;
 };
