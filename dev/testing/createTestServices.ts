@@ -9,6 +9,7 @@ import type { Services } from '@/services/services';
 
 import { createManualScheduler } from './manualScheduler';
 import { createMemoryPickers } from './memoryPickers';
+import { createFakeBilling } from '../fakeBilling';
 import { createFakePlatformSignIn } from '../fakePlatformSignIn';
 import { createMemoryServer, type MemoryServer } from '../memoryServer';
 import { createManualClock } from './manualClock';
@@ -63,6 +64,7 @@ export function createTestServices(options: { server?: MemoryServer } = {}) {
     platformSignIn: createFakePlatformSignIn('ios'),
     pickers: createMemoryPickers(),
     files: createMemoryFiles(),
+    billing: createFakeBilling({ clock, createId: randomUUID }),
     connectivity,
     appLifecycle: {
       subscribeToForeground: foregroundEvents.subscribe,

@@ -29,9 +29,9 @@ export const test = baseTest.extend({
     expect(uncaughtErrors).toEqual([]);
   },
 
-  /** `openApp()` loads the app, signed out. */
+  /** `openApp(query)` loads the app. `query.billing` sets the fake store's state. */
   openApp: async ({ page, fontScale }, provide) => {
-    await provide(() => page.goto(`/?fontScale=${fontScale}`));
+    await provide((query) => page.goto(`/?${new URLSearchParams({ fontScale, ...query })}`));
   },
 
   /** `signIn(options)` opens Home with a new account; see `createAccount` for the options. */

@@ -4,10 +4,18 @@ import { useShallow } from 'zustand/react/shallow';
 import { useAccountStores } from '@/stores/StoresProvider';
 import type { ProjectContent } from '@core/types';
 
-import type { DraftView } from './useDraft';
+export interface DraftView {
+  content: ProjectContent;
+  /** Whether a saved project has this id. */
+  isSaved: boolean;
+  /** Whether the content differs from what was last saved, or from what `createDraft` received. */
+  hasUnsavedChanges: boolean;
+  canUndo: boolean;
+  canRedo: boolean;
+}
 
-/** Like `useDraft`, but without the preview of a drag, which therefore causes no render. */
-export function useCommittedDraft(projectId: string): Omit<DraftView, 'readOnlyReason'> | null {
+/** The project as edited, or null if it is gone. The preview of a drag causes no render. */
+export function useCommittedDraft(projectId: string): DraftView | null {
   const { drafts, projects } = useAccountStores();
   const savedContent = useStore(projects, (state) => state.projectsById[projectId]?.content);
   return useStore(

@@ -2,27 +2,35 @@ import { useAccountStores, useServices } from '@/stores/StoresProvider';
 import type { CutList } from '@core/cutList';
 import type { RunSettings } from '@core/sheetLayout';
 
+import { useAccessGate } from './useAccess';
 import { useRootNavigation } from './useRootNavigation';
 import { useToast } from './useToast';
 
 /**
  * Returns the function through which every run starts, once `findRunProblems` finds none. It opens
- * the sheet layout, and never rejects.
+ * the sheet layout. Only a completed run uses the free allowance.
  */
 export function useStartRun(projectId: string) {
   const navigation = useRootNavigation();
-  const { runs } = useAccountStores();
+  const { access, runs } = useAccountStores();
   const { crashReporter, haptics } = useServices();
+  const runWithAccess = useAccessGate();
   const showToast = useToast();
 
-  return async (cutList: CutList, settings: RunSettings): Promise<void> => {
+  async function executeRun(cutList: CutList, settings: RunSettings): Promise<void> {
     navigation.navigate('SheetLayout', { projectId }, { pop: true });
     try {
       const isCompleted = await runs.getState().executeRun(projectId, cutList, settings);
-      if (isCompleted) haptics.playFeedback('success');
+      if (!isCompleted) return;
+      access.getState().recordUsage('optimizeRun');
+      haptics.playFeedback('success');
     } catch (error) {
       crashReporter.recordError(error);
       showToast("The layout couldn't be finished. Try again.", 'danger');
     }
+  }
+
+  return (cutList: CutList, settings: RunSettings): void => {
+    runWithAccess({ kind: 'optimizeRun' }, () => void executeRun(cutList, settings));
   };
 }

@@ -2,6 +2,7 @@ import { Keyboard } from 'react-native';
 
 import { PlanBrowser } from '@/components/catalog/PlanBrowser';
 import { Screen, ScreenHeader } from '@/components/ui';
+import { usePlanGate } from '@/hooks/useAccess';
 import { useCreateDraft } from '@/hooks/useDraft';
 import { useLengthDisplay } from '@/hooks/useLengthDisplay';
 import type { TabScreenProps } from '@/navigation/routes';
@@ -13,6 +14,7 @@ export function CatalogScreen({ navigation }: TabScreenProps<'Catalog'>) {
   const { createId } = useServices();
   const { unit } = useLengthDisplay();
   const createDraft = useCreateDraft();
+  const runWithPlan = usePlanGate();
 
   function openPlan(template: PlanTemplate) {
     Keyboard.dismiss();
@@ -22,7 +24,10 @@ export function CatalogScreen({ navigation }: TabScreenProps<'Catalog'>) {
 
   return (
     <Screen>
-      <PlanBrowser header={<ScreenHeader title="Catalog" width="grid" />} onSelect={openPlan} />
+      <PlanBrowser
+        header={<ScreenHeader title="Catalog" width="grid" />}
+        onSelect={(template) => runWithPlan(template, () => openPlan(template))}
+      />
     </Screen>
   );
 }

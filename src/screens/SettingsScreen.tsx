@@ -3,6 +3,7 @@ import { AccountSettings } from '@/components/settings/AccountSettings';
 import { AppVersion } from '@/components/settings/AppVersion';
 import { MeasurementSettings } from '@/components/settings/MeasurementSettings';
 import { ProfileCard } from '@/components/settings/ProfileCard';
+import { SubscriptionSettings } from '@/components/settings/SubscriptionSettings';
 import { Screen, ScreenHeader, ScrollContent, SectionHeader } from '@/components/ui';
 import { useSession } from '@/hooks/useSession';
 import type { RootScreenProps } from '@/navigation/routes';
@@ -15,6 +16,8 @@ export function SettingsScreen({ navigation }: RootScreenProps<'Settings'>) {
       <ScrollContent>
         {isExpired && <ExpiredSessionNotice />}
         <ProfileCard />
+        <SectionHeader title="Subscription" />
+        <SubscriptionSettings />
         <SectionHeader title="Measurements" />
         <MeasurementSettings />
         <SectionHeader title="Account" />

@@ -1,4 +1,5 @@
 import type { Api } from './api/api';
+import type { Billing } from './billing/billing';
 import type { CrashReporter } from './crashReporter/crashReporter';
 import type { AppLifecycle, Clock, Connectivity, DeviceLocale } from './device/device';
 import type { Files } from './files/files';
@@ -31,4 +32,5 @@ export interface Services {
   platformSignIn: PlatformSignIn;
   pickers: Pickers;
   files: Files;
+  billing: Billing;
 }

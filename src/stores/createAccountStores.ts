@@ -8,6 +8,7 @@ import { createAccountStorage, type AccountStorage } from '@/services/storage/ac
 import { createSerialQueue } from '@/services/storage/serialQueue';
 import type { SyncEngine } from '@/services/sync/syncEngine';
 
+import { createAccessStore, type AccessStore } from './access/accessStore';
 import { createDraftsStore, type DraftsStore } from './drafts/draftsStore';
 import { readStoredDrafts } from './drafts/draftStorage';
 import { createPersistedStoreCache, type GetPersistedStore } from './persistedStore';
@@ -34,6 +35,7 @@ export interface AccountStores {
   projectActions: ProjectActions;
   drafts: DraftsStore;
   runs: RunsStore;
+  access: AccessStore;
   /** Reads projects and drafts, then starts sync. A failure sets `loadStatus`; call it to retry. */
   loadData(): Promise<void>;
   /** Removes the user's records and photos from the device. */
@@ -65,6 +67,7 @@ export function createAccountStores(
   const { repository, editor, transfer, photoQueue, syncEngine } = projectServices;
   const projects = createProjectsStore(projectServices, api, services.photoFiles);
   const drafts = createDraftsStore({ services, storage, editor, projects, onWriteError });
+  const access = createAccessStore({ services, api, syncEngine, getPersistedStore });
   const loadQueue = createSerialQueue();
   let isDisposed = false;
 
@@ -85,6 +88,7 @@ export function createAccountStores(
     if (projects.getState().loadStatus === 'ready') return;
     projects.setState({ loadStatus: 'loading' });
     try {
+      if (!isDisposed) await access.getState().start();
       const storedDrafts = await readStoredDrafts(storage);
       const { unreadableCount } = await repository.loadRecords();
       drafts.getState().restoreDrafts(storedDrafts);
@@ -111,6 +115,7 @@ export function createAccountStores(
     projectActions: createProjectActions(services, projectServices, drafts),
     drafts,
     runs: createRunsStore(services, getPersistedStore),
+    access,
     loadData: () => loadQueue.enqueue(loadData),
     async eraseData() {
       photoQueue.deleteAllFiles();
@@ -119,6 +124,7 @@ export function createAccountStores(
     dispose() {
       isDisposed = true;
       syncEngine.stop();
+      access.getState().stop();
       clearToken();
       disposeQueryClient();
     },

@@ -11,15 +11,23 @@ import { HeroBackdrop } from './HeroBackdrop';
 
 /** Below this window height, the logo and the name share one row. */
 const TALL_WINDOW_HEIGHT = 700;
+const PICTURE_HEIGHT_FRACTIONS = { phone: 0.155, tablet: 0.2 };
 const CARD_WIDTH = sizes.dialogWidth + 2 * spacing.xxxl;
 
 interface HeroLayoutProps {
   /** The large text under the logo. */
   name?: string;
-  tagline: string;
+  tagline?: string;
+  /** Replaces the logo. It must fill its parent. */
+  picture?: ReactNode;
   /** The sheet's heading. */
   title: string;
+  subtitle?: string;
   onBack?: () => void;
+  /** Opposite the back button. */
+  headerButton?: ReactNode;
+  /** Pinned under the sheet on a phone, and the end of the card on a tablet. */
+  footer?: ReactNode;
   children: ReactNode;
 }
 
@@ -27,14 +35,19 @@ interface HeroLayoutProps {
 export function HeroLayout({
   name = 'Kerfbench',
   tagline,
+  picture,
   title,
+  subtitle,
   onBack,
+  headerButton,
+  footer,
   children,
 }: HeroLayoutProps) {
   const { height, isTablet, gutter } = useWindowLayout();
-  const { top, bottom, left } = useSafeAreaInsets();
+  const { top, bottom, left, right } = useSafeAreaInsets();
   const isTall = height >= TALL_WINDOW_HEIGHT;
   const discSize = isTall ? sizes.heroTile : sizes.touchTarget;
+  const pictureHeight = height * PICTURE_HEIGHT_FRACTIONS[isTablet ? 'tablet' : 'phone'];
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
@@ -46,11 +59,14 @@ export function HeroLayout({
         style={{ marginTop: top }}
         contentContainerStyle={[styles.content, isTablet && { paddingBottom: bottom + gutter }]}
       >
-        <View style={[styles.hero, isTall && styles.tallHero]}>
+        <View style={[styles.hero, picture ? styles.pictureHero : isTall && styles.tallHero]}>
+          {picture && <View style={[styles.picture, { height: pictureHeight }]}>{picture}</View>}
           <View style={[styles.brand, !isTall && styles.brandRow]}>
-            <View style={[styles.disc, { width: discSize, height: discSize }]}>
-              <Logo size={discSize * 0.55} />
-            </View>
+            {!picture && (
+              <View style={[styles.disc, { width: discSize, height: discSize }]}>
+                <Logo size={discSize * 0.55} />
+              </View>
+            )}
             <Text
               variant={isTall ? 'title' : 'heading'}
               color="accentDeep"
@@ -59,7 +75,7 @@ export function HeroLayout({
               {name}
             </Text>
           </View>
-          {isTall && (
+          {isTall && tagline && (
             <Text color="accentDeep" align="center" maxFontSizeMultiplier={LIMITED_FONT_SCALE}>
               {tagline}
             </Text>
@@ -69,22 +85,32 @@ export function HeroLayout({
           style={
             isTablet
               ? [styles.card, !isTall && styles.shortCard]
-              : [styles.sheet, { paddingBottom: bottom + spacing.sm }]
+              : [styles.sheet, { paddingBottom: footer ? spacing.md : bottom + spacing.sm }]
           }
         >
           <Entrance style={styles.form}>
-            <Text role="heading" variant="heading">
-              {title}
-            </Text>
+            <View>
+              <Text role="heading" variant="heading">
+                {title}
+              </Text>
+              {subtitle && <Text color="textSecondary">{subtitle}</Text>}
+            </View>
             {children}
+            {isTablet && footer}
           </Entrance>
         </View>
         {onBack && (
-          <View style={[styles.backButton, { left: left + gutter }]}>
+          <View style={[styles.headerButton, { left: left + gutter }]}>
             <IconButton icon="chevron-back" label="Back" onPress={onBack} />
           </View>
         )}
+        {headerButton && (
+          <View style={[styles.headerButton, { right: right + gutter }]}>{headerButton}</View>
+        )}
       </ScrollView>
+      {footer && !isTablet && (
+        <View style={[styles.footer, { paddingBottom: bottom + spacing.sm }]}>{footer}</View>
+      )}
     </KeyboardAvoidingView>
   );
 }
@@ -94,6 +120,8 @@ const styles = StyleSheet.create({
   content: { flexGrow: 1, justifyContent: 'center' },
   hero: { alignItems: 'center', justifyContent: 'center', padding: spacing.md },
   tallHero: { paddingVertical: spacing.xl },
+  pictureHero: { paddingTop: spacing.xl },
+  picture: { width: '100%', maxWidth: sizes.formWidth },
   brand: { alignItems: 'center', gap: spacing.sm },
   brandRow: { flexDirection: 'row' },
   disc: {
@@ -120,6 +148,14 @@ const styles = StyleSheet.create({
     boxShadow: shadows.floating,
   },
   shortCard: { paddingTop: spacing.lg },
+  footer: {
+    gap: spacing.sm,
+    paddingTop: spacing.md,
+    paddingHorizontal: spacing.xl,
+    borderTopWidth: 1,
+    borderTopColor: colors.divider,
+    backgroundColor: colors.card,
+  },
   form: { gap: spacing.md },
-  backButton: { position: 'absolute', top: spacing.md },
+  headerButton: { position: 'absolute', top: spacing.md },
 });

@@ -8,6 +8,7 @@ import { EditorLayout } from '@/components/editor/layout/EditorLayout';
 import { usePaneLayout } from '@/components/editor/layout/usePaneLayout';
 import { ViewPicker } from '@/components/editor/view/ViewPicker';
 import type { SceneViewportHandle } from '@/components/viewport';
+import { usePlanGate } from '@/hooks/useAccess';
 import { useBackButton } from '@/hooks/useBackButton';
 import type { ViewName } from '@core/drawing';
 import type { ProjectContent } from '@core/types';
@@ -35,16 +36,17 @@ export function BuildEditor({
   const [addSection, setAddSection] = useState<AddSection>('cabinet');
   const editor = useBuildEditor(projectId, content, viewport);
   const { dialog, pane, sendEvent, showDialog, showPane } = editor;
+  const runWithPlan = usePlanGate();
 
   useBackButton(pane !== 'summary' || editor.tool === 'piece', () => {
     if (pane === 'summary') sendEvent({ type: 'selectTool', tool: 'move' });
     else showPane('summary');
   });
 
-  function addEntry({ addItems }: AddEntry) {
+  function addEntry({ template, addItems }: AddEntry) {
     showDialog(null);
     if (pane !== 'item') showPane('summary');
-    sendEvent({ type: 'addItems', addItems });
+    runWithPlan(template, () => sendEvent({ type: 'addItems', addItems }));
   }
 
   const showsItemList =

@@ -13,8 +13,10 @@ import {
   useCommitFields,
   type Option,
 } from '@/components/ui';
+import { usePlanGate } from '@/hooks/useAccess';
 import { useDraftActions } from '@/hooks/useDraft';
 import { useToast } from '@/hooks/useToast';
+import { findPlanTemplate } from '@core/catalog';
 import { deleteItem, duplicateItem, type PieceOptions } from '@core/sceneEditor';
 import { colors, spacing } from '@core/theme';
 import type { SceneItem } from '@core/types';
@@ -64,13 +66,16 @@ function ItemButtons({ editor, item }: ItemProps) {
   const { edit } = useDraftActions(editor.projectId);
   const commitFields = useCommitFields();
   const showToast = useToast();
+  const runWithPlan = usePlanGate();
   const [isRenaming, setIsRenaming] = useState(false);
   const changeItem = (changes: Partial<SceneItem>) =>
     editor.editItem(item.id, (_content, current) => ({ ...current, ...changes }));
 
   function duplicateSelection() {
     commitFields();
-    editor.sendEvent({ type: 'addItems', addItems: duplicateItem });
+    runWithPlan(findPlanTemplate(item.templateId), () =>
+      editor.sendEvent({ type: 'addItems', addItems: duplicateItem }),
+    );
   }
 
   function deleteSelection() {

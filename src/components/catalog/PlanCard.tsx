@@ -1,18 +1,12 @@
-import memoize from 'lodash/memoize';
-
-import { DesignPicture } from '@/components/drawing';
 import { PictureCard, type BadgeProps } from '@/components/ui';
 import { useLengthDisplay } from '@/hooks/useLengthDisplay';
 import { getDefaultParams, resolveParams, type PlanTemplate } from '@core/catalog';
-import { createPlanProject, generateDesign } from '@core/project';
 import { formatSize } from '@core/units';
+
+import { PlanPicture } from './PlanPicture';
 
 const FREE_BADGE: BadgeProps = { label: 'Free', tone: 'success' };
 const PRO_BADGE: BadgeProps = { label: 'Pro', tone: 'accent' };
-
-const getDefaultDesign = memoize((template: PlanTemplate) =>
-  generateDesign(createPlanProject(template, { itemId: template.id, unit: 'mm' })),
-);
 
 interface PlanCardProps {
   template: PlanTemplate;
@@ -26,7 +20,7 @@ export function PlanCard({ template, onPress }: PlanCardProps) {
     <PictureCard
       title={template.name}
       subtitle={formatSize([widthMm, heightMm, depthMm], unit)}
-      picture={<DesignPicture design={getDefaultDesign(template)} fronts="ajar" />}
+      picture={<PlanPicture template={template} />}
       badges={[template.isFree ? FREE_BADGE : PRO_BADGE]}
       onPress={() => onPress(template)}
     />

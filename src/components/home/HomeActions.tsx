@@ -1,4 +1,5 @@
 import { Notice } from '@/components/ui';
+import { useAccessGate } from '@/hooks/useAccess';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useImportProject } from '@/hooks/useImportProject';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
@@ -10,6 +11,7 @@ import { ActionTiles, type TileAction } from './ActionTiles';
 export function HomeActions() {
   const navigation = useRootNavigation();
   const startRoom = useStartRoom();
+  const runWithAccess = useAccessGate();
   const projectImport = useAsyncAction(useImportProject());
   const actions: TileAction[] = [
     {
@@ -31,7 +33,7 @@ export function HomeActions() {
       description: 'Open a project file',
       icon: 'download-outline',
       tone: 'violet',
-      onPress: projectImport.run,
+      onPress: () => runWithAccess({ kind: 'importProject' }, projectImport.run),
       disabled: projectImport.isRunning,
     },
   ];

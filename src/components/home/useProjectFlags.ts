@@ -2,6 +2,8 @@ import { useStore } from 'zustand';
 
 import { useShareFlag } from '@/components/share/useShareState';
 import type { BadgeProps } from '@/components/ui';
+import { useCanAccess } from '@/hooks/useAccess';
+import { NEEDS_PRO_MESSAGE } from '@/hooks/useReadOnlyMessage';
 import { NEWER_APP_MESSAGE } from '@/services/projects/projectContent';
 import type { ProjectSummary } from '@/stores/projects/projectSummary';
 import { useAccountStores } from '@/stores/StoresProvider';
@@ -20,12 +22,13 @@ function describeConflictCopy(sourceName: string | undefined): string {
 }
 
 export function useProjectFlags(project: ProjectSummary): ProjectFlag[] {
-  const { id, refusalMessage, conflictSourceId, readOnlyReason } = project;
+  const { id, content, refusalMessage, conflictSourceId, readOnlyReason } = project;
   const { drafts, projects } = useAccountStores();
   const hasUnsavedChanges = useStore(drafts, (state) => id in state.editedDrafts);
   const conflictSourceName = useStore(projects, (state) =>
     conflictSourceId === null ? undefined : state.projectsById[conflictSourceId]?.content.name,
   );
+  const canEdit = useCanAccess({ kind: 'editProject', content, isSaved: true });
   const shareFlag = useShareFlag(id);
 
   const flags: ProjectFlag[] = shareFlag ? [shareFlag] : [];
@@ -41,8 +44,9 @@ export function useProjectFlags(project: ProjectSummary): ProjectFlag[] {
       explanation: describeConflictCopy(conflictSourceName),
     });
   }
-  if (readOnlyReason !== null) {
-    flags.push({ badge: { label: 'View only', tone: 'neutral' }, explanation: NEWER_APP_MESSAGE });
+  if (readOnlyReason !== null || !canEdit) {
+    const explanation = readOnlyReason === null ? NEEDS_PRO_MESSAGE : NEWER_APP_MESSAGE;
+    flags.push({ badge: { label: 'View only', tone: 'neutral' }, explanation });
   }
   if (hasUnsavedChanges) {
     flags.push({

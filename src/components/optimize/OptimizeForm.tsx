@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { CutListNotices, isCutListComplete } from '@/components/cutList/CutListNotices';
+import { AllowanceRow } from '@/components/paywall/AllowanceRow';
 import { ActionBar, ScrollContent, SectionHeader } from '@/components/ui';
 import { useCutList } from '@/hooks/useCutList';
 import { useRunSettings } from '@/hooks/useRunSettings';
@@ -38,7 +39,7 @@ export function OptimizeForm({ projectId, children }: OptimizeFormProps) {
         <SectionHeader title="Saw" />
         <SawSettings />
       </ScrollContent>
-      <ActionBar>
+      <ActionBar header={<AllowanceRow kind="optimizeRun" />}>
         <RunButton projectId={projectId} project={project} label="Run" />
       </ActionBar>
     </>

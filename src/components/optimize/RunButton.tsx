@@ -32,7 +32,7 @@ export function RunButton({ projectId, project, label }: RunButtonProps) {
 
   function confirmRun(settings: RunSettings) {
     setPendingSettings(null);
-    void startRun(cutList, settings);
+    startRun(cutList, settings);
   }
 
   function requestRun(settings: RunSettings) {

@@ -3,6 +3,7 @@ import { useStore } from 'zustand';
 
 import { ExportPdfSheet } from '@/components/export';
 import { RunButton } from '@/components/optimize/RunButton';
+import { AllowanceRow } from '@/components/paywall/AllowanceRow';
 import { ActionBar, Button, ProgressBar, Text } from '@/components/ui';
 import type { DraftCutList } from '@/hooks/useCutList';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
@@ -45,7 +46,7 @@ export function SearchActions({
 
 export function OutOfDateActions({ projectId, project }: ProjectProps) {
   return (
-    <ActionBar>
+    <ActionBar header={<AllowanceRow kind="optimizeRun" />}>
       <RunButton projectId={projectId} project={project} label="Run again" />
     </ActionBar>
   );

@@ -5,6 +5,7 @@ import { Button, Entrance, IconTile, ListGroup, Text } from '@/components/ui';
 import { getProjectCutList } from '@/hooks/useCutList';
 import { useDraftActions } from '@/hooks/useDraft';
 import { useLengthDisplay } from '@/hooks/useLengthDisplay';
+import { useReadOnlyMessage } from '@/hooks/useReadOnlyMessage';
 import { useToast } from '@/hooks/useToast';
 import { useWindowLayout } from '@/hooks/useWindowLayout';
 import { useAccountStores } from '@/stores/StoresProvider';
@@ -31,7 +32,8 @@ interface SuggestionListProps {
 /** Small reductions of the plan's size that save a sheet. */
 export function SuggestionList({ projectId, content, run }: SuggestionListProps) {
   const suggestions = useSuggestions(content, run);
-  if (suggestions.length === 0) return null;
+  const isReadOnly = useReadOnlyMessage(projectId) !== null;
+  if (isReadOnly || suggestions.length === 0) return null;
   return (
     <Entrance aria-live="polite">
       <ListGroup padded>
@@ -53,13 +55,16 @@ function SuggestionRow({ projectId, suggestion }: { projectId: string; suggestio
   const title = describeSuggestion(suggestion, unit);
   const newSize = describeSuggestedSize(suggestion, unit);
 
-  function applySuggestion() {
-    commitParamEdit((item) => applyReduction(item, suggestion));
+  function adoptSuggestedRun() {
     const content = getContent();
     const isApplied = content && isRunCurrent(suggestion.run, getProjectCutList(content).cutList);
     if (!isApplied) return;
     runs.getState().saveRun(projectId, suggestion.run);
     showToast(`${newSize}.`);
+  }
+
+  function applySuggestion() {
+    commitParamEdit((item) => applyReduction(item, suggestion), { onApplied: adoptSuggestedRun });
   }
 
   return (

@@ -1,6 +1,7 @@
 import { act, renderHook } from '@testing-library/react-native';
 
-import { useDraft, useDraftActions } from '@/hooks/useDraft';
+import { useCommittedDraft } from '@/hooks/useCommittedDraft';
+import { useDraftActions } from '@/hooks/useDraft';
 import { useUnsavedDrafts } from '@/hooks/useUnsavedDrafts';
 
 import { addDevice, restartDevice, signUpDevice } from '../../../dev/testing/launchStores';
@@ -43,11 +44,11 @@ function readHook(useValue) {
 
 function getView(projectId = id) {
   return readHook(function useView() {
-    return useDraft(projectId);
+    return useCommittedDraft(projectId);
   });
 }
 
-const getShownItemIds = () => getItemIds(getView().content);
+const getShownItemIds = () => getItemIds(getDraftActions(phone, id).getContent());
 const createDraft = () => phone.account.drafts.getState().createDraft(createContent('Bookcase'));
 
 describe('editing', () => {
@@ -56,7 +57,6 @@ describe('editing', () => {
       content: createContent(),
       isSaved: true,
       hasUnsavedChanges: false,
-      readOnlyReason: null,
       canUndo: false,
       canRedo: false,
     });
@@ -70,7 +70,7 @@ describe('editing', () => {
 
   test('a mounted hook follows edits with the same actions object', () => {
     const { result } = renderOnPhone(function useEditor() {
-      return { view: useDraft(id), actions: useDraftActions(id) };
+      return { view: useCommittedDraft(id), actions: useDraftActions(id) };
     });
     const firstActions = result.current.actions;
     act(() => firstActions.edit(addItem('b')));

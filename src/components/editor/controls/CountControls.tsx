@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { AllowanceRow } from '@/components/paywall/AllowanceRow';
 import { colors, spacing } from '@core/theme';
 
 import { useEditedItem, type ItemIds } from './editedItem';
@@ -7,10 +8,11 @@ import { ParamFields } from './ParamFields';
 
 /** Steppers for the drawers, shelves and bays that the item's plan offers, above a divider. */
 export function CountControls(itemIds: ItemIds) {
-  const template = useEditedItem(itemIds)?.template;
-  if (!template?.params.some(({ kind }) => kind === 'count')) return null;
+  const edited = useEditedItem(itemIds);
+  if (!edited?.template?.params.some(({ kind }) => kind === 'count')) return null;
   return (
     <View style={styles.counts}>
+      {!edited.isReadOnly && <AllowanceRow kind="paramEdit" />}
       <ParamFields {...itemIds} kind="count" />
     </View>
   );

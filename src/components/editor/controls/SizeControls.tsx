@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 
+import { AllowanceRow } from '@/components/paywall/AllowanceRow';
 import { FieldRow, SegmentedControl, Text, UNIT_OPTIONS, useCommitFields } from '@/components/ui';
 import { usePreferences } from '@/hooks/usePreferences';
 import { generateItemModel } from '@core/project';
@@ -26,6 +27,7 @@ export function SizeControls(itemIds: ItemIds) {
   const { size } = generateItemModel(edited.item, edited.settings.construction).overallBounds;
   return (
     <>
+      {!edited.isReadOnly && <AllowanceRow kind="paramEdit" />}
       <InvalidParamsNotice {...itemIds} />
       <ParamFields {...itemIds} kind="length" />
       <FieldRow label="Unit">

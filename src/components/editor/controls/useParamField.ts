@@ -112,7 +112,7 @@ export function useParamField({ projectId, itemId, context, paramDef }: ParamFie
     commitCount(count: number) {
       const error = findValueError(getCurrentContext(), key, count);
       recordRefusal(error, value);
-      if (!error) commitParamEdit(createUpdate(count), `${itemId}/${key}`);
+      if (!error) commitParamEdit(createUpdate(count), { mergeKey: `${itemId}/${key}` });
     },
   };
 }

@@ -2,10 +2,12 @@ import type { ReactNode } from 'react';
 
 import { ShareButton } from '@/components/share/ShareButton';
 import { ScreenHeader } from '@/components/ui';
+import { useAccess } from '@/hooks/useAccess';
 import { useCommittedDraft } from '@/hooks/useCommittedDraft';
 import { useReadOnlyMessage } from '@/hooks/useReadOnlyMessage';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
 import { useToast } from '@/hooks/useToast';
+import { canAccess } from '@core/access';
 
 import { SaveButton } from './SaveButton';
 import { useValidateFields } from './useValidateFields';
@@ -21,6 +23,9 @@ export function DraftHeader({ projectId, children }: DraftHeaderProps) {
   const navigation = useRootNavigation();
   const draft = useCommittedDraft(projectId);
   const isReadOnly = useReadOnlyMessage(projectId) !== null;
+  const canSave = useAccess(
+    (access) => draft !== null && canAccess({ kind: 'saveProject', ...draft }, access),
+  );
   const validateFields = useValidateFields();
   const showToast = useToast();
   if (!draft) return null;
@@ -28,6 +33,7 @@ export function DraftHeader({ projectId, children }: DraftHeaderProps) {
   const { content, isSaved, hasUnsavedChanges } = draft;
   function describeStatus(): string {
     if (isReadOnly) return 'View only';
+    if (!canSave) return 'Saving needs Pro';
     if (!isSaved) return 'Not saved yet';
     return hasUnsavedChanges ? 'Unsaved changes' : 'Saved';
   }

@@ -8,7 +8,7 @@ import { useDraftActions } from '@/hooks/useDraft';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
 import { useAccountStores } from '@/stores/StoresProvider';
 
-import { SaveButton } from './SaveButton';
+import { useSaveDraft } from './useSaveDraft';
 
 /** Asks before any navigation removes a screen with unsaved changes, then closes its draft. */
 export function LeaveGuard({ projectId }: { projectId: string }) {
@@ -18,6 +18,7 @@ export function LeaveGuard({ projectId }: { projectId: string }) {
   const { discard } = useDraftActions(projectId);
   const commitFields = useCommitFields();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
+  const [isDialogOpen, setIsDialogOpen] = useState(false);
   const [saveError, setSaveError] = useState<string | null>(null);
 
   function leaveScreen(action: NavigationAction) {
@@ -25,28 +26,45 @@ export function LeaveGuard({ projectId }: { projectId: string }) {
     discard();
   }
 
+  const { isSaving, requestSave, nameDialog } = useSaveDraft({
+    projectId,
+    onSaved: () => blockedAction && leaveScreen(blockedAction),
+    onError(message) {
+      setSaveError(message);
+      setIsDialogOpen(true);
+    },
+  });
+
   // Intercepts an unchanged draft too, because committing typed text can change it.
   usePreventRemove(draft !== null, ({ data: { action } }) => {
+    const wasFocused = navigation.isFocused();
     commitFields();
+    const hasOpenedPaywall = wasFocused && !navigation.isFocused();
+    if (hasOpenedPaywall) return;
     Keyboard.dismiss();
     setSaveError(null);
-    if (projectId in drafts.getState().editedDrafts) setBlockedAction(action);
+    setBlockedAction(action);
+    if (projectId in drafts.getState().editedDrafts) setIsDialogOpen(true);
     else leaveScreen(action);
   });
 
   if (!blockedAction || !draft) return null;
-  const closeDialog = () => setBlockedAction(null);
+  // The Paywall closes the dialog, and a purchase then continues with the name.
+  if (!isDialogOpen) return nameDialog;
+
+  const closeDialog = () => setIsDialogOpen(false);
+  function saveAndLeave() {
+    if (!requestSave()) closeDialog();
+  }
+
   return (
     <ModalSheet
       title="Save your changes?"
       onClose={closeDialog}
       footer={
         <>
-          <SaveButton
-            projectId={projectId}
-            onSaved={() => leaveScreen(blockedAction)}
-            onError={setSaveError}
-          />
+          <Button label="Save" disabled={isSaving} onPress={saveAndLeave} />
+          {nameDialog}
           <ButtonRow>
             <Button
               label="Discard"

@@ -13,13 +13,13 @@ const SLIDER_THUMB_SIZE = 28;
 /** Opens a plan in the editor, as an unsaved draft unless `isSaved`. */
 export async function openEditor(
   templateId,
-  { unit = 'mm', isSaved = false, params = {}, itemFields = {} } = {},
+  { unit = 'mm', isSaved = false, isPro = true, params = {}, itemFields = {} } = {},
 ) {
   const content = createPlanProject(getPlanTemplate(templateId), { itemId: 'item', unit });
   Object.assign(content.items[0].params, params);
   Object.assign(content.items[0], itemFields);
 
-  const app = await renderSignedInApp({ unit, projects: isSaved ? [content] : [] });
+  const app = await renderSignedInApp({ unit, isPro, projects: isSaved ? [content] : [] });
   const drafts = app.account.drafts.getState();
   const projectId = app.projectIds[0] ?? drafts.createDraft(content);
   await app.navigate('PlanEditor', { projectId });

@@ -1,4 +1,5 @@
 import { Notice } from '@/components/ui';
+import { useAccessGate, useCanAccess } from '@/hooks/useAccess';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useProjectActions } from '@/hooks/useProjects';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
@@ -15,13 +16,27 @@ export function ActionsPage({ project, onOpenPage, onClose }: MenuPageProps) {
   const flags = useProjectFlags(project);
   const { duplicateProject } = useProjectActions();
   const showToast = useToast();
+  const runWithAccess = useAccessGate();
+  const saveRequest = { kind: 'saveProject', content } as const;
+  const canSave = useCanAccess(saveRequest);
   const projectExport = useProjectExport(content, onClose);
-  const duplication = useAsyncAction(async () => {
+
+  async function duplicateAndClose() {
     await duplicateProject(id);
     onClose();
     showToast('Project duplicated.');
-  });
+  }
+
+  const duplication = useAsyncAction(duplicateAndClose);
   const error = duplication.error ?? projectExport.error;
+
+  /** The menu would cover the Paywall, so it closes, and a toast reports the outcome. */
+  function duplicateAfterPurchase() {
+    onClose();
+    runWithAccess(saveRequest, () => {
+      duplicateAndClose().catch((cause: Error) => showToast(cause.message, 'danger'));
+    });
+  }
 
   function openScreen(routeName: 'Share' | 'Quote') {
     onClose();
@@ -53,9 +68,11 @@ export function ActionsPage({ project, onOpenPage, onClose }: MenuPageProps) {
             title="Duplicate"
             icon="copy-outline"
             busy={duplication.isRunning}
-            onPress={duplication.run}
+            onPress={canSave ? duplication.run : duplicateAfterPurchase}
           />
-          <MenuRow title="Rename" icon="create-outline" onPress={() => onOpenPage('rename')} />
+          {canSave && (
+            <MenuRow title="Rename" icon="create-outline" onPress={() => onOpenPage('rename')} />
+          )}
           <MenuRow
             title="Export"
             icon="share-outline"

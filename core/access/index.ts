@@ -1,0 +1,3 @@
+export * from './canAccess';
+export * from './entitlement';
+export * from './usage';
