@@ -1,10 +1,13 @@
-import { sumValues } from '../construction';
+import { defineFigure, sumValues } from '../construction';
 import type { Board, ConstructionSettings, Design, DesignItem, Part } from '../types';
 import { normalizeMm } from '../units';
 import { getCutSize, sumEdgeBands } from './edgeBands';
 import { getItemCode } from './itemCode';
+import { listMountingOffsets } from './mountingOffsets';
 import { sumHardware } from './sumHardware';
 import type { BoardGroup, CutList, CutPart, ItemGroup } from './types';
+
+const BAND_ALLOWANCE_MM = defineFigure(40, 1.5);
 
 /** The same for the same board in every project: "melamine:oak:18". */
 export function getBoardKey({ material, finishId, thicknessMm }: Board): string {
@@ -23,6 +26,7 @@ function createItemGroup(item: DesignItem, itemCode: string, deductBands: boolea
     itemCode,
     itemName: item.name,
     boardKey: getBoardKey(part),
+    mountingOffsetsMm: listMountingOffsets(part, item.model.carcassBounds),
   }));
   return { itemId: item.id, itemCode, itemName: item.name, parts, panelCount: countPanels(parts) };
 }
@@ -45,19 +49,21 @@ function groupByBoard(parts: readonly CutPart[]): BoardGroup[] {
 /** An item with a content error has no parts in `design`: callers check `findContentErrors`. */
 export function createCutList(
   design: Design,
-  { deductBands }: Pick<ConstructionSettings, 'deductBands'>,
+  { deductBands, measurementSystem }: ConstructionSettings,
 ): CutList {
   const items = design.items
     .filter((item) => item.model.parts.length > 0)
     .map((item, itemIndex) => createItemGroup(item, getItemCode(itemIndex), deductBands));
   const parts = items.flatMap((item) => item.parts);
+  const bandAllowanceMm = BAND_ALLOWANCE_MM[measurementSystem];
   return {
     parts,
     panelCount: countPanels(parts),
     boards: groupByBoard(parts),
     items,
     hardware: sumHardware(design.items.flatMap((item) => item.model.hardware)),
-    edgeBands: sumEdgeBands(parts),
+    edgeBands: sumEdgeBands(parts, bandAllowanceMm),
+    bandAllowanceMm,
     deductBands,
   };
 }

@@ -17,6 +17,7 @@ import {
   isCuttable,
   overridePart,
   resetPart,
+  describeMountingOffsets,
   sumEdgeBands,
 } from '.';
 import { ALL_EDGES, NO_EDGES } from '../construction';
@@ -63,7 +64,10 @@ describe('cut sizes', () => {
 
   test('equal the finished sizes when deductBands is false', () => {
     const design = generateDesign(createSampleProject([cabinet]));
-    const door = findPart(createCutList(design, { deductBands: false }), 'Door');
+    const door = findPart(
+      createCutList(design, { deductBands: false, measurementSystem: 'metric' }),
+      'Door',
+    );
     expect(formatCutSize(door, 'mm')).toBe('717 × 597');
   });
 
@@ -182,7 +186,10 @@ describe('totals', () => {
 
   test('each band is named, and its order length adds 40 an edge', () => {
     const cutList = getCutList(cabinet);
-    const totals = sumEdgeBands([findPart(cutList, 'Door'), findPart(cutList, 'Side')]);
+    const totals = sumEdgeBands(
+      [findPart(cutList, 'Door'), findPart(cutList, 'Side')],
+      cutList.bandAllowanceMm,
+    );
     expect(
       totals.map((total) => [
         describeEdgeBand(total.edgeBand, 'mm'),
@@ -268,5 +275,21 @@ describe('part overrides', () => {
     const sibling = { ...shelf, id: 'sibling' };
     const { parts } = createSampleCutList(project);
     expect(findLinkedParts([...parts, sibling], shelf)).toEqual([sibling]);
+  });
+});
+
+describe('describeMountingOffsets', () => {
+  test.each([
+    ['pantry', 'fixedShelf', "Underside at 711 mm above the sides' lower ends"],
+    ['four-door-wardrobe', 'divider', 'Left face at 991 mm from the outside of the left side'],
+    [
+      'base-drawers',
+      'drawerSide',
+      "Lower edge at 28, 208, 388, 568 mm above the sides' lower ends",
+    ],
+    ['base-cabinet', 'shelf', null],
+  ])('in %s, for the role %s', (templateId, role, expected) => {
+    const part = getCutList(createSampleItem(templateId)).parts.find((each) => each.role === role);
+    expect(describeMountingOffsets(part, 'mm')).toBe(expected);
   });
 });

@@ -13,7 +13,7 @@ import {
   type Unit,
 } from '../types';
 import { formatLength } from '../units';
-import { BAND_ALLOWANCE_MM, getBandedEdgeKeys, isLengthEdge } from './edgeBands';
+import { getBandedEdgeKeys, isLengthEdge } from './edgeBands';
 import { formatFinishedSize, ROUNDED_SIGN } from './formatSizes';
 import type { CutList, CutPart } from './types';
 
@@ -124,6 +124,6 @@ export function describeSizeConvention(cutList: CutList, display: LengthDisplay)
   return sentences.join(' ');
 }
 
-export function describeBandAllowance(unit: Unit): string {
-  return `The length to order adds ${formatLength(BAND_ALLOWANCE_MM, unit)} to each edge for trimming.`;
+export function describeBandAllowance({ bandAllowanceMm }: CutList, unit: Unit): string {
+  return `The length to order adds ${formatLength(bandAllowanceMm, unit)} to each edge for trimming.`;
 }

@@ -4,9 +4,6 @@ import type { CutPart, EdgeBandTotal } from './types';
 
 type CutSize = Pick<CutPart, 'cutLengthMm' | 'cutWidthMm'>;
 
-/** The overhang of one edge's band, which is trimmed off after banding. */
-export const BAND_ALLOWANCE_MM = 40;
-
 export function getBandedEdgeKeys(edges: BandedEdges): EdgeKey[] {
   return EDGE_KEYS.filter((edgeKey) => edges[edgeKey]);
 }
@@ -42,7 +39,7 @@ export function isCuttable({ cutLengthMm, cutWidthMm }: CutSize): boolean {
 }
 
 /** One total per finish and thickness, in order of first use. */
-export function sumEdgeBands(parts: readonly Part[]): EdgeBandTotal[] {
+export function sumEdgeBands(parts: readonly Part[], allowanceMm: number): EdgeBandTotal[] {
   const totals = new Map<string, EdgeBandTotal>();
   for (const part of parts) {
     const { edgeBand, edges, qty } = part;
@@ -53,7 +50,7 @@ export function sumEdgeBands(parts: readonly Part[]): EdgeBandTotal[] {
       const netLengthMm = normalizeMm(
         (total?.netLengthMm ?? 0) + qty * getEdgeLengthMm(part, edgeKey),
       );
-      const orderLengthMm = normalizeMm(netLengthMm + edgeCount * BAND_ALLOWANCE_MM);
+      const orderLengthMm = normalizeMm(netLengthMm + edgeCount * allowanceMm);
       totals.set(bandKey, { bandKey, edgeBand, edgeCount, netLengthMm, orderLengthMm });
     }
   }

@@ -11,6 +11,8 @@ export interface CutPart extends Part {
   cutLengthMm: number;
   /** 0 when the bands take up the whole finished width. */
   cutWidthMm: number;
+  /** Where fixed shelves, dividers and drawer sides are in the carcass. Empty for other parts. */
+  mountingOffsetsMm: number[];
 }
 
 interface PartGroup {
@@ -42,7 +44,7 @@ export interface EdgeBandTotal {
   edgeCount: number;
   /** The sum of the banded edges' finished lengths. */
   netLengthMm: number;
-  /** `netLengthMm` plus `BAND_ALLOWANCE_MM` for each edge. */
+  /** `netLengthMm` plus `CutList.bandAllowanceMm` for each edge. */
   orderLengthMm: number;
 }
 
@@ -54,5 +56,7 @@ export interface CutList extends PartGroup {
   items: ItemGroup[];
   hardware: HardwareTotal[];
   edgeBands: EdgeBandTotal[];
+  /** The overhang of one edge's band, which is trimmed off after banding. */
+  bandAllowanceMm: number;
   deductBands: boolean;
 }

@@ -4,9 +4,11 @@ type Attributes = Record<string, string | number>;
 
 /** Nothing is escaped: drawings hold numbers and theme colours, and never a user's text. */
 export function createElement(name: string, attributes: Attributes, content = ''): string {
-  const attributeText = Object.entries(attributes)
-    .map(([key, value]) => ` ${key}="${typeof value === 'number' ? roundNumber(value) : value}"`)
-    .join('');
+  let attributeText = '';
+  for (const key in attributes) {
+    const value = attributes[key];
+    attributeText += ` ${key}="${typeof value === 'number' ? roundNumber(value) : value}"`;
+  }
   return content ? `<${name}${attributeText}>${content}</${name}>` : `<${name}${attributeText}/>`;
 }
 

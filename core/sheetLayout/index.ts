@@ -1,6 +1,7 @@
 export * from './cutSteps';
 export * from './describeRun';
 export * from './describeRunProblem';
+export * from './drawing/callouts';
 export * from './drawing/drawSheet';
 export * from './drawing/sheetProjection';
 export { createLayoutInput } from './layoutInput';

@@ -1,20 +1,16 @@
-import * as z from 'zod';
-
 import { getBandedEdgeKeys } from '../cutList';
-import { EDGE_KEYS } from '../types';
+import type { EdgeKey } from '../types';
 import type { SheetPart } from './types';
 
-export const packedPartSchema = z.tuple([
-  z.string(),
-  z.string(),
-  z.number(),
-  z.number(),
-  z.number(),
-  z.boolean(),
-  z.array(z.enum(EDGE_KEYS)),
-]);
-
-type PackedPart = z.infer<typeof packedPartSchema>;
+export type PackedPart = [
+  id: string,
+  code: string,
+  cutLengthMm: number,
+  cutWidthMm: number,
+  qty: number,
+  grainLocked: boolean,
+  bandedEdgeKeys: EdgeKey[],
+];
 
 export function packPart(part: SheetPart): PackedPart {
   const { id, code, cutLengthMm, cutWidthMm, qty, grainLocked } = part;

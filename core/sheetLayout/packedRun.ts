@@ -5,7 +5,7 @@ import type { Cut, Placement, SheetRectangle } from '../optimizer';
 import { FINISH_IDS, MATERIALS } from '../types';
 import { normalizeMm } from '../units';
 import { createBoardLayout } from './layoutInput';
-import { packedPartSchema, packPart, unpackPart } from './packedPart';
+import { packPart, unpackPart, type PackedPart } from './packedPart';
 import { sumBoardLayouts } from './run';
 import { runSettingsSchema } from './settings';
 import type { BoardLayout, OptimizeRun, RunSettings, SheetPart } from './types';
@@ -13,42 +13,58 @@ import type { BoardLayout, OptimizeRun, RunSettings, SheetPart } from './types';
 // As objects, the cuts of 5,000 panels exceed the 2 MB that Android can read from one storage
 // entry. A packed run therefore holds each part, placement and cut as a tuple.
 
-const number = z.number();
-const rectangleSchema = z.tuple([number, number, number, number]);
-const placementSchema = z.tuple([number, number, number, number, z.boolean()]);
-const cutSchema = z.tuple([
-  z.enum(['trim', 'split', 'size']),
-  rectangleSchema,
-  z.enum(['x', 'y']),
-  number,
-  number,
-  z.array(number),
-]);
+type PackedRectangle = [x: number, y: number, sizeXMm: number, sizeYMm: number];
+type PackedPlacement = [
+  sheetIndex: number,
+  partIndex: number,
+  x: number,
+  y: number,
+  rotated: boolean,
+];
+type PackedCut = [
+  kind: Cut['kind'],
+  piece: PackedRectangle,
+  axis: 'x' | 'y',
+  fenceMm: number,
+  stage: number,
+  finishedPlacementIndexes: number[],
+];
+type PackedSheet = [stageCount: number, cuts: PackedCut[], offcuts: PackedRectangle[]];
+
+/** Increment it when a tuple changes. */
+const FORMAT_VERSION = 1;
+
+/**
+ * Only `packRun` writes the tuples, so `formatVersion` identifies their shape. Validating each
+ * one would take ten times as long as parsing the JSON.
+ */
+function createTupleListSchema<Tuple>() {
+  return z.custom<Tuple[]>(Array.isArray);
+}
+
 const boardSchema = z.object({
   board: z.object({
     material: z.enum(MATERIALS),
     finishId: z.enum(FINISH_IDS),
-    thicknessMm: number,
+    thicknessMm: z.number(),
   }),
-  lowerBound: number,
-  wastePct: number,
-  parts: z.array(packedPartSchema),
-  placements: z.array(placementSchema),
-  sheets: z.array(z.tuple([number, z.array(cutSchema), z.array(rectangleSchema)])),
+  lowerBound: z.number(),
+  wastePct: z.number(),
+  parts: createTupleListSchema<PackedPart>(),
+  placements: createTupleListSchema<PackedPlacement>(),
+  sheets: createTupleListSchema<PackedSheet>(),
 });
 
 export const packedRunSchema = z.object({
+  formatVersion: z.literal(FORMAT_VERSION),
   settings: runSettingsSchema,
-  edgeBandLengthMm: number,
+  edgeBandLengthMm: z.number(),
   boards: z.array(boardSchema),
 });
 
 /** An `OptimizeRun` in the form that is stored. */
 export type PackedRun = z.infer<typeof packedRunSchema>;
 type PackedBoard = z.infer<typeof boardSchema>;
-type PackedRectangle = z.infer<typeof rectangleSchema>;
-type PackedPlacement = z.infer<typeof placementSchema>;
-type PackedCut = z.infer<typeof cutSchema>;
 
 function packRectangle({ x, y, sizeXMm, sizeYMm }: SheetRectangle): PackedRectangle {
   return [x, y, sizeXMm, sizeYMm];
@@ -117,7 +133,12 @@ function unpackBoard(packedBoard: PackedBoard, settings: RunSettings): BoardLayo
 }
 
 export function packRun({ settings, edgeBandLengthMm, boards }: OptimizeRun): PackedRun {
-  return { settings, edgeBandLengthMm, boards: boards.map(packBoard) };
+  return {
+    formatVersion: FORMAT_VERSION,
+    settings,
+    edgeBandLengthMm,
+    boards: boards.map(packBoard),
+  };
 }
 
 export function unpackRun({ settings, edgeBandLengthMm, ...packedRun }: PackedRun): OptimizeRun {

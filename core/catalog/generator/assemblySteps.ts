@@ -4,7 +4,7 @@ export const ASSEMBLY_STEPS = [
     id: 'sides',
     title: 'Prepare the sides',
     instruction:
-      'First cut any grooves in all the parts, then band their edges. Lay the sides out as a left and a right, mark where each panel meets them, and drill them while they lie flat.',
+      'First cut any grooves in all the parts, then band their edges. Lay the sides out as a left and a right, mark where each panel meets them, and drill them while they lie flat. The cut list gives the positions.',
   },
   {
     id: 'bottom',

@@ -7,10 +7,20 @@ export interface Markup {
 
 type MarkupValue = string | number | Markup | readonly Markup[];
 
+export function roundCoordinate(value: number): number {
+  return Math.round(value * 100) / 100;
+}
+
+export function joinMarkup(content: Markup | readonly Markup[]): string {
+  return 'source' in content
+    ? content.source
+    : content.reduce((source, item) => source + item.source, '');
+}
+
 function serializeValue(value: MarkupValue): string {
   if (typeof value === 'string') return escapeText(value);
-  if (typeof value === 'number') return String(Math.round(value * 100) / 100);
-  return 'source' in value ? value.source : value.map((item) => item.source).join('');
+  if (typeof value === 'number') return String(roundCoordinate(value));
+  return joinMarkup(value);
 }
 
 /** A tagged template that escapes each interpolated string and rounds each number to 0.01. */

@@ -1,4 +1,6 @@
-import { markup, type Markup } from './markup';
+import escapeText from 'lodash/escape';
+
+import { joinMarkup, markup, roundCoordinate, trustSvg, type Markup } from './markup';
 import type { TextStyle } from './textStyles';
 import { colors } from '../../theme';
 
@@ -25,6 +27,13 @@ const HAIRLINE_PT = 0.5;
 /** From the middle of a line of text to its baseline, as a share of the font size. */
 const BASELINE_OFFSET_EM = 0.35;
 
+// A large report has tens of thousands of texts, rectangles and groups. They are not built with
+// `markup`, which would scan every colour and keyword for characters to escape.
+
+function formatPosition(x: number, y: number): string {
+  return `x="${roundCoordinate(x)}" y="${roundCoordinate(y)}"`;
+}
+
 /** One line of text. `y` is the top of its line box. */
 export function drawText(
   text: string,
@@ -33,8 +42,9 @@ export function drawText(
   anchor: TextAnchor = 'start',
 ): Markup {
   const baseline = y + lineHeightPt / 2 + sizePt * BASELINE_OFFSET_EM;
-  return markup`<text x="${x}" y="${baseline}" font-size="${sizePt}"
-font-weight="${isBold ? 700 : 400}" fill="${color}" text-anchor="${anchor}">${text}</text>`;
+  const font = `font-size="${sizePt}" font-weight="${isBold ? 700 : 400}" fill="${color}"`;
+  const attributes = `${formatPosition(x, baseline)} ${font} text-anchor="${anchor}"`;
+  return { source: `<text ${attributes}>${escapeText(text)}</text>` };
 }
 
 export function drawTextLines(
@@ -53,8 +63,9 @@ export function drawRect(
   { fill = 'none', stroke = 'none', strokeWidth = HAIRLINE_PT }: Paint,
   cornerRadius = 0,
 ): Markup {
-  return markup`<rect x="${x}" y="${y}" width="${width}" height="${height}" rx="${cornerRadius}"
-fill="${fill}" stroke="${stroke}" stroke-width="${strokeWidth}"/>`;
+  const size = `width="${roundCoordinate(width)}" height="${roundCoordinate(height)}"`;
+  const paint = `fill="${fill}" stroke="${stroke}" stroke-width="${strokeWidth}"`;
+  return trustSvg(`<rect ${formatPosition(x, y)} ${size} rx="${cornerRadius}" ${paint}/>`);
 }
 
 export function drawLine(
@@ -67,5 +78,6 @@ stroke-width="${strokeWidth}" stroke-linecap="square"/>`;
 }
 
 export function translateShapes(shapes: Markup | Markup[], { x, y }: Point, scale = 1): Markup {
-  return markup`<g transform="translate(${x} ${y}) scale(${scale})">${shapes}</g>`;
+  const transform = `translate(${roundCoordinate(x)} ${roundCoordinate(y)}) scale(${scale})`;
+  return { source: `<g transform="${transform}">${joinMarkup(shapes)}</g>` };
 }

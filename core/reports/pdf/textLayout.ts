@@ -19,25 +19,30 @@ const EMOJI_WIDTH_EM = 1.4;
 const BOLD_WIDTH_FACTOR = 1.06;
 const ELLIPSIS = '…';
 
-function measureCharacter(character: string, { sizePt, isBold }: TextStyle): number {
-  const fallbackEm = character.length > 1 ? EMOJI_WIDTH_EM : DEFAULT_WIDTH_EM;
-  const widthEm = CHARACTER_WIDTHS_EM.get(character) ?? fallbackEm;
-  return widthEm * sizePt * (isBold ? BOLD_WIDTH_FACTOR : 1);
+function getFallbackWidthEm(character: string): number {
+  return character.length > 1 ? EMOJI_WIDTH_EM : DEFAULT_WIDTH_EM;
 }
 
 /** An overestimate of the printed width, in points. */
-export function measureText(text: string, style: TextStyle): number {
-  let widthPt = 0;
-  for (const character of text) widthPt += measureCharacter(character, style);
-  return widthPt;
+export function measureText(text: string, { sizePt, isBold }: TextStyle): number {
+  let widthEm = 0;
+  for (const character of text) {
+    widthEm += CHARACTER_WIDTHS_EM.get(character) ?? getFallbackWidthEm(character);
+  }
+  return widthEm * sizePt * (isBold ? BOLD_WIDTH_FACTOR : 1);
 }
 
 /** The length of the longest prefix within `widthPt`, and at least that of the first character. */
 function findFittingLength(text: string, style: TextStyle, widthPt: number): number {
+  const maxCharacterWidthPt = DEFAULT_WIDTH_EM * BOLD_WIDTH_FACTOR * style.sizePt;
+  if (text.length * maxCharacterWidthPt <= widthPt || measureText(text, style) <= widthPt) {
+    return text.length;
+  }
+
   let length = 0;
   let usedWidthPt = 0;
   for (const character of text) {
-    usedWidthPt += measureCharacter(character, style);
+    usedWidthPt += measureText(character, style);
     if (usedWidthPt > widthPt && length > 0) break;
     length += character.length;
   }
@@ -57,6 +62,6 @@ export function wrapText(text: string, style: TextStyle, widthPt: number): strin
 /** One line, which ends with an ellipsis when `text` is wider than `widthPt`. */
 export function truncateText(text: string, style: TextStyle, widthPt: number): string {
   if (findFittingLength(text, style, widthPt) === text.length) return text;
-  const length = findFittingLength(text, style, widthPt - measureCharacter(ELLIPSIS, style));
+  const length = findFittingLength(text, style, widthPt - measureText(ELLIPSIS, style));
   return text.slice(0, length).trimEnd() + ELLIPSIS;
 }

@@ -1,7 +1,7 @@
+import { drawItemElevation } from './drawItemElevation';
 import type { ReportInput } from './reportInput';
 import { formatFinishedValues, type ItemGroup } from '../../cutList';
 import type { DesignItem } from '../../types';
-import { drawItemThumbnail } from '../designPictures';
 import { createTable, textStyles, type Block, type TableColumn } from '../pdf';
 
 /** Maps each code letter to its item, whose name the other tables may truncate. */
@@ -14,7 +14,7 @@ export function createCabinetTable(
   );
   const columns: TableColumn<ItemGroup & { item: DesignItem }>[] = [
     { title: 'Code', widthPt: 40, style: textStyles.strong, getText: (row) => row.itemCode },
-    { title: 'Cabinet', widthPt: 46, drawCell: ({ item }) => drawItemThumbnail(item) },
+    { title: 'Cabinet', widthPt: 46, drawCell: ({ item }) => drawItemElevation(item.model) },
     { title: '', getText: (row) => row.itemName },
     {
       title: 'Width × height × depth',

@@ -11,6 +11,7 @@ import {
   describeEdgeBand,
   describeEdges,
   describeGroove,
+  describeMountingOffsets,
   describeSizeConvention,
   formatFinishedSize,
   getDistinctItemName,
@@ -49,8 +50,13 @@ function createColumns({ cutList, display }: ReportInput): TableColumn<CutPart>[
 export function createCutListSection(input: ReportInput, widthPt: number): Block[] {
   const { cutList, display } = input;
   const columns = createColumns(input);
-  const getNote = ({ grooves }: CutPart) =>
-    grooves.map((groove) => `Groove ${describeGroove(groove, display.unit)}`).join(' · ');
+  const getNote = (part: CutPart) =>
+    [
+      ...part.grooves.map((groove) => `Groove ${describeGroove(groove, display.unit)}`),
+      describeMountingOffsets(part, display.unit),
+    ]
+      .filter(Boolean)
+      .join(' · ');
   const convention = describeSizeConvention(cutList, display);
   return [
     createTextBlock('Cut list', textStyles.heading, widthPt),

@@ -30,11 +30,13 @@ export interface SheetParts {
 
 export function listSheetParts({ run, cutList }: ReportInput): SheetParts[] {
   if (!isRunCurrent(run, cutList)) throw new Error('run is not a layout of cutList');
+  const entriesByCode = new Map(cutList.parts.map((part, index) => [part.code, { part, index }]));
   return listSheets(run).map((sheet) => {
     const qtyByCode = countBy(getSheetPanels(sheet), ({ part }) => part.code);
-    const parts = cutList.parts
-      .filter((part) => part.code in qtyByCode)
-      .map((part) => ({ ...part, qty: qtyByCode[part.code] ?? 0 }));
+    const parts = Object.keys(qtyByCode)
+      .flatMap((code) => entriesByCode.get(code) ?? [])
+      .sort((first, second) => first.index - second.index)
+      .map(({ part }) => ({ ...part, qty: qtyByCode[part.code] ?? 0 }));
     return { sheet, parts };
   });
 }

@@ -9,6 +9,7 @@ import {
 } from '../../cutList';
 import {
   describeSheetNumber,
+  drawCodeCallouts,
   drawSheet,
   fitSheet,
   formatSheetSize,
@@ -45,9 +46,11 @@ const CHECKBOX: Block = {
 function createDrawingBlock(sheet: RunSheet, unit: Unit, widthPt: number): Block {
   const bounds = { width: widthPt, height: MAX_DRAWING_HEIGHT_PT };
   const { width, height } = fitSheet(sheet.boardLayout, bounds);
-  const drawing = trustSvg(drawSheet(sheet, { width, unit, minFontSize: MIN_FONT_SIZE_PT }));
+  const options = { width, unit, minFontSize: MIN_FONT_SIZE_PT };
+  const callouts = drawCodeCallouts(sheet, options);
+  const drawing = trustSvg(drawSheet(sheet, options) + callouts.svg);
   const shapes = [translateShapes(drawing, { x: (widthPt - width) / 2, y: 0 })];
-  return { heightPt: height, shapes, gapPt: DRAWING_GAP_PT };
+  return { heightPt: height + callouts.height, shapes, gapPt: DRAWING_GAP_PT };
 }
 
 /** A long table keeps only its essential columns and is split, so that it stays on the page. */

@@ -2,7 +2,6 @@ import { createCabinetTable } from './cabinetTable';
 import { createDesignPictures } from '../designPictures';
 import type { ReportInput } from './reportInput';
 import {
-  BAND_ALLOWANCE_MM,
   describeBoard,
   describeEdgeBand,
   describeHardware,
@@ -72,7 +71,7 @@ function createBandTable({ cutList, display: { unit } }: ReportInput, widthPt: n
   const columns: TableColumn<EdgeBandTotal>[] = [
     { title: 'Band', getText: ({ edgeBand }) => describeEdgeBand(edgeBand, unit) },
     createFigureColumn('Net length', (total) => formatLength(total.netLengthMm, unit)),
-    createFigureColumn(`Plus ${formatLength(BAND_ALLOWANCE_MM, unit)} an edge`, (total) =>
+    createFigureColumn(`Plus ${formatLength(cutList.bandAllowanceMm, unit)} an edge`, (total) =>
       formatLength(total.orderLengthMm, unit),
     ),
     createFigureColumn(

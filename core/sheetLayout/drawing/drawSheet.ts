@@ -1,6 +1,6 @@
 import { floorToStep, getUnitSystem, SIZE_STEP_MM } from '../../construction';
 import { CUT_PRECISION, formatCutSize, getBandedEdgeKeys } from '../../cutList';
-import { createElement, formatLine } from '../../drawing/svgMarkup';
+import { createElement, formatLine, formatPoint } from '../../drawing/svgMarkup';
 import type { SheetRectangle } from '../../optimizer';
 import { colors } from '../../theme';
 import type { EdgeKey, Unit } from '../../types';
@@ -56,16 +56,17 @@ function formatHatching({ width, height }: DrawingBox): string[] {
   });
 }
 
-function formatGrain({ x, y, width, height }: DrawingBox, isVertical: boolean): string[] {
-  const breadth = isVertical ? width : height;
+/** Relative commands let one pair of lines repeat. Its opposite directions stagger the dashes. */
+function formatGrain({ x, y, width, height }: DrawingBox, isVertical: boolean): string {
+  const [length, breadth] = isVertical ? [height, width] : [width, height];
   const lineCount = Math.floor(breadth / GRAIN_SPACING);
-  return Array.from({ length: lineCount }, (_, index) => {
-    const offset = (breadth * (index + 1)) / (lineCount + 1);
-    const start = isVertical ? { x: x + offset, y } : { x, y: y + offset };
-    const end = isVertical ? { ...start, y: y + height } : { ...start, x: x + width };
-    // Alternate directions stagger the dashes.
-    return index % 2 === 0 ? formatLine(start, end) : formatLine(end, start);
-  });
+  const spacing = (breadth / (lineCount + 1)).toFixed(3);
+  const moveAndLine = isVertical ? `m${spacing} 0v` : `m0 ${spacing}h`;
+  const forward = moveAndLine + length.toFixed(1);
+  const backward = moveAndLine + (-length).toFixed(1);
+  const lines =
+    (forward + backward).repeat(Math.floor(lineCount / 2)) + forward.repeat(lineCount % 2);
+  return `M${formatPoint({ x, y })}${lines}`;
 }
 
 function getBandedSides({ part, quarterTurnCount }: DrawnPanel): BoxSide[] {
@@ -120,7 +121,7 @@ export function drawSheet(sheet: RunSheet, options: SheetDrawingOptions): string
   }));
   const grainLines = panels
     .filter(({ part }) => sheet.boardLayout.grain && part.grainLocked)
-    .flatMap(({ box }) => formatGrain(box, isUpright));
+    .map(({ box }) => formatGrain(box, isUpright));
   const panelOutlines = panels.map(({ box }) => formatBox(box));
 
   const layers = [

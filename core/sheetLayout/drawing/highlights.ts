@@ -4,7 +4,7 @@ import type { Cut } from '../../optimizer';
 import { colors } from '../../theme';
 
 const HIGHLIGHT_WIDTH = 4;
-const VEIL_OPACITY = 0.75;
+const OVERLAY_OPACITY = 0.75;
 
 export function drawPanelHighlight(box: DrawingBox): string {
   return drawPath([formatBox(box)], {
@@ -30,7 +30,7 @@ export function drawCutHighlight(cut: Cut, projection: SheetProjection): string 
   return [
     drawPath([formatBox({ x: 0, y: 0, width, height }), pieceOutline], {
       fill: colors.card,
-      'fill-opacity': VEIL_OPACITY,
+      'fill-opacity': OVERLAY_OPACITY,
       'fill-rule': 'evenodd',
     }),
     drawPath([pieceOutline], { stroke: colors.text, 'stroke-width': 1 }),

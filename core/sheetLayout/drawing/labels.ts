@@ -34,12 +34,14 @@ export interface PanelTexts {
 
 function getCharacterWidthEm(character: string): number {
   if (' ./ft'.includes(character)) return 0.36;
-  if ('MW'.includes(character)) return 0.96;
-  return /[A-Z]/.test(character) ? 0.74 : 0.6;
+  if (character < 'A' || character > 'Z') return 0.6;
+  return 'MW'.includes(character) ? 0.96 : 0.74;
 }
 
-function measureWidth({ text, fontSize }: TextLine): number {
-  return [...text].reduce((sum, character) => sum + getCharacterWidthEm(character), 0) * fontSize;
+export function measureWidth({ text, fontSize }: TextLine): number {
+  let widthEm = 0;
+  for (const character of text) widthEm += getCharacterWidthEm(character);
+  return widthEm * fontSize;
 }
 
 function measureHeight({ fontSize }: TextLine): number {
@@ -86,7 +88,7 @@ function placeOnEdges(
   ];
 }
 
-function drawLabel(label: Label): string {
+export function drawLabel(label: Label): string {
   const { x, y, isVertical } = label;
   // The baseline is placed by hand: print engines and react-native-svg differ on dominant-baseline.
   const attributes = {
@@ -101,19 +103,28 @@ function drawLabel(label: Label): string {
   return createElement('text', attributes, label.text);
 }
 
-function drawFirstFit(arrangements: readonly (Label[] | null)[]): string {
-  return (arrangements.find((labels) => labels !== null) ?? []).map(drawLabel).join('');
+/** Draws the first of `arrangements` that fits, and computes none after it. */
+function drawFirstFit(arrangements: readonly (() => Label[] | null)[]): string {
+  for (const arrangeLabels of arrangements) {
+    const labels = arrangeLabels();
+    if (labels) return labels.map(drawLabel).join('');
+  }
+  return '';
+}
+
+export function createCodeLine(code: string, fontSize: number): TextLine {
+  return { text: code, fontSize, color: colors.text, isBold: true };
+}
+
+/** Whether `drawPanelLabels` has room for `code` in `box`. */
+export function fitsCode(code: string, box: DrawingBox, minFontSize: number): boolean {
+  return stackLines([createCodeLine(code, minFontSize)], box) !== null;
 }
 
 /** As much of `texts` as fits the panel at `minFontSize` or more. The code is the last to go. */
 export function drawPanelLabels(texts: PanelTexts, box: DrawingBox, minFontSize: number): string {
   const innerBox = insetBox(box, PANEL_PADDING);
-  const createCode = (scale: number): TextLine => ({
-    text: texts.code,
-    fontSize: scale * minFontSize,
-    color: colors.text,
-    isBold: true,
-  });
+  const createCode = (scale: number) => createCodeLine(texts.code, scale * minFontSize);
   const createSize = (text: string, scale = 1): TextLine => ({
     text,
     fontSize: scale * minFontSize,
@@ -123,20 +134,21 @@ export function drawPanelLabels(texts: PanelTexts, box: DrawingBox, minFontSize:
   const singleLine = { ...createSize(`${texts.code} · ${texts.cutSize}`), color: colors.text };
 
   return drawFirstFit([
-    ...FONT_SCALES.map((scale) =>
-      placeOnEdges(
-        {
-          code: createCode(scale * CODE_SCALE),
-          top: createSize(texts.horizontalSize, scale),
-          left: createSize(texts.verticalSize, scale),
-        },
-        innerBox,
-      ),
+    ...FONT_SCALES.map(
+      (scale) => () =>
+        placeOnEdges(
+          {
+            code: createCode(scale * CODE_SCALE),
+            top: createSize(texts.horizontalSize, scale),
+            left: createSize(texts.verticalSize, scale),
+          },
+          innerBox,
+        ),
     ),
-    stackLines([createCode(CODE_SCALE), createSize(texts.cutSize)], innerBox),
-    stackLines([singleLine], insetBox(box, PANEL_PADDING / 4)),
-    stackLines([createCode(CODE_SCALE)], innerBox),
-    stackLines([createCode(1)], box),
+    () => stackLines([createCode(CODE_SCALE), createSize(texts.cutSize)], innerBox),
+    () => stackLines([singleLine], insetBox(box, PANEL_PADDING / 4)),
+    () => stackLines([createCode(CODE_SCALE)], innerBox),
+    () => stackLines([createCode(1)], box),
   ]);
 }
 
@@ -145,7 +157,7 @@ export function drawOffcutLabel(size: string, box: DrawingBox, minFontSize: numb
   const wordings = [[`Offcut ${size}`], ['Offcut', size], [size]];
   return drawFirstFit(
     wordings.flatMap((texts) =>
-      FONT_SCALES.map((scale) => {
+      FONT_SCALES.map((scale) => () => {
         const style = { fontSize: scale * minFontSize, color: colors.success, isBold: false };
         return stackLines(
           texts.map((text) => ({ text, ...style })),

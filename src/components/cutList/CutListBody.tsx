@@ -44,7 +44,7 @@ export function CutListBody({ project, tab, onOpenPart }: CutListBodyProps) {
         />
       )}
       {tab === 'hardware' && <HardwareList hardware={cutList.hardware} unit={unit} />}
-      {tab === 'edgeBand' && <EdgeBandList edgeBands={cutList.edgeBands} unit={unit} />}
+      {tab === 'edgeBand' && <EdgeBandList cutList={cutList} unit={unit} />}
     </ScrollContent>
   );
 }

@@ -6,7 +6,7 @@ import {
   describeEdgeBand,
   formatCount,
   formatOrderLength,
-  type EdgeBandTotal,
+  type CutList,
 } from '@core/cutList';
 import { colors, finishes, radii, sizes, spacing } from '@core/theme';
 import type { FinishId, Unit } from '@core/types';
@@ -22,7 +22,8 @@ export function BandRoll({ finishId }: { finishId: FinishId }) {
   );
 }
 
-export function EdgeBandList({ edgeBands, unit }: { edgeBands: EdgeBandTotal[]; unit: Unit }) {
+export function EdgeBandList({ cutList, unit }: { cutList: CutList; unit: Unit }) {
+  const { edgeBands } = cutList;
   if (edgeBands.length === 0) {
     return (
       <EmptyState
@@ -57,7 +58,7 @@ export function EdgeBandList({ edgeBands, unit }: { edgeBands: EdgeBandTotal[]; 
         </ListGroup>
       ))}
       <Text variant="caption" color="textMuted" style={styles.footnote}>
-        {describeBandAllowance(unit)}
+        {describeBandAllowance(cutList, unit)}
       </Text>
     </>
   );

@@ -4,6 +4,7 @@ import {
   describeBoard,
   describeGroove,
   describeItem,
+  describeMountingOffsets,
   type CutPart,
 } from '@core/cutList';
 import type { Unit } from '@core/types';
@@ -13,6 +14,7 @@ import { FactRow } from './FactRow';
 
 export function PartFacts({ part, unit }: { part: CutPart; unit: Unit }) {
   const grooveTexts = part.grooves.map((groove) => describeGroove(groove, unit));
+  const positionText = describeMountingOffsets(part, unit);
   return (
     <ListGroup padded>
       <FactRow
@@ -23,6 +25,7 @@ export function PartFacts({ part, unit }: { part: CutPart; unit: Unit }) {
       {grooveTexts.map((text) => (
         <FactRow key={text} label="Groove" value={text} />
       ))}
+      {positionText && <FactRow label="Position" value={positionText} />}
       <FactRow label="Cabinet" value={describeItem(part)} />
     </ListGroup>
   );

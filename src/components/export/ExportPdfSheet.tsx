@@ -7,6 +7,7 @@ import { getProjectCutList } from '@/hooks/useCutList';
 import { useExport } from '@/hooks/useExport';
 import { useLengthDisplay } from '@/hooks/useLengthDisplay';
 import { useServices } from '@/stores/StoresProvider';
+import { getUnitSystem, type MeasurementSystem } from '@core/construction';
 import { formatCount } from '@core/cutList';
 import {
   createPartLabels,
@@ -21,9 +22,11 @@ import type { ProjectContent } from '@core/types';
 import { ExportFooter } from './ExportFooter';
 import { PaperSizeControl, usePaperSize } from './PaperSizeControl';
 
-/** Keyed by the title in the file name. */
-const DOCUMENT_FACTORIES = { report: createWorkshopReport, labels: createPartLabels };
-const LABEL_SIZES: Record<PaperSize, string> = { a4: '99.1 × 38.1 mm', letter: '4 × 1 1/3 in' };
+/** Letter labels are sold by their inch size in every region. */
+const LABEL_SIZES: Record<PaperSize, Record<MeasurementSystem, string>> = {
+  a4: { metric: '99.1 × 38.1 mm', inch: '3.9 × 1.5 in' },
+  letter: { metric: '4 × 1 1/3 in', inch: '4 × 1 1/3 in' },
+};
 
 interface ExportPdfSheetProps {
   content: ProjectContent;
@@ -38,7 +41,7 @@ export function ExportPdfSheet({ content, run, onClose }: ExportPdfSheetProps) {
   const paperSize = usePaperSize();
   const exportFile = useExport();
   const anchorRef = useRef<View>(null);
-  const [title, setTitle] = useState<keyof typeof DOCUMENT_FACTORIES>('report');
+  const [title, setTitle] = useState<'report' | 'labels'>('report');
   const { design, cutList } = getProjectCutList(content);
 
   const pdfExport = useAsyncAction(async () => {
@@ -46,7 +49,10 @@ export function ExportPdfSheet({ content, run, onClose }: ExportPdfSheetProps) {
     await scheduler.yieldToEventLoop();
     const projectName = content.name;
     const input = { projectName, design, cutList, run, display, paperSize, date: clock.now() };
-    const pdf = DOCUMENT_FACTORIES[title](input);
+    const pdf =
+      title === 'report'
+        ? await createWorkshopReport(input, scheduler.yieldToEventLoop)
+        : createPartLabels(input);
     await exportFile({ projectName, title, content: { format: 'pdf', ...pdf }, anchorRef });
     onClose();
   });
@@ -68,7 +74,7 @@ export function ExportPdfSheet({ content, run, onClose }: ExportPdfSheetProps) {
         />
         <OptionCard
           title="Part labels"
-          subtitle={`${formatCount(cutList.panelCount, 'label')} of ${LABEL_SIZES[paperSize]}, ${LABELS_PER_PAGE} a page`}
+          subtitle={`${formatCount(cutList.panelCount, 'label')} of ${LABEL_SIZES[paperSize][getUnitSystem(display.unit)]}, ${LABELS_PER_PAGE} a page`}
           leading={<IconTile icon="pricetags-outline" tone="violet" />}
           checked={title === 'labels'}
           onPress={() => setTitle('labels')}
