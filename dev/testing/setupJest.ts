@@ -25,6 +25,9 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureItemLayout: () => ({ x: 0, y: 0, width: 195, height: 50 }),
 }));
 
+// React's development build captures a stack trace per element, and Jest raises the depth to 100.
+Error.stackTraceLimit = 10;
+
 setUpTests();
 configure({ asyncUtilTimeout: 15_000 });
 
