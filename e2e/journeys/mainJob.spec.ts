@@ -1,31 +1,17 @@
-import { readFile } from 'node:fs/promises';
-
-import { createCredentials } from '../support/accounts';
 import { enterValue, tapButton } from '../support/controls';
 import { openPlan } from '../support/editor';
+import { downloadText } from '../support/files';
 import { expect, test } from '../support/fixtures';
 import { printDocument } from '../support/printedPages';
-
-async function downloadText(page, buttonName) {
-  const [download] = await Promise.all([
-    page.waitForEvent('download'),
-    tapButton(page, buttonName),
-  ]);
-  return readFile(await download.path(), 'utf8');
-}
+import { submitSignUp } from '../support/signUp';
 
 test('a new maker takes a cabinet from the catalog to a CSV and a PDF', async ({
   page,
   openApp,
 }) => {
   await test.step('sign up', async () => {
-    const { email, password } = createCredentials();
     await openApp();
-    await tapButton(page, 'Sign up');
-    await expect(page.getByRole('button', { name: 'Create account' })).toBeVisible();
-    await page.getByRole('textbox', { name: 'E-mail', exact: true }).fill(email);
-    await page.getByRole('textbox', { name: 'Password', exact: true }).fill(password);
-    await tapButton(page, 'Create account');
+    await submitSignUp(page);
     await expect(page.getByText('No projects yet')).toBeVisible();
   });
 

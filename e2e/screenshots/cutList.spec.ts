@@ -1,9 +1,14 @@
 import { getPlanTemplate } from '../../core/catalog';
 import { ALL_EDGES } from '../../core/construction';
-import { createKitchenProject, LONG_NAME } from '../../core/cutList/testing/sampleProjects';
+import {
+  createKitchenProject,
+  createSampleProject,
+  LONG_NAME,
+} from '../../core/cutList/testing/sampleProjects';
 import { createSampleBox } from '../../core/drawing/testing/sampleDesigns';
 import { createPlanProject } from '../../core/project';
 import { openCard, openTab, tapButton } from '../support/controls';
+import { downloadText } from '../support/files';
 import { expect, test } from '../support/fixtures';
 
 async function openCutList(page, projectName) {
@@ -51,6 +56,15 @@ test('one cabinet', async ({ page, signIn, saveScreenshot }) => {
   await tapButton(page, 'Export PDF');
   await expect(page.getByRole('radio', { name: /Workshop report/ })).toBeChecked();
   await saveScreenshot('cutList-export-pdf');
+
+  const html = await downloadText(page, 'Save and share');
+  await page.goto('about:blank');
+  await page.setContent(html);
+  await page
+    .locator('section')
+    .nth(2)
+    .evaluate((section) => section.scrollIntoView());
+  await saveScreenshot('cutList-pdf-sheet');
 });
 
 test('a room in inches', async ({ page, signIn, saveScreenshot }) => {
@@ -79,4 +93,29 @@ test('a part that cannot be cut', async ({ page, signIn, saveScreenshot }) => {
   await openCutList(page, project.name);
   await expect(page.getByText('Not every part can be cut')).toBeVisible();
   await saveScreenshot('cutList-error');
+});
+
+test('no parts', async ({ page, signIn, saveScreenshot }) => {
+  const project = createSampleProject([createSampleBox('Fridge', { w: 600, h: 1800, d: 600 })]);
+  await signIn({ projects: [project] });
+  await openCutList(page, project.name);
+  await expect(page.getByText('No parts to cut')).toBeVisible();
+  await saveScreenshot('cutList-empty');
+});
+
+test('an item that cannot be built', async ({ page, signIn, saveScreenshot }) => {
+  const project = createKitchenProject(2);
+  Object.assign(project.items[1].params, { heightMm: 550, drawerCount: 5 });
+  await signIn({ projects: [project] });
+  await openCutList(page, project.name);
+  await expect(page.getByText('Parts are missing from this list')).toBeVisible();
+  await saveScreenshot('cutList-content-error');
+});
+
+test('a room without Pro', async ({ page, signIn, saveScreenshot }) => {
+  const project = createKitchenProject(2);
+  await signIn({ isPro: false, projects: [project] });
+  await openCutList(page, project.name);
+  await expect(page.getByText('Read-only', { exact: true }).last()).toBeVisible();
+  await saveScreenshot('cutList-read-only');
 });

@@ -1,9 +1,12 @@
+import { randomUUID } from 'node:crypto';
+
 import { createKitchenProject } from '../../core/cutList/testing/sampleProjects';
 import { MAX_NAME_LENGTH } from '../../core/project';
 import {
   createPanelProject,
   createSizedPlanProject,
 } from '../../core/sheetLayout/testing/sampleRuns';
+import { callApi } from '../support/accounts';
 import { enterValue, openCard, openTab, tapButton } from '../support/controls';
 import { expect, test } from '../support/fixtures';
 import { getCenter, pinchTouch } from '../support/touch';
@@ -136,4 +139,39 @@ test('no projects', async ({ page, signIn, saveScreenshot }) => {
   await openTab(page, 'Optimize');
   await expect(page.getByRole('heading', { name: 'Nothing to optimize yet' })).toBeVisible();
   await saveScreenshot('optimize-empty');
+});
+
+test('parts that change on another device', async ({ page, signIn, saveScreenshot }) => {
+  const { token, projectRows } = await signIn({
+    projects: [createSizedPlanProject('base-cabinet')],
+  });
+  await openTab(page, 'Optimize');
+  await runOptimizer(page);
+  await tapButton(page, 'Cut steps');
+
+  const [{ id, createdAt, version, revisionId }] = projectRows;
+  const body = {
+    ...createSizedPlanProject('base-cabinet', { widthMm: 800 }),
+    createdAt,
+    updatedAt: new Date(),
+    version: version + 1,
+    revisionId: randomUUID(),
+    ancestorIds: [revisionId],
+  };
+  await page.context().setOffline(true);
+  await callApi('PUT', `/projects/${id}`, { token, body });
+  // Reconnecting starts a sync.
+  await page.context().setOffline(false);
+  await expect(page.getByRole('heading', { name: 'This layout is out of date' })).toBeVisible();
+  await saveScreenshot('optimize-step-out-of-date');
+});
+
+test('a first run that fails', async ({ page, signIn, saveScreenshot }) => {
+  await signIn({ projects: [createSizedPlanProject('base-cabinet')] });
+  await openTab(page, 'Optimize');
+  // The finished run then gets no id and cannot be stored.
+  await page.evaluate(() => Object.assign(crypto, { getRandomValues: null, randomUUID: null }));
+  await tapButton(page, 'Run');
+  await expect(page.getByRole('heading', { name: 'No layout yet' })).toBeVisible();
+  await saveScreenshot('optimize-no-layout');
 });

@@ -14,7 +14,7 @@ import {
   formatSide,
   insetBox,
   insetSides,
-  turnSide,
+  rotateSide,
   type BoxSide,
 } from './shapes';
 import { createSheetProjection, type DrawingBox, type SheetView } from './sheetProjection';
@@ -70,7 +70,7 @@ function formatGrain({ x, y, width, height }: DrawingBox, isVertical: boolean): 
 }
 
 function getBandedSides({ part, quarterTurnCount }: DrawnPanel): BoxSide[] {
-  return getBandedEdgeKeys(part.edges).map((key) => turnSide(EDGE_SIDES[key], quarterTurnCount));
+  return getBandedEdgeKeys(part.edges).map((key) => rotateSide(EDGE_SIDES[key], quarterTurnCount));
 }
 
 function formatBands(panel: DrawnPanel): string[] {

@@ -1,9 +1,9 @@
-import { drawPath, formatBox, formatSide, insetBox, turnSide } from './shapes';
+import { drawPath, formatBox, formatSide, insetBox, rotateSide } from './shapes';
 import type { DrawingBox, SheetProjection } from './sheetProjection';
 import type { Cut } from '../../optimizer';
 import { colors } from '../../theme';
 
-const HIGHLIGHT_WIDTH = 4;
+const HIGHLIGHT_WIDTH = 3;
 const OVERLAY_OPACITY = 0.75;
 
 export function drawPanelHighlight(box: DrawingBox): string {
@@ -23,7 +23,7 @@ export function drawCutHighlight(cut: Cut, projection: SheetProjection): string 
     ...cut.piece,
     [isRip ? 'sizeYMm' : 'sizeXMm']: cut.fenceMm,
   });
-  const fenceSide = turnSide(isRip ? 'top' : 'left', Number(isUpright));
+  const fenceSide = rotateSide(isRip ? 'top' : 'left', Number(isUpright));
   const fenceLine = formatSide(insetBox(fenceToBlade, HIGHLIGHT_WIDTH / 2), fenceSide);
   const lineStyle = { 'stroke-width': HIGHLIGHT_WIDTH, 'stroke-linecap': 'square' };
 
@@ -35,7 +35,7 @@ export function drawCutHighlight(cut: Cut, projection: SheetProjection): string 
     }),
     drawPath([pieceOutline], { stroke: colors.text, 'stroke-width': 1 }),
     drawPath(cut.kind === 'trim' ? [] : [fenceLine], { ...lineStyle, stroke: colors.text }),
-    drawPath([formatSide(fenceToBlade, turnSide(fenceSide, 2))], {
+    drawPath([formatSide(fenceToBlade, rotateSide(fenceSide, 2))], {
       ...lineStyle,
       stroke: colors.danger,
     }),

@@ -6,7 +6,7 @@ import { createElement, formatLine, formatPolygon } from '../../drawing/svgMarku
 export const BOX_SIDES = ['top', 'right', 'bottom', 'left'] as const;
 export type BoxSide = (typeof BOX_SIDES)[number];
 
-export function turnSide(side: BoxSide, quarterTurnCount: number): BoxSide {
+export function rotateSide(side: BoxSide, quarterTurnCount: number): BoxSide {
   return BOX_SIDES[(BOX_SIDES.indexOf(side) + quarterTurnCount) % BOX_SIDES.length] ?? side;
 }
 
@@ -38,7 +38,7 @@ function getSideStart({ x, y, width, height }: DrawingBox, side: BoxSide): Scree
 }
 
 export function formatSide(box: DrawingBox, side: BoxSide): string {
-  return formatLine(getSideStart(box, side), getSideStart(box, turnSide(side, 1)));
+  return formatLine(getSideStart(box, side), getSideStart(box, rotateSide(side, 1)));
 }
 
 export function formatBox(box: DrawingBox): string {

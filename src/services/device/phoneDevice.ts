@@ -35,11 +35,12 @@ export const phoneAppLifecycle: AppLifecycle = {
 export function getPhoneLocale(): DeviceLocale {
   const [{ languageTag, regionCode, currencyCode, decimalSeparator, measurementSystem }] =
     getLocales();
+  const usesInches = measurementSystem ? measurementSystem === 'us' : regionCode === 'US';
   return {
     languageTag,
     regionCode,
     currencyCode,
     decimalSeparator: decimalSeparator ?? '.',
-    defaultUnit: measurementSystem === 'us' ? 'in' : 'mm',
+    defaultUnit: usesInches ? 'in' : 'mm',
   };
 }

@@ -4,7 +4,7 @@ import type { Appearance } from '@core/catalog';
 import { generateItemModel } from '@core/project';
 import { updateItem } from '@core/sceneEditor';
 import { finishes, materialNames } from '@core/theme';
-import { MATERIALS, type PartRole } from '@core/types';
+import { MATERIALS, type PartRole, type SceneItem } from '@core/types';
 
 import { useEditedItem, type ItemIds } from './editedItem';
 import { FinishPicker } from './FinishPicker';
@@ -20,6 +20,13 @@ const FRONTS = {
   finishKey: 'frontFinishId',
 } as const;
 
+/** Fronts that are cut from the carcass's board follow a change of its material. */
+function applyAppearance(item: SceneItem, changes: Partial<Appearance>): SceneItem {
+  const sharesBoard = item.frontMaterial === item.material && item.frontFinishId === item.finishId;
+  const frontMaterial = sharesBoard && changes.material ? changes.material : item.frontMaterial;
+  return { ...item, frontMaterial, ...changes };
+}
+
 /** The material and finish of the item's carcass and, if it has any, of its fronts. */
 export function FinishControls({ projectId, itemId }: ItemIds) {
   const edited = useEditedItem({ projectId, itemId });
@@ -30,7 +37,7 @@ export function FinishControls({ projectId, itemId }: ItemIds) {
   const { parts } = generateItemModel(item, settings.construction);
   const hasFronts = parts.some(({ role }) => FRONT_ROLES.includes(role));
   const changeAppearance = (changes: Partial<Appearance>) =>
-    edit((content) => updateItem(content, itemId, (current) => ({ ...current, ...changes })));
+    edit((content) => updateItem(content, itemId, (current) => applyAppearance(current, changes)));
 
   return (hasFronts ? [CARCASS, FRONTS] : [CARCASS]).map(({ title, materialKey, finishKey }) => (
     <PaneSection
