@@ -11,7 +11,7 @@ import { HeroBackdrop } from './HeroBackdrop';
 
 /** Below this window height, the logo and the name share one row. */
 const TALL_WINDOW_HEIGHT = 700;
-const PICTURE_HEIGHT_FRACTIONS = { phone: 0.155, tablet: 0.2 };
+const PICTURE_HEIGHT_FRACTIONS = { phone: 0.18, tablet: 0.2 };
 const CARD_WIDTH = sizes.dialogWidth + 2 * spacing.xxxl;
 
 interface HeroLayoutProps {

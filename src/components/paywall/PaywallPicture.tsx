@@ -4,6 +4,7 @@ import { PlanPicture } from '@/components/catalog/PlanPicture';
 import { ProjectPicture } from '@/components/project';
 import type { AccessRequest } from '@core/access';
 import { planTemplates } from '@core/catalog';
+import { spacing } from '@core/theme';
 import type { PlanCategory } from '@core/types';
 
 const SHOWN_CATEGORIES: PlanCategory[] = ['drawerUnit', 'wardrobe', 'cabinet'];
@@ -30,7 +31,7 @@ export function PaywallPicture({ request }: { request: AccessRequest }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flex: 1, flexDirection: 'row', alignItems: 'flex-end' },
-  centre: { flex: 3, height: '100%' },
-  side: { flex: 2, height: '75%' },
+  row: { flex: 1, flexDirection: 'row', alignItems: 'flex-end', paddingHorizontal: spacing.md },
+  centre: { flex: 4, height: '100%' },
+  side: { flex: 3, height: '65%' },
 });

@@ -15,7 +15,7 @@ export function describeOffer(offer: Offer, languageTag: string) {
     name: PERIOD_NAMES[period],
     summary,
     purchaseLabel: hasTrial ? `Start ${trialDayCount}-day free trial` : 'Purchase Pro',
-    terms: `${hasTrial ? 'Nothing to pay today. Then' : 'Renews at'} ${price} until you cancel.`,
+    terms: `${hasTrial ? 'Then' : 'Renews at'} ${price} until you cancel.`,
   };
 }
 
