@@ -8,6 +8,7 @@ import {
 import { createSampleBox } from '../../core/drawing/testing/sampleDesigns';
 import { createPlanProject } from '../../core/project';
 import { openCard, openTab, tapButton } from '../support/controls';
+import { chooseOption, openPlan } from '../support/editor';
 import { downloadText } from '../support/files';
 import { expect, test } from '../support/fixtures';
 
@@ -118,4 +119,18 @@ test('a room without Pro', async ({ page, signIn, saveScreenshot }) => {
   await openCutList(page, project.name);
   await expect(page.getByText('Read-only', { exact: true }).last()).toBeVisible();
   await saveScreenshot('cutList-read-only');
+});
+
+test('a metric plan converted to inch stock', async ({ page, signIn, saveScreenshot }) => {
+  await signIn();
+  await openPlan(page, 'Chest of drawers');
+  await chooseOption(page, 'Unit', 'in');
+  await page.getByRole('button', { name: 'Use inch stock' }).scrollIntoViewIfNeeded();
+  await saveScreenshot('cutList-stock-notice');
+
+  await tapButton(page, 'Use inch stock');
+  await tapButton(page, 'Cut list');
+  await getPartRow(page, 'A6').click();
+  await page.getByRole('group', { name: /^Position:/ }).scrollIntoViewIfNeeded();
+  await saveScreenshot('cutList-part-position');
 });

@@ -146,6 +146,16 @@ describe('steppers', () => {
 });
 
 describe('construction settings', () => {
+  it('offers inch stock when a metric project is shown in inches', async () => {
+    const editor = await openEditor('base-cabinet');
+    await chooseOption('Unit', 'in');
+    await pressControl('Use inch stock');
+    expect(editor.getContent().settings.construction).toMatchObject({
+      measurementSystem: 'inch',
+      backThicknessMm: 6.35,
+    });
+  });
+
   it('stores a valid length', async () => {
     const editor = await openEditor('base-cabinet');
     await pressControl('Interior');
@@ -170,6 +180,16 @@ describe('construction settings', () => {
 });
 
 describe('finishes', () => {
+  it.each([
+    ['share', 'chest-of-drawers', 'plywood'],
+    ['do not share', 'base-cabinet', 'melamine'],
+  ])('with a plywood carcass, fronts that %s its board in %s are %s', async (_, id, expected) => {
+    const editor = await openEditor(id);
+    await pressControl('Finish');
+    await chooseOption('Carcass material', 'Plywood');
+    expect(editor.getContent().items[0].frontMaterial).toBe(expected);
+  });
+
   it('changes the fronts without changing the carcass', async () => {
     const editor = await openEditor('base-cabinet');
     await pressControl('Finish');

@@ -9,6 +9,7 @@ import type { Unit } from '@core/types';
 import { formatSize } from '@core/units';
 
 import { useEditedItem, type ItemIds } from './editedItem';
+import { MeasurementSystemNotice } from './MeasurementSystemNotice';
 import { InvalidParamsNotice, ParamFields } from './ParamFields';
 
 /** The item's lengths, the unit picker and the overall size. */
@@ -39,6 +40,12 @@ export function SizeControls(itemIds: ItemIds) {
           style={styles.unitPicker}
         />
       </FieldRow>
+      {!edited.isReadOnly && (
+        <MeasurementSystemNotice
+          projectId={itemIds.projectId}
+          settings={edited.settings.construction}
+        />
+      )}
       <FieldRow label="Overall" hint="With any fronts and legs">
         <Text variant="label" color="textSecondary" numeric>
           {formatSize([size.x, size.y, size.z], unit)}
