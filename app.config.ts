@@ -53,6 +53,13 @@ const config: ExpoConfig = {
   android: {
     package: APPLICATION_ID,
     googleServicesFile: firebaseFiles.android,
+    // Libraries and Expo's template add these. WRITE_EXTERNAL_STORAGE stays, because the image
+    // picker refuses to open the camera without it on Android 9 and older.
+    blockedPermissions: [
+      'android.permission.ACCESS_WIFI_STATE',
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+    ],
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       monochromeImage: './assets/adaptive-icon.png',
@@ -74,7 +81,10 @@ const config: ExpoConfig = {
         microphonePermission: false,
       },
     ],
+    // The app is in English. Android would mirror it on a phone set to a right-to-left language.
+    ['expo-localization', { supportsRTL: false }],
     './plugins/withAsyncStorageSize',
+    ...(usesAppleSignIn ? [] : ['./plugins/withoutAppleSignIn']),
     ...getGoogleSignInPlugins(),
     ...getFirebasePlugins(),
   ],

@@ -4,6 +4,8 @@ import * as SecureStore from 'expo-secure-store';
 import type { KeyValueStorage, StorageEntry, TokenStorage } from './storage';
 
 const SESSION_KEY = 'session';
+/** iOS's default refuses access while the phone is locked, and restores the token to other devices. */
+const SESSION_OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 
 // AsyncStorage throws when a batch write is empty.
 export const phoneStorage: KeyValueStorage = {
@@ -22,6 +24,6 @@ export const phoneStorage: KeyValueStorage = {
 
 export const phoneTokenStorage: TokenStorage = {
   readSession: () => SecureStore.getItemAsync(SESSION_KEY),
-  writeSession: (text) => SecureStore.setItemAsync(SESSION_KEY, text),
+  writeSession: (text) => SecureStore.setItemAsync(SESSION_KEY, text, SESSION_OPTIONS),
   clearSession: () => SecureStore.deleteItemAsync(SESSION_KEY),
 };
