@@ -1,4 +1,5 @@
 import { Text } from './Text';
+import { useErrorAnnouncement } from './useErrorAnnouncement';
 
 interface FieldMessageProps {
   error?: string | null;
@@ -7,6 +8,7 @@ interface FieldMessageProps {
 
 /** The line under a field: its error if it has one, otherwise its hint. */
 export function FieldMessage({ error, hint }: FieldMessageProps) {
+  useErrorAnnouncement(error);
   if (error) {
     return (
       <Text role="alert" aria-live="polite" variant="caption" color="danger">

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 
 import { useWindowLayout } from '@/hooks/useWindowLayout';
 import { colors, radii, sizes, spacing } from '@core/theme';
@@ -8,8 +7,9 @@ import { colors, radii, sizes, spacing } from '@core/theme';
 import { useWindowInsets } from './ClearedEdges';
 import { Entrance } from './Entrance';
 import { IconButton } from './IconButton';
-import { DEFAULT_INPUT_CONTEXT, InputContext } from './InputBox';
+import { ModalWindow } from './ModalWindow';
 import { LIMITED_FONT_SCALE, Text } from './Text';
+import { useScrollToFocus } from './useScrollToFocus';
 
 interface ModalSheetProps {
   title: string;
@@ -25,7 +25,7 @@ interface ModalSheetProps {
 
 /**
  * A sheet at the bottom of a phone and a centred dialog on a tablet. It is open while mounted.
- * iOS presents one modal per parent, so mount a second one inside the first, never beside it.
+ * Mount one at a time, and put sheets that replace each other in one `ModalWindow`.
  */
 export function ModalSheet({
   title,
@@ -37,69 +37,62 @@ export function ModalSheet({
 }: ModalSheetProps) {
   const { isTablet } = useWindowLayout();
   const { top, bottom } = useWindowInsets();
+  const focusScrollProps = useScrollToFocus();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      supportedOrientations={['portrait', 'landscape']}
-      onRequestClose={onClose}
-    >
-      <GestureHandlerRootView style={styles.scrim}>
-        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
-        <KeyboardAvoidingView
-          behavior="padding"
-          style={[styles.frame, isTablet && styles.centredFrame, { paddingTop: top + spacing.xxl }]}
+    <ModalWindow label={title} onRequestClose={onClose}>
+      <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.frame, isTablet && styles.centredFrame, { paddingTop: top + spacing.xxl }]}
+      >
+        <Entrance
+          onAccessibilityEscape={onClose}
+          // Focus events would otherwise reach the scroll view of the screen behind.
+          onFocus={(event) => event.stopPropagation()}
+          style={[
+            styles.sheet,
+            isTablet ? styles.dialog : { paddingBottom: bottom + spacing.sm },
+            !scrolls && styles.fullHeight,
+          ]}
         >
-          <Entrance
-            style={[
-              styles.sheet,
-              isTablet ? styles.dialog : { paddingBottom: bottom + spacing.sm },
-              !scrolls && styles.fullHeight,
-            ]}
-          >
-            <View style={styles.header}>
-              <View style={styles.titles}>
-                <Text
-                  role="heading"
-                  variant="heading"
-                  numberOfLines={2}
-                  maxFontSizeMultiplier={LIMITED_FONT_SCALE}
-                >
-                  {title}
+          <View style={styles.header}>
+            <View style={styles.titles}>
+              <Text
+                role="heading"
+                variant="heading"
+                numberOfLines={2}
+                maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+              >
+                {title}
+              </Text>
+              {subtitle ? (
+                <Text variant="caption" color="textMuted" numberOfLines={2}>
+                  {subtitle}
                 </Text>
-                {subtitle ? (
-                  <Text variant="caption" color="textMuted" numberOfLines={2}>
-                    {subtitle}
-                  </Text>
-                ) : null}
-              </View>
-              <IconButton icon="close" label="Close" variant="plain" onPress={onClose} />
+              ) : null}
             </View>
-            <InputContext value={DEFAULT_INPUT_CONTEXT}>
-              {scrolls ? (
-                <ScrollView
-                  keyboardShouldPersistTaps="handled"
-                  alwaysBounceVertical={false}
-                  contentContainerStyle={styles.content}
-                >
-                  {children}
-                </ScrollView>
-              ) : (
-                children
-              )}
-            </InputContext>
-            {footer && <View style={styles.content}>{footer}</View>}
-          </Entrance>
-        </KeyboardAvoidingView>
-      </GestureHandlerRootView>
-    </Modal>
+            <IconButton icon="close" label="Close" variant="plain" onPress={onClose} />
+          </View>
+          {scrolls ? (
+            <ScrollView
+              {...focusScrollProps}
+              keyboardShouldPersistTaps="handled"
+              alwaysBounceVertical={false}
+              contentContainerStyle={styles.content}
+            >
+              {children}
+            </ScrollView>
+          ) : (
+            children
+          )}
+          {footer && <View style={styles.content}>{footer}</View>}
+        </Entrance>
+      </KeyboardAvoidingView>
+    </ModalWindow>
   );
 }
 
 const styles = StyleSheet.create({
-  scrim: { flex: 1, backgroundColor: colors.scrim },
   frame: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', pointerEvents: 'box-none' },
   centredFrame: { justifyContent: 'center' },
   sheet: {

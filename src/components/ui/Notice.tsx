@@ -5,6 +5,7 @@ import { colors, radii, sizes, spacing, tones, type Tone } from '@core/theme';
 import { Button, type ButtonProps } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
+import { useErrorAnnouncement } from './useErrorAnnouncement';
 
 const DEFAULT_ICONS: Partial<Record<Tone, IconName>> = {
   success: 'checkmark-circle',
@@ -23,6 +24,7 @@ interface NoticeProps {
 /** An inline message, with the action that resolves it. */
 export function Notice({ message, title, tone = 'accent', icon, action }: NoticeProps) {
   const { foreground, background } = tones[tone];
+  useErrorAnnouncement(tone === 'danger' ? message : null);
   return (
     <View style={[styles.notice, { backgroundColor: colors[background] }]}>
       <Icon

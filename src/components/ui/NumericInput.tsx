@@ -1,5 +1,5 @@
-import { useRef } from 'react';
-import { Platform, Pressable, StyleSheet, type TextInput } from 'react-native';
+import { useEffect, useRef } from 'react';
+import { Keyboard, Platform, Pressable, StyleSheet, type TextInput } from 'react-native';
 
 import { useWindowLayout } from '@/hooks/useWindowLayout';
 import { sizes, spacing, typography } from '@core/theme';
@@ -37,6 +37,14 @@ export function NumericInput({
 }: NumericInputProps) {
   const { fontScale } = useWindowLayout();
   const inputRef = useRef<TextInput>(null);
+
+  // Android's back button hides the keyboard without a blur, which would leave the text uncommitted.
+  useEffect(() => {
+    if (Platform.OS !== 'android' || !field.isFocused) return;
+    const subscription = Keyboard.addListener('keyboardDidHide', () => inputRef.current?.blur());
+    return () => subscription.remove();
+  }, [field.isFocused]);
+
   return (
     <Pressable accessible={false} tabIndex={-1} onPress={() => inputRef.current?.focus()}>
       <InputBox

@@ -1,14 +1,13 @@
-import type { Ref } from 'react';
 import { ScrollView, StyleSheet, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { spacing } from '@core/theme';
 
 import { useColumnStyle, type ColumnWidth } from './useColumnStyle';
+import { useScrollToFocus } from './useScrollToFocus';
 
 interface ScrollContentProps extends ScrollViewProps {
   width?: ColumnWidth;
-  ref?: Ref<ScrollView>;
 }
 
 /** A screen's scrolling body. */
@@ -19,9 +18,11 @@ export function ScrollContent({
 }: ScrollContentProps) {
   const { bottom } = useSafeAreaInsets();
   const columnStyle = useColumnStyle(width);
+  const focusScrollProps = useScrollToFocus();
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
+      {...focusScrollProps}
       {...scrollProps}
       contentContainerStyle={[
         columnStyle,

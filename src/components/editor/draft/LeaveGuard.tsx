@@ -2,13 +2,23 @@ import { usePreventRemove, type NavigationAction } from '@react-navigation/nativ
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
 
-import { Button, ButtonRow, ModalSheet, Notice, Text, useCommitFields } from '@/components/ui';
+import {
+  Button,
+  ButtonRow,
+  ModalSheet,
+  ModalWindow,
+  Notice,
+  Text,
+  useCommitFields,
+} from '@/components/ui';
 import { useCommittedDraft } from '@/hooks/useCommittedDraft';
 import { useDraftActions } from '@/hooks/useDraft';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
 import { useAccountStores } from '@/stores/StoresProvider';
 
 import { useSaveDraft } from './useSaveDraft';
+
+const TITLE = 'Save your changes?';
 
 /** Asks before any navigation removes a screen with unsaved changes, then closes its draft. */
 export function LeaveGuard({ projectId }: { projectId: string }) {
@@ -26,7 +36,7 @@ export function LeaveGuard({ projectId }: { projectId: string }) {
     discard();
   }
 
-  const { isSaving, requestSave, nameDialog } = useSaveDraft({
+  const { isSaving, requestSave, nameDialog, closeNameDialog } = useSaveDraft({
     projectId,
     onSaved: () => blockedAction && leaveScreen(blockedAction),
     onError(message) {
@@ -50,21 +60,20 @@ export function LeaveGuard({ projectId }: { projectId: string }) {
 
   if (!blockedAction || !draft) return null;
   // The Paywall closes the dialog, and a purchase then continues with the name.
-  if (!isDialogOpen) return nameDialog;
+  if (!isDialogOpen && !nameDialog) return null;
 
   const closeDialog = () => setIsDialogOpen(false);
   function saveAndLeave() {
     if (!requestSave()) closeDialog();
   }
 
-  return (
+  const question = (
     <ModalSheet
-      title="Save your changes?"
+      title={TITLE}
       onClose={closeDialog}
       footer={
         <>
           <Button label="Save" disabled={isSaving} onPress={saveAndLeave} />
-          {nameDialog}
           <ButtonRow>
             <Button
               label="Discard"
@@ -83,5 +92,10 @@ export function LeaveGuard({ projectId }: { projectId: string }) {
       </Text>
       {saveError && <Notice tone="danger" message={saveError} />}
     </ModalSheet>
+  );
+  return (
+    <ModalWindow label={TITLE} onRequestClose={nameDialog ? closeNameDialog : closeDialog}>
+      {nameDialog || question}
+    </ModalWindow>
   );
 }

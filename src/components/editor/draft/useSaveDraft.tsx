@@ -21,6 +21,7 @@ export function useSaveDraft({ projectId, onSaved, onError }: SaveDraftOptions) 
   const { haptics } = useServices();
   const runWithAccess = useAccessGate();
   const [isNaming, setIsNaming] = useState(false);
+  const closeNameDialog = () => setIsNaming(false);
 
   async function saveDraft(name?: string) {
     await actions.save(name);
@@ -38,13 +39,14 @@ export function useSaveDraft({ projectId, onSaved, onError }: SaveDraftOptions) 
     /** Returns false if the save waits for the Paywall. */
     requestSave: () =>
       draft !== null && runWithAccess({ kind: 'saveProject', content: draft.content }, saving.run),
+    closeNameDialog,
     nameDialog: isNaming && draft && (
       <NameDialog
         title="Name this project"
         initialName={draft.content.name}
         submitLabel="Save project"
         onSubmit={saveDraft}
-        onClose={() => setIsNaming(false)}
+        onClose={closeNameDialog}
       />
     ),
   };

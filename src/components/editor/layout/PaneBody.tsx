@@ -3,6 +3,7 @@ import { StyleSheet, View, type ViewProps } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useScrollToFocus } from '@/components/ui';
 import { colors, spacing } from '@core/theme';
 
 /** The contents of the pane, which is the bottom sheet or the side panel. */
@@ -17,19 +18,26 @@ export interface PaneSlots {
   footer: ReactNode;
 }
 
+/** Unlike BottomSheetScrollView, this scrolls at every height of the sheet. */
+function PaneContent({ children }: { children: ReactNode }) {
+  const focusScrollProps = useScrollToFocus();
+  return (
+    <ScrollView
+      {...focusScrollProps}
+      keyboardShouldPersistTaps="handled"
+      alwaysBounceVertical={false}
+      contentContainerStyle={styles.content}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
 export function PaneBody({ paneHeader, contentKey, children }: Omit<PaneSlots, 'footer'>) {
   return (
     <>
       <View style={styles.header}>{paneHeader}</View>
-      {/* Unlike BottomSheetScrollView, this one scrolls at every height of the sheet. */}
-      <ScrollView
-        key={contentKey}
-        keyboardShouldPersistTaps="handled"
-        alwaysBounceVertical={false}
-        contentContainerStyle={styles.content}
-      >
-        {children}
-      </ScrollView>
+      <PaneContent key={contentKey}>{children}</PaneContent>
     </>
   );
 }
