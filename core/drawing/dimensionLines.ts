@@ -31,8 +31,8 @@ export interface DimensionLine {
 
 export interface DimensionOptions {
   display: LengthDisplay;
-  /** A label that sticks out of the view's sides is moved back in. */
-  viewWidth: number;
+  /** The area that no control covers. A label that sticks out of it is moved back in. */
+  viewRect: ScreenRect;
   /** Moves the height line to the rear, where doors and drawers do not cross it. */
   hasOpenFronts: boolean;
 }
@@ -55,6 +55,7 @@ export const DIMENSION_INSETS: ScreenInsets = { left: 38, top: 24, right: 38, bo
 const LINE_OFFSET = 16;
 const LABEL_HEIGHT = 24;
 const LABEL_PADDING = 9;
+const LABEL_MARGIN = 3;
 const LABEL_CHARACTER_WIDTH = 7.4;
 /** How much of its line must show on each side of a label that sits on it. */
 const LABEL_CLEARANCE = 6;
@@ -82,6 +83,18 @@ export function getMeasuredBox(items: readonly DesignItem[]): MeasuredBox {
   if (item && items.length === 1) return { bounds: item.model.carcassBounds, transform: item };
   const itemBounds = items.map((each) => transformBoundsToScene(each.model.overallBounds, each));
   return { bounds: encloseBounds(itemBounds), transform: { position: ORIGIN, rotationY: 0 } };
+}
+
+/** `box` with any legs under it, which the depth line would otherwise cross. */
+function includeLegs(box: MeasuredBox, items: readonly DesignItem[]): MeasuredBox {
+  const [item] = items;
+  if (!item || items.length > 1) return box;
+  const { position, size } = item.model.overallBounds;
+  const bounds = {
+    position: { ...box.bounds.position, y: position.y },
+    size: { ...box.bounds.size, y: size.y },
+  };
+  return { ...box, bounds };
 }
 
 function movePoint(point: ScreenPoint, direction: ScreenPoint, distance: number): ScreenPoint {
@@ -122,12 +135,19 @@ export function createLabelRect(label: string, { x, y }: ScreenPoint): ScreenRec
   return { left: x - halfWidth, top: y - halfHeight, right: x + halfWidth, bottom: y + halfHeight };
 }
 
+/** Shifts a label's `center` by its own size at most, so that it stays with its line. */
+function shiftIntoRange(center: number, halfSize: number, min: number, max: number): number {
+  const overflow =
+    center - clampNumber(center, min + halfSize + LABEL_MARGIN, max - halfSize - LABEL_MARGIN);
+  return center - clampNumber(overflow, -2 * halfSize, 2 * halfSize);
+}
+
 /** Centres the label on its line, or beside it when the line is short or the spot is taken. */
 function getLabelRect(
   label: string,
   line: OutlineEdge,
   occupiedRects: ScreenRect[],
-  viewWidth: number,
+  viewRect: ScreenRect,
 ): ScreenRect {
   const { start, end, outward } = line;
   const { right: halfWidth, bottom: halfHeight } = createLabelRect(label, { x: 0, y: 0 });
@@ -138,10 +158,11 @@ function getLabelRect(
   const besideOffset = Math.abs(outward.x) * (halfWidth - halfHeight) + halfHeight + 3;
 
   for (let offset = fitsOnLine ? 0 : besideOffset; ; offset += LABEL_CLEARANCE) {
-    const { x: centerX, y } = movePoint(middle, outward, offset);
-    const overflow = centerX - clampNumber(centerX, halfWidth + 1, viewWidth - halfWidth - 1);
-    const x = centerX - clampNumber(overflow, -halfWidth, halfWidth);
-    const rect = createLabelRect(label, { x, y });
+    const { x, y } = movePoint(middle, outward, offset);
+    const rect = createLabelRect(label, {
+      x: shiftIntoRange(x, halfWidth, viewRect.left, viewRect.right),
+      y: shiftIntoRange(y, halfHeight, viewRect.top, viewRect.bottom),
+    });
     if (!occupiedRects.some((occupied) => areRectsOverlapping(rect, occupied))) return rect;
   }
 }
@@ -150,19 +171,24 @@ function getLabelRect(
 export function layOutDimensionLines(
   items: readonly DesignItem[],
   projection: Projection,
-  { display, viewWidth, hasOpenFronts }: DimensionOptions,
+  { display, viewRect, hasOpenFronts }: DimensionOptions,
 ): DimensionLine[] {
   const box = getMeasuredBox(items);
   const sides = getPreferredSides(box, projection, hasOpenFronts);
   const lines: DimensionLine[] = [];
   for (const axis of AXES) {
-    const edge = findOutlineEdge(box, axis, sides[axis], projection);
+    const edge = findOutlineEdge(
+      axis === 'z' ? includeLegs(box, items) : box,
+      axis,
+      sides[axis],
+      projection,
+    );
     if (!edge) continue;
     const start = movePoint(edge.start, edge.outward, LINE_OFFSET);
     const end = movePoint(edge.end, edge.outward, LINE_OFFSET);
     const label = formatLengthValue(box.bounds.size[axis], display.unit, getPartPrecision(display));
     const occupiedRects = lines.map((line) => line.labelRect);
-    const labelRect = getLabelRect(label, { ...edge, start, end }, occupiedRects, viewWidth);
+    const labelRect = getLabelRect(label, { ...edge, start, end }, occupiedRects, viewRect);
     lines.push({ axis, start, end, label, labelRect });
   }
   return lines;

@@ -163,23 +163,33 @@ describe('drawDesign', () => {
 });
 
 describe('dimension lines', () => {
-  function layOutLines(design, orientation, display = MILLIMETRES) {
+  function layOutLines(design, orientation, options) {
     const projection = fitProjection(createPictureSolids(design.items, 'closed'), orientation);
     return layOutDimensionLines(design.items, projection, {
-      display,
-      viewWidth: SIZE.width,
+      display: MILLIMETRES,
+      viewRect: getInnerRect(SIZE),
       hasOpenFronts: false,
+      ...options,
     });
   }
 
   it('labels the carcass width, height and depth in the given unit', () => {
-    const lines = layOutLines(cabinet, THREE_QUARTER, { unit: 'in', finePrecision: false });
+    const lines = layOutLines(cabinet, THREE_QUARTER, {
+      display: { unit: 'in', finePrecision: false },
+    });
     expect(lines.map(({ label }) => label)).toEqual(['24', '30', '22']);
   });
 
   it('omits the depth in the front view', () => {
     const lines = layOutLines(cabinet, { azimuthDeg: 0, elevationDeg: 0, isParallel: true });
     expect(lines.map(({ axis }) => axis)).toEqual(['x', 'y']);
+  });
+
+  it('moves a label out from under a control that covers its top', () => {
+    const top = layOutLines(cabinet, THREE_QUARTER)[0].start.y;
+    const viewRect = getInnerRect(SIZE, { top });
+    const [widthLine] = layOutLines(cabinet, THREE_QUARTER, { viewRect });
+    expect(widthLine.labelRect.top).toBeGreaterThanOrEqual(top);
   });
 
   it('keeps the labels of a thin strip apart from every direction', () => {

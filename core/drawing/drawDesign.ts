@@ -63,7 +63,7 @@ export function drawDesign(design: Design, options: DrawingOptions = {}): string
   const dimensionLines = dimensions
     ? layOutDimensionLines(design.items, projection, {
         display: dimensions,
-        viewWidth: width,
+        viewRect: getInnerRect(size),
         hasOpenFronts: fronts !== 'closed',
       })
     : [];

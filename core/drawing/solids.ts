@@ -96,11 +96,11 @@ function createHandleSolids(handle: Solid): Solid[] {
   return [bar, createPost(-HANDLE_POST_OFFSET), createPost(HANDLE_POST_OFFSET)];
 }
 
-/** A dark handle would vanish on a dark front, which gets one in the rails' bright metal. */
+/** A dark handle would vanish on a dark front, which gets one in bright metal. */
 function getHandleColor(handle: Solid, panels: readonly Solid[]): Rgb {
   const front = panels.find((panel) => panel.motion === handle.motion && isFront(panel));
   const isFrontDark = front && Math.max(...front.color) < MAX_DARK_COMPONENT;
-  return isFrontDark ? parseColor(sceneColors.hangingRail) : handle.color;
+  return isFrontDark ? parseColor(sceneColors.brightHandle) : handle.color;
 }
 
 function createFittingSolids(

@@ -171,7 +171,7 @@ export class SceneController {
 
   /** Measures the selected items or else all visible ones. An exploded view has no lines. */
   getDimensionLines(): DimensionLine[] {
-    const { dimensions, viewState, size } = this.inputs;
+    const { dimensions, viewState, size, insets } = this.inputs;
     const { openAmount, motionAmounts, explodeAmount } = getModelPose(viewState);
     if (!dimensions || size.width === 0 || explodeAmount > 0) return [];
 
@@ -180,7 +180,7 @@ export class SceneController {
     const measuredItems = selectedItems.length > 0 ? selectedItems : items;
     return layOutDimensionLines(measuredItems, this.rig.projection, {
       display: dimensions,
-      viewWidth: size.width,
+      viewRect: getInnerRect(size, insets),
       hasOpenFronts: Math.max(openAmount, ...Object.values(motionAmounts)) > 0,
     });
   }

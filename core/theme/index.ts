@@ -1,3 +1,4 @@
 export * from './finishes';
+export * from './googleBrand';
 export * from './logo';
 export * from './tokens';

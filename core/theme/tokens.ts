@@ -57,7 +57,8 @@ export type Tone = keyof typeof tones;
 /** What the 3D view and the drawings paint besides board finishes. */
 export const sceneColors = {
   handle: '#26292E',
-  hangingRail: '#C3C9D1',
+  brightHandle: '#C3C9D1',
+  hangingRail: '#8F9AA9',
   leg: '#3A3F47',
   placeholder: '#C7CDD6',
   floor: '#ECE7DF',

@@ -100,13 +100,14 @@ test('a chest of drawers in 23/32 in plywood reaches the saw with no metric leng
 
   await test.step('the fence is set to a cut size of the first finished part', async () => {
     await tapButton(page, 'Cut steps');
-    const finishedSize = page.getByText(/ × .* in · (L1|All edges|No band)/).first();
+    const finishedSize = page.getByText(/ × .*\sin · (L1|All edges|No band)/).first();
     for (let cutNumber = 2; !(await finishedSize.isVisible()); cutNumber++) {
       await tapButton(page, 'Next');
       await expect(page.getByText(`Cut ${cutNumber} of`)).toBeVisible();
       await expectNoMetricLength(page);
     }
-    const [, length, width] = /^(.+) × (.+) in ·/.exec(await finishedSize.innerText());
+    const sizeText = (await finishedSize.innerText()).replace(/\s/g, ' ');
+    const [, length, width] = /^(.+) × (.+) in ·/.exec(sizeText);
     const name = new RegExp(`^Set the fence to (${length}|${width}) in`);
     await expect(page.getByRole('group', { name })).toBeVisible();
     await tapButton(page, 'Back');

@@ -1,5 +1,6 @@
 import {
   addItem,
+  chooseView,
   getScenePoint,
   holdPoint,
   selectItem,
@@ -49,11 +50,11 @@ test('an L-shaped kitchen of nine cabinets', async ({ page, signIn, saveScreensh
   await enterValue(page, 'Name', 'Alder Street kitchen');
   await saveWithText('kitchen', /^Saved$/);
 
-  await chooseOption(page, 'View', 'Front');
+  await chooseView(page, 'Front');
   await saveWithText('front-view', 'Tap one to select it');
-  await chooseOption(page, 'View', 'Top');
+  await chooseView(page, 'Top');
   await saveWithText('top-view', 'Tap one to select it');
-  await chooseOption(page, 'View', '3D');
+  await chooseView(page, '3D');
 
   const drag = await startHold(page, await getScenePoint(page, 0.45, 0.1));
   await drag.moveTo(await getScenePoint(page, 0.51, 0.125));

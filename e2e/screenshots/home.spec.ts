@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import dayjs from 'dayjs';
 
+import { createSampleQuote } from '../../core/quote/testing/sampleQuotes';
 import { API_ERRORS } from '../../core/sync';
 import { createNamedProject, createProProjects } from '../../server/dev/seedProjects';
 import { callApi, createAccount, saveProject } from '../support/accounts';
@@ -120,6 +121,27 @@ test('Home with projects that need attention', async ({ page, signIn, saveScreen
   await saveScreenshot('home-sign-in-again');
 });
 
+test('a quoted project that another device deletes', async ({ page, signIn, saveScreenshot }) => {
+  const { token, projectRows } = await signIn({
+    projects: [
+      { ...createNamedProject('Hall chest', 'chest-of-drawers'), quote: createSampleQuote() },
+    ],
+  });
+  await tapButton(page, 'Options for Hall chest');
+  await tapButton(page, 'Export');
+  await expect(page.getByText('Include prices')).toBeVisible();
+  await saveScreenshot('home-export-prices');
+  await tapButton(page, 'Close');
+
+  await openCard(page, 'Hall chest');
+  await page.context().setOffline(true);
+  await expect(page.getByText(/You're offline/)).toBeVisible();
+  await callApi('DELETE', `/projects/${projectRows[0].id}`, { token });
+  await page.context().setOffline(false);
+  await expect(page.getByText('This project is gone')).toBeVisible();
+  await saveScreenshot('project-deleted');
+});
+
 test('Home with an unsaved draft', async ({ page, signIn, saveScreenshot }) => {
   await signIn({ projects: createProProjects() });
   await tapButton(page, 'From catalog');
@@ -129,4 +151,8 @@ test('Home with an unsaved draft', async ({ page, signIn, saveScreenshot }) => {
   await page.reload();
   await expect(page.getByText('Not saved yet')).toBeVisible();
   await saveScreenshot('home-draft');
+
+  await tapButton(page, 'Discard Base cabinet');
+  await expect(page.getByText('Discard this draft?')).toBeVisible();
+  await saveScreenshot('home-discard-draft');
 });

@@ -37,6 +37,10 @@ test('Free limits', async ({ page, signIn, openApp, saveScreenshot }) => {
   await openCard(page, 'Build a room');
   await expect(page.getByText('Saving needs Pro')).toBeVisible();
   await saveScreenshot('free-build');
+  await tapButton(page, 'Add');
+  await expect(page.getByRole('dialog').getByText('Pro', { exact: true }).first()).toBeVisible();
+  await saveScreenshot('free-build-add');
+  await tapButton(page, 'Close');
   await tapButton(page, 'Back');
 
   await openCard(page, 'Hall chest');

@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 
 import { tapButton } from './controls';
+import { chooseOption, tapSwitch } from './editor';
 import { startTouch } from './touch';
 
 export function selectTool(page, name) {
@@ -19,6 +20,18 @@ export async function selectItem(page, name) {
   await page.getByRole('dialog').getByRole('button', { name }).click();
 }
 
+function getViewPicker(page) {
+  return page.getByRole('radiogroup', { name: 'View' });
+}
+
+/** On the smallest phones, the view picker is in the Camera pane. */
+export async function chooseView(page, name) {
+  if (await getViewPicker(page).isVisible()) return chooseOption(page, 'View', name);
+  await tapSwitch(page, 'Camera');
+  await chooseOption(page, 'View', name);
+  await tapSwitch(page, 'Camera');
+}
+
 /** Rests a finger on `point` until the app takes it as a hold. */
 export async function startHold(page, point) {
   const touch = await startTouch(page, point);
@@ -32,11 +45,12 @@ export async function holdPoint(page, point) {
   await expect(page.getByTestId('held-point')).toBeHidden();
 }
 
-/** A point of the area between the view picker and the floating toolbar; 0 is its centre. */
+/** A point of the area between the top controls and the floating toolbar; 0 is its centre. */
 export async function getScenePoint(page, offsetX, offsetY) {
-  const picker = await page.getByRole('radiogroup', { name: 'View' }).boundingBox();
+  const backButton = page.getByRole('button', { name: 'Back', exact: true });
+  const topControl = await backButton.or(getViewPicker(page)).last().boundingBox();
   const toolbar = await page.getByRole('toolbar', { name: /actions|options/ }).boundingBox();
-  const top = picker.y + picker.height;
+  const top = topControl.y + topControl.height;
   const centerX = toolbar.x + toolbar.width / 2;
   const radius = Math.min(centerX, (toolbar.y - top) / 2);
   return { x: centerX + offsetX * radius, y: (top + toolbar.y) / 2 + offsetY * radius };

@@ -5,10 +5,12 @@ import { sizes, spacing } from '@core/theme';
 /** Below this width, measured in unscaled text points, side-by-side controls stack. */
 const COMPACT_WIDTH = 300;
 const NARROW_WIDTH = 350;
+const SHORT_HEIGHT = 600;
 
 export function useWindowLayout() {
   const { width, height, fontScale } = useWindowDimensions();
   const isTablet = width >= sizes.tabletBreakpoint;
+  const isShort = height < SHORT_HEIGHT;
   return {
     width,
     height,
@@ -20,6 +22,9 @@ export function useWindowLayout() {
     isCompact: width / fontScale < COMPACT_WIDTH,
     /** True on the smallest phones, where two buttons with icons do not fit one row. */
     isNarrow: width < NARROW_WIDTH,
+    /** True on the smallest phones and on every phone in landscape. Bars and gaps then shrink. */
+    isShort,
+    hasTopBar: isTablet && !isShort,
     gutter: isTablet ? spacing.xxl : spacing.lg,
   };
 }

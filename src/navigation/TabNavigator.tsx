@@ -15,15 +15,15 @@ import { TopBar } from './TopBar';
 const Tab = createBottomTabNavigator<TabParamList>();
 
 export function TabNavigator() {
-  const { isTablet } = useWindowLayout();
+  const { isTablet, hasTopBar } = useWindowLayout();
   return (
     <>
-      {isTablet && <TopBar />}
+      {hasTopBar && <TopBar />}
       <Tab.Navigator
         tabBar={(props) => <TabBar {...props} />}
         screenOptions={{ headerShown: false, tabBarPosition: isTablet ? 'left' : 'bottom' }}
         screenLayout={({ children }) => (
-          <ClearedEdges top={isTablet} left={isTablet} bottom={!isTablet}>
+          <ClearedEdges top={hasTopBar} left={isTablet} bottom={!isTablet}>
             <FieldScope>{children}</FieldScope>
           </ClearedEdges>
         )}

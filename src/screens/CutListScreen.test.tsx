@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, getDefaultNormalizer, screen } from '@testing-library/react-native';
 
 import { ALL_EDGES } from '@core/construction';
 import { createSampleProject } from '@core/cutList/testing/sampleProjects';
@@ -41,7 +41,8 @@ async function pressControl(role, name) {
 }
 
 function getHeadings() {
-  return screen.getAllByRole('heading').map((heading) => heading.props.children);
+  const normalizeText = getDefaultNormalizer();
+  return screen.getAllByRole('heading').map((heading) => normalizeText(heading.props.children));
 }
 
 describe('the list', () => {

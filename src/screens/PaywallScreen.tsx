@@ -9,12 +9,14 @@ import { OfferList } from '@/components/paywall/OfferList';
 import { PaywallPicture } from '@/components/paywall/PaywallPicture';
 import { useBlockedAction } from '@/components/paywall/useBlockedAction';
 import { useCheckout } from '@/components/paywall/useCheckout';
+import { useWindowLayout } from '@/hooks/useWindowLayout';
 import type { RootScreenProps } from '@/navigation/routes';
 import { colors } from '@core/theme';
 
 export function PaywallScreen({ navigation }: RootScreenProps<'Paywall'>) {
   const { request, isCheckingEntitlement } = useBlockedAction();
   const checkout = useCheckout();
+  const { isShort } = useWindowLayout();
   const heroProps = {
     name: 'Kerfbench Pro',
     picture: <PaywallPicture request={request} />,
@@ -43,8 +45,10 @@ export function PaywallScreen({ navigation }: RootScreenProps<'Paywall'>) {
         </>
       }
     >
-      <BenefitList />
+      {/* In a short window the offers come first, so that both are in view with the button. */}
+      {!isShort && <BenefitList />}
       {!checkout.isAwaitingServer && <OfferList checkout={checkout} />}
+      {isShort && <BenefitList />}
     </HeroLayout>
   );
 }

@@ -3,7 +3,7 @@ import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Logo } from '@/components/app/Logo';
-import { Entrance, IconButton, LIMITED_FONT_SCALE, Text } from '@/components/ui';
+import { Entrance, IconButton, LIMITED_FONT_SCALE, Text, useScrollToFocus } from '@/components/ui';
 import { useWindowLayout } from '@/hooks/useWindowLayout';
 import { colors, radii, shadows, sizes, spacing } from '@core/theme';
 
@@ -18,7 +18,7 @@ interface HeroLayoutProps {
   /** The large text under the logo. */
   name?: string;
   tagline?: string;
-  /** Replaces the logo. It must fill its parent. */
+  /** Replaces the logo. It must fill its parent. A short window shows neither. */
   picture?: ReactNode;
   /** The sheet's heading. */
   title: string;
@@ -43,9 +43,11 @@ export function HeroLayout({
   footer,
   children,
 }: HeroLayoutProps) {
-  const { height, isTablet, gutter } = useWindowLayout();
+  const { height, isTablet, isShort, isNarrow, gutter } = useWindowLayout();
   const { top, bottom, left, right } = useSafeAreaInsets();
+  const focusScrollProps = useScrollToFocus();
   const isTall = height >= TALL_WINDOW_HEIGHT;
+  const pinsFooter = !isTablet || isShort;
   const discSize = isTall ? sizes.heroTile : sizes.touchTarget;
   const pictureHeight = height * PICTURE_HEIGHT_FRACTIONS[isTablet ? 'tablet' : 'phone'];
 
@@ -53,14 +55,23 @@ export function HeroLayout({
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
       <HeroBackdrop />
       <ScrollView
+        {...focusScrollProps}
         bounces={false}
         overScrollMode="never"
         keyboardShouldPersistTaps="handled"
         style={{ marginTop: top }}
         contentContainerStyle={[styles.content, isTablet && { paddingBottom: bottom + gutter }]}
       >
-        <View style={[styles.hero, picture ? styles.pictureHero : isTall && styles.tallHero]}>
-          {picture && <View style={[styles.picture, { height: pictureHeight }]}>{picture}</View>}
+        <View
+          style={[
+            styles.hero,
+            picture && !isShort ? styles.pictureHero : isTall && styles.tallHero,
+            isNarrow && isShort && Boolean(headerButton) && styles.heroBesideBack,
+          ]}
+        >
+          {picture && !isShort && (
+            <View style={[styles.picture, { height: pictureHeight }]}>{picture}</View>
+          )}
           <View style={[styles.brand, !isTall && styles.brandRow]}>
             {!picture && (
               <View style={[styles.disc, { width: discSize, height: discSize }]}>
@@ -96,7 +107,7 @@ export function HeroLayout({
               {subtitle && <Text color="textSecondary">{subtitle}</Text>}
             </View>
             {children}
-            {isTablet && footer}
+            {!pinsFooter && footer}
           </Entrance>
         </View>
         {onBack && (
@@ -108,8 +119,10 @@ export function HeroLayout({
           <View style={[styles.headerButton, { right: right + gutter }]}>{headerButton}</View>
         )}
       </ScrollView>
-      {footer && !isTablet && (
-        <View style={[styles.footer, { paddingBottom: bottom + spacing.sm }]}>{footer}</View>
+      {footer && pinsFooter && (
+        <View style={[styles.footer, { paddingBottom: Math.max(bottom, spacing.sm) }]}>
+          <View style={styles.footerContent}>{footer}</View>
+        </View>
       )}
     </KeyboardAvoidingView>
   );
@@ -121,6 +134,7 @@ const styles = StyleSheet.create({
   hero: { alignItems: 'center', justifyContent: 'center', padding: spacing.md },
   tallHero: { paddingVertical: spacing.xl },
   pictureHero: { paddingTop: spacing.xl },
+  heroBesideBack: { alignItems: 'flex-start', paddingLeft: spacing.lg + sizes.button },
   picture: { width: '100%', maxWidth: sizes.formWidth },
   brand: { alignItems: 'center', gap: spacing.sm },
   brandRow: { flexDirection: 'row' },
@@ -149,13 +163,14 @@ const styles = StyleSheet.create({
   },
   shortCard: { paddingTop: spacing.lg },
   footer: {
-    gap: spacing.sm,
+    alignItems: 'center',
     paddingTop: spacing.md,
     paddingHorizontal: spacing.xl,
     borderTopWidth: 1,
     borderTopColor: colors.divider,
     backgroundColor: colors.card,
   },
+  footerContent: { gap: spacing.sm, width: '100%', maxWidth: sizes.dialogWidth },
   form: { gap: spacing.md },
   headerButton: { position: 'absolute', top: spacing.md },
 });

@@ -10,6 +10,7 @@ import { ViewPicker } from '@/components/editor/view/ViewPicker';
 import type { SceneViewportHandle } from '@/components/viewport';
 import { usePlanGate } from '@/hooks/useAccess';
 import { useBackButton } from '@/hooks/useBackButton';
+import { useWindowLayout } from '@/hooks/useWindowLayout';
 import type { ViewName } from '@core/drawing';
 import type { ProjectContent } from '@core/types';
 
@@ -30,6 +31,7 @@ export function BuildEditor({
   projectId: string;
   content: ProjectContent;
 }) {
+  const { isNarrow } = useWindowLayout();
   const { isLargeWindow } = usePaneLayout();
   const [viewport, setViewport] = useState<SceneViewportHandle | null>(null);
   const [viewName, setViewName] = useState<ViewName>('threeQuarter');
@@ -51,7 +53,9 @@ export function BuildEditor({
 
   const showsItemList =
     isLargeWindow && editor.tool !== 'align' && (pane === 'summary' || pane === 'tool');
-  const { children, ...paneSlots } = getPaneSlots(editor);
+  const viewPicker = <ViewPicker value={viewName} onChange={(name) => viewport?.setView(name)} />;
+  // The smallest phones have no height to spare for a row of controls above the room.
+  const { children, ...paneSlots } = getPaneSlots(editor, isNarrow && viewPicker);
   return (
     <>
       <EditorLayout
@@ -66,11 +70,14 @@ export function BuildEditor({
         )}
         header={<DraftHeader projectId={projectId} />}
         topControls={
-          <View style={styles.topControls}>
-            <ViewPicker value={viewName} onChange={(name) => viewport?.setView(name)} />
-            <HistoryButtons projectId={projectId} />
-          </View>
+          !isNarrow && (
+            <View style={styles.topControls}>
+              {viewPicker}
+              <HistoryButtons projectId={projectId} />
+            </View>
+          )
         }
+        edgeControls={isNarrow && <HistoryButtons projectId={projectId} vertical />}
         toolbar={<BuildToolbar editor={editor} />}
         footer={<ToolTabs editor={editor} />}
         {...paneSlots}

@@ -1,14 +1,14 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import {
   Icon,
-  IconButton,
   LIMITED_FONT_SCALE,
   NameDialog,
   SegmentedControl,
   Text,
   Toolbar,
+  ToolbarButton,
   Touchable,
   useCommitFields,
   type Option,
@@ -18,7 +18,7 @@ import { useDraftActions } from '@/hooks/useDraft';
 import { useToast } from '@/hooks/useToast';
 import { findPlanTemplate } from '@core/catalog';
 import { deleteItem, duplicateItem, type PieceOptions } from '@core/sceneEditor';
-import { colors, spacing } from '@core/theme';
+import { spacing } from '@core/theme';
 import type { SceneItem } from '@core/types';
 
 import type { EditorProps, ItemProps, Pane } from './useBuildEditor';
@@ -86,27 +86,15 @@ function ItemButtons({ editor, item }: ItemProps) {
 
   return (
     <>
-      <IconButton
-        icon="copy-outline"
-        label="Duplicate"
-        variant="plain"
-        onPress={duplicateSelection}
-      />
-      <IconButton
-        icon="text-outline"
-        label="Rename"
-        variant="plain"
-        onPress={() => setIsRenaming(true)}
-      />
-      <IconButton
+      <ToolbarButton icon="copy-outline" caption="Duplicate" onPress={duplicateSelection} />
+      <ToolbarButton icon="text-outline" caption="Rename" onPress={() => setIsRenaming(true)} />
+      <ToolbarButton
         icon="eye-off-outline"
-        label="Hide"
-        variant="plain"
+        caption="Hide"
         checked={item.hidden}
         onPress={() => changeItem({ hidden: !item.hidden })}
       />
-      <IconButton icon="trash-outline" label="Delete" variant="plain" onPress={deleteSelection} />
-      <View style={styles.divider} />
+      <ToolbarButton icon="trash-outline" caption="Delete" onPress={deleteSelection} />
       {isRenaming && (
         <NameDialog
           title="Rename this item"
@@ -127,22 +115,17 @@ function SceneButtons({ editor: { pane, showPane, viewport } }: EditorProps) {
   });
   return (
     <>
-      <IconButton
+      <ToolbarButton
         icon="home-outline"
+        caption="Room"
         label="Room size"
-        variant="plain"
         {...getToggleProps('room')}
       />
-      <IconButton
-        icon="videocam-outline"
-        label="Camera"
-        variant="plain"
-        {...getToggleProps('camera')}
-      />
-      <IconButton
+      <ToolbarButton icon="videocam-outline" caption="Camera" {...getToggleProps('camera')} />
+      <ToolbarButton
         icon="scan-outline"
+        caption="Fit"
         label="Fit to screen"
-        variant="plain"
         onPress={() => viewport?.fitView()}
       />
     </>
@@ -169,15 +152,15 @@ export function BuildToolbar({ editor }: EditorProps) {
     <Toolbar label={selectedItem ? 'Item actions' : 'Room actions'}>
       {!selectedItem && <SceneButtons editor={editor} />}
       {selectedItem && !isReadOnly && <ItemButtons editor={editor} item={selectedItem} />}
-      <IconButton
+      <ToolbarButton
         icon="list-outline"
+        caption="List"
         label="Item list"
-        variant="plain"
         disabled={editor.content.items.length === 0}
         onPress={() => editor.showDialog('items')}
       />
       {selectedItem && (
-        <IconButton icon="checkmark" label="Deselect" variant="plain" onPress={clearSelection} />
+        <ToolbarButton icon="checkmark" caption="Deselect" onPress={clearSelection} />
       )}
     </Toolbar>
   );
@@ -190,11 +173,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.xs,
     paddingHorizontal: spacing.md,
-  },
-  divider: {
-    width: 1,
-    marginHorizontal: spacing.xs,
-    marginVertical: spacing.sm,
-    backgroundColor: colors.divider,
   },
 });

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Icon, Text, Touchable, type IconName } from '@/components/ui';
 import type { Tool } from '@core/sceneEditor';
-import { colors, radii, sizes, spacing, type ColorName } from '@core/theme';
+import { colors, radii, sizes, spacing } from '@core/theme';
 
 import type { EditorProps } from './useBuildEditor';
 
@@ -16,37 +16,29 @@ const TOOLS: { tool: Tool; label: string; icon: IconName }[] = [
   { tool: 'piece', label: 'Create piece', icon: 'pencil-outline' },
 ];
 
-const APPEARANCES = {
-  idle: { background: 'transparent', icon: 'textSecondary', label: 'textSecondary' },
-  selected: { background: 'accentTint', icon: 'accentText', label: 'accentText' },
-  primary: { background: 'accent', icon: 'onAccent', label: 'accentText' },
-} satisfies Record<string, Record<string, ColorName>>;
-
 interface ToolButtonProps {
   label: string;
   icon: IconName;
-  appearance: keyof typeof APPEARANCES;
+  /** Undefined for an action, which is never the current tool. */
+  checked?: boolean;
   disabled: boolean;
   onPress: () => void;
 }
 
-function ToolButton({ label, icon, appearance, ...touchableProps }: ToolButtonProps) {
-  const colorNames = APPEARANCES[appearance];
-  const roleProps =
-    appearance === 'primary'
-      ? {}
-      : ({ role: 'radio', 'aria-checked': appearance === 'selected' } as const);
+function ToolButton({ label, icon, checked, ...touchableProps }: ToolButtonProps) {
+  const color = checked ? 'accentText' : 'textSecondary';
   return (
-    <Touchable aria-label={label} {...roleProps} {...touchableProps} style={styles.button}>
-      <View style={[styles.iconPill, { backgroundColor: colors[colorNames.background] }]}>
-        <Icon name={icon} size={spacing.xl} color={colorNames.icon} />
+    <Touchable
+      role={checked === undefined ? 'button' : 'radio'}
+      aria-label={label}
+      aria-checked={checked}
+      {...touchableProps}
+      style={styles.button}
+    >
+      <View style={[styles.iconPill, checked && styles.checkedPill]}>
+        <Icon name={icon} size={spacing.xl} color={color} />
       </View>
-      <Text
-        variant="micro"
-        color={colorNames.label}
-        numberOfLines={1}
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
-      >
+      <Text variant="micro" color={color} numberOfLines={1} maxFontSizeMultiplier={MAX_FONT_SCALE}>
         {label}
       </Text>
     </Touchable>
@@ -69,18 +61,18 @@ export function ToolTabs({ editor }: EditorProps) {
     <View role="toolbar" aria-label="Tools" style={styles.row}>
       <ToolButton
         label="Add"
-        icon="add"
-        appearance="primary"
+        icon="add-circle-outline"
         disabled={isReadOnly}
         onPress={() => editor.showDialog('add')}
       />
+      <View style={styles.divider} />
       {TOOLS.map(({ tool, ...buttonProps }) => {
         const disabled = isReadOnly || (tool !== 'piece' && content.items.length === 0);
         return (
           <ToolButton
             key={tool}
             {...buttonProps}
-            appearance={tool === editor.tool && !disabled ? 'selected' : 'idle'}
+            checked={tool === editor.tool && !disabled}
             disabled={disabled}
             onPress={() => selectTool(tool)}
           />
@@ -105,4 +97,6 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     borderRadius: radii.tile,
   },
+  checkedPill: { backgroundColor: colors.accentTint },
+  divider: { width: 1, marginVertical: spacing.sm, backgroundColor: colors.divider },
 });

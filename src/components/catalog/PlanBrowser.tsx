@@ -22,9 +22,6 @@ const CATEGORY_OPTIONS: Option<PlanCategory | null>[] = [
   ...PLAN_CATEGORIES.map((value) => ({ value, label: categoryNames[value] })),
 ];
 
-/** Below this height, as on a phone in landscape, stacked filters leave no room for a card. */
-const SHORT_WINDOW_HEIGHT = 500;
-
 interface PlanBrowserProps {
   /** Left out in a short window. */
   header?: ReactNode;
@@ -36,8 +33,9 @@ export function PlanBrowser({ header, onSelect }: PlanBrowserProps) {
   const [query, setQuery] = useState('');
   const [category, setCategory] = useState<PlanCategory | null>(null);
   const columnStyle = useColumnStyle('grid');
-  const { height, gutter } = useWindowLayout();
-  const isShortWindow = height < SHORT_WINDOW_HEIGHT;
+  const { isShort, isLandscape, gutter } = useWindowLayout();
+  // On a phone in landscape, stacked filters leave no room for a card.
+  const isShortWindow = isShort && isLandscape;
 
   const emptyState =
     category !== null && searchPlanTemplates(query).length > 0 ? (

@@ -15,9 +15,7 @@ export function CutListNotices({ project }: { project: DraftCutList }) {
   const uncuttableParts = cutList.parts.filter((part) => !isCuttable(part));
   return (
     <>
-      {readOnlyMessage && (
-        <Notice tone="warning" icon="lock-closed" title="Read-only" message={readOnlyMessage} />
-      )}
+      {readOnlyMessage && <Notice icon="lock-closed" title="Read-only" message={readOnlyMessage} />}
       {contentErrors.length > 0 && (
         <Notice
           tone="danger"

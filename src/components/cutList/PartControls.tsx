@@ -31,12 +31,7 @@ export function PartControls({ projectId, project, part, unit }: PartControlsPro
   return (
     <>
       {project.readOnlyMessage && (
-        <Notice
-          tone="warning"
-          icon="lock-closed"
-          title="Read-only"
-          message={project.readOnlyMessage}
-        />
+        <Notice icon="lock-closed" title="Read-only" message={project.readOnlyMessage} />
       )}
       <SectionHeader title="Edge bands" detail={describeEdgeBand(part.edgeBand, unit)} />
       <ListGroup>

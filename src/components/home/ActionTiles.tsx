@@ -4,8 +4,6 @@ import { IconTile, Text, Touchable, type IconName } from '@/components/ui';
 import { useWindowLayout } from '@/hooks/useWindowLayout';
 import { colors, radii, spacing, type Tone } from '@core/theme';
 
-const NARROW_WINDOW_WIDTH = 360;
-
 export interface TileAction {
   label: string;
   /** Shown where a tile is wide enough for it. */
@@ -18,9 +16,9 @@ export interface TileAction {
 
 /** One row of tiles, or one tile a row with large text. */
 export function ActionTiles({ actions }: { actions: readonly TileAction[] }) {
-  const { width, isTablet, isCompact } = useWindowLayout();
+  const { isTablet, isCompact, isNarrow } = useWindowLayout();
   const isWide = isTablet || isCompact;
-  const phoneLabelVariant = width < NARROW_WINDOW_WIDTH ? 'caption' : 'label';
+  const phoneLabelVariant = isNarrow ? 'caption' : 'label';
   return (
     <View style={[styles.tiles, !isCompact && styles.row]}>
       {actions.map(({ label, description, icon, tone, onPress, disabled }) => (

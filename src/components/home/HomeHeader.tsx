@@ -14,7 +14,7 @@ interface HomeHeaderProps {
 
 export function HomeHeader({ canSearch, query, onChangeQuery }: HomeHeaderProps) {
   const navigation = useRootNavigation();
-  const { isTablet } = useWindowLayout();
+  const { hasTopBar } = useWindowLayout();
   const columnStyle = useColumnStyle('grid');
 
   if (query !== null) {
@@ -44,7 +44,7 @@ export function HomeHeader({ canSearch, query, onChangeQuery }: HomeHeaderProps)
       {canSearch && (
         <IconButton icon="search-outline" label="Search" onPress={() => onChangeQuery('')} />
       )}
-      {!isTablet && (
+      {!hasTopBar && (
         <IconButton
           icon="settings-outline"
           label="Settings"

@@ -1,8 +1,7 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, ListGroup, ModalSheet } from '@/components/ui';
+import { Button, ListGroup, ListSheet } from '@/components/ui';
 import type { ProjectSummary } from '@/stores/projects/projectSummary';
 import { spacing } from '@core/theme';
 
@@ -52,19 +51,17 @@ export function ProjectPicker({ projects, selectedProject, onSelect }: ProjectPi
         )}
       </ListGroup>
       {isListOpen && (
-        <ModalSheet title="Choose a project" scrolls={false} onClose={() => setIsListOpen(false)}>
-          <FlashList
-            data={projects}
-            keyExtractor={({ id }) => id}
-            renderItem={({ item }) => renderOption(item)}
-            contentContainerStyle={styles.list}
-          />
-        </ModalSheet>
+        <ListSheet
+          title="Choose a project"
+          items={projects}
+          renderRow={(project) => <View style={styles.sheetRow}>{renderOption(project)}</View>}
+          onClose={() => setIsListOpen(false)}
+        />
       )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  list: { padding: spacing.sm },
+  sheetRow: { paddingHorizontal: spacing.sm },
 });

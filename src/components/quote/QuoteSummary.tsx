@@ -14,7 +14,7 @@ import type { QuoteEditor } from './useQuoteEditor';
 /** From the costs to the client's price. */
 export function QuoteSummary({ editor }: { editor: QuoteEditor }) {
   const { quote, lines, totals, isReadOnly, editQuote, formatAmount } = editor;
-  const { isNarrow, isCompact } = useWindowLayout();
+  const { isNarrow } = useWindowLayout();
   const lineKinds = [...new Set(lines.map((line) => line.kind))];
   return (
     <>
@@ -42,7 +42,7 @@ export function QuoteSummary({ editor }: { editor: QuoteEditor }) {
         />
         <SwitchRow
           flush
-          icon={isNarrow || isCompact ? undefined : 'link-outline'}
+          icon={isNarrow ? undefined : 'link-outline'}
           title="Show the total on the link"
           subtitle={
             totals

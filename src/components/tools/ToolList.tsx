@@ -1,7 +1,6 @@
 import { Badge, ListGroup, ListRow, SectionHeader } from '@/components/ui';
 import { useAccessGate, useIsPro } from '@/hooks/useAccess';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
-import { useWindowLayout } from '@/hooks/useWindowLayout';
 import type { RootParamList } from '@/navigation/routes';
 import { toolDefinitions } from '@core/calculators';
 
@@ -17,7 +16,6 @@ export function ToolList({ title, entries, source }: ToolListProps) {
   const navigation = useRootNavigation();
   const runWithAccess = useAccessGate();
   const isPro = useIsPro();
-  const { isCompact } = useWindowLayout();
   return (
     <>
       <SectionHeader title={title} />
@@ -30,7 +28,7 @@ export function ToolList({ title, entries, source }: ToolListProps) {
               key={toolId}
               title={name}
               subtitle={summary}
-              icon={isCompact ? undefined : icon}
+              icon={icon}
               tone={tone}
               trailing={!isFree && <Badge label="Pro" icon={isPro ? undefined : 'lock-closed'} />}
               onPress={() => runWithAccess({ kind: 'openTool', name, isFree }, openTool)}

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useWindowLayout } from '@/hooks/useWindowLayout';
 import { colors, spacing } from '@core/theme';
 
 import { ButtonRow } from './ButtonRow';
@@ -17,13 +18,15 @@ interface ActionBarProps {
 export function ActionBar({ header, children }: ActionBarProps) {
   const { bottom, left, right } = useSafeAreaInsets();
   const columnStyle = useColumnStyle('form');
+  const paddingVertical = useWindowLayout().isShort ? spacing.sm : spacing.md;
   // The background extends under the side insets that `Screen` pads.
   const insetStyle = {
     marginLeft: -left,
     marginRight: -right,
     paddingLeft: left,
     paddingRight: right,
-    paddingBottom: bottom + spacing.md,
+    paddingTop: paddingVertical,
+    paddingBottom: Math.max(bottom, paddingVertical),
   };
   return (
     <View style={[styles.bar, insetStyle]}>
@@ -37,7 +40,6 @@ export function ActionBar({ header, children }: ActionBarProps) {
 
 const styles = StyleSheet.create({
   bar: {
-    paddingTop: spacing.md,
     borderTopWidth: 1,
     borderTopColor: colors.divider,
     backgroundColor: colors.card,

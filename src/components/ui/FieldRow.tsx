@@ -54,9 +54,9 @@ export function FieldRow({
         {hasInlineAccessory && <View style={styles.accessory}>{accessory}</View>}
         {children}
       </View>
-      {!hasInlineAccessory && accessory}
       <FieldMessage error={error} />
       {footer}
+      {!hasInlineAccessory && accessory}
     </View>
   );
 }

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useWindowLayout } from '@/hooks/useWindowLayout';
 import { sizes, spacing, type Tone } from '@core/theme';
 
 import { Icon, type IconName } from './Icon';
@@ -11,6 +12,7 @@ import { Touchable } from './Touchable';
 export interface ListRowProps {
   title: string;
   subtitle?: string;
+  /** Left out with large text, which needs the width. */
   icon?: IconName;
   /** Colours the icon tile. `danger` colours the title too. */
   tone?: Tone;
@@ -37,10 +39,11 @@ export function ListRow({
   flush = false,
   disabled,
 }: ListRowProps) {
+  const { isCompact } = useWindowLayout();
   const rowStyle = [styles.row, flush && styles.flush];
   const content = (
     <>
-      {icon ? <IconTile icon={icon} tone={tone} /> : leading}
+      {icon && !isCompact ? <IconTile icon={icon} tone={tone} /> : leading}
       <View style={styles.text}>
         <Text variant="bodyStrong" color={tone === 'danger' ? 'danger' : 'text'} numberOfLines={3}>
           {title}

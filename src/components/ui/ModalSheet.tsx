@@ -43,7 +43,7 @@ export function ModalSheet({
       <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
       <KeyboardAvoidingView
         behavior="padding"
-        style={[styles.frame, isTablet && styles.centredFrame, { paddingTop: top + spacing.xxl }]}
+        style={[styles.frame, isTablet && styles.centredFrame, { paddingTop: top + spacing.sm }]}
       >
         <Entrance
           onAccessibilityEscape={onClose}
@@ -51,7 +51,9 @@ export function ModalSheet({
           onFocus={(event) => event.stopPropagation()}
           style={[
             styles.sheet,
-            isTablet ? styles.dialog : { paddingBottom: bottom + spacing.sm },
+            isTablet
+              ? [styles.dialog, { marginBottom: Math.max(bottom, spacing.sm) }]
+              : { paddingBottom: bottom + spacing.sm },
             !scrolls && styles.fullHeight,
           ]}
         >
@@ -66,7 +68,12 @@ export function ModalSheet({
                 {title}
               </Text>
               {subtitle ? (
-                <Text variant="caption" color="textMuted" numberOfLines={2}>
+                <Text
+                  variant="caption"
+                  color="textMuted"
+                  numberOfLines={2}
+                  maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+                >
                   {subtitle}
                 </Text>
               ) : null}
@@ -105,7 +112,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.card,
   },
   dialog: {
-    marginBottom: spacing.xxl,
     padding: spacing.sm,
     paddingTop: 0,
     borderRadius: radii.sheet,
@@ -116,6 +122,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.sm,
     paddingTop: spacing.lg,
+    paddingBottom: spacing.xs,
     paddingLeft: spacing.lg,
     paddingRight: spacing.sm,
   },

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { sizes, spacing } from '@core/theme';
 
 import { IconButton } from './IconButton';
-import { LIMITED_FONT_SCALE, Text } from './Text';
+import { LIMITED_FONT_SCALE, MaxFontScaleContext, Text } from './Text';
 import { useColumnStyle, type ColumnWidth } from './useColumnStyle';
 
 interface ScreenHeaderProps {
@@ -20,30 +20,22 @@ interface ScreenHeaderProps {
 export function ScreenHeader({ title, subtitle, onBack, width, children }: ScreenHeaderProps) {
   const columnStyle = useColumnStyle(width);
   return (
-    <View style={[columnStyle, styles.header]}>
-      {onBack && <IconButton icon="chevron-back" label="Back" onPress={onBack} />}
-      <View style={styles.titles}>
-        <Text
-          role="heading"
-          variant={onBack ? 'subheading' : 'display'}
-          numberOfLines={1}
-          maxFontSizeMultiplier={LIMITED_FONT_SCALE}
-        >
-          {title}
-        </Text>
-        {subtitle ? (
-          <Text
-            variant="caption"
-            color="textMuted"
-            numberOfLines={1}
-            maxFontSizeMultiplier={LIMITED_FONT_SCALE}
-          >
-            {subtitle}
+    <MaxFontScaleContext value={LIMITED_FONT_SCALE}>
+      <View style={[columnStyle, styles.header]}>
+        {onBack && <IconButton icon="chevron-back" label="Back" onPress={onBack} />}
+        <View style={styles.titles}>
+          <Text role="heading" variant={onBack ? 'subheading' : 'display'} numberOfLines={1}>
+            {title}
           </Text>
-        ) : null}
+          {subtitle ? (
+            <Text variant="caption" color="textMuted" numberOfLines={1}>
+              {subtitle}
+            </Text>
+          ) : null}
+        </View>
+        <View style={styles.actions}>{children}</View>
       </View>
-      <View style={styles.actions}>{children}</View>
-    </View>
+    </MaxFontScaleContext>
   );
 }
 

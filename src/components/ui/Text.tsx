@@ -1,3 +1,4 @@
+import { createContext, use } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 
 import { colors, typography, type ColorName, type TextVariant } from '@core/theme';
@@ -16,19 +17,31 @@ export const LIMITED_FONT_SCALE = 1.3;
 
 const LIMITED_VARIANTS: readonly TextVariant[] = ['display', 'title', 'micro'];
 
+/** The default `maxFontSizeMultiplier` of each `Text` below the provider. */
+export const MaxFontScaleContext = createContext(MAX_FONT_SCALE);
+
+const NO_BREAK_SPACE = '\u00A0';
+/** A digit and the space between it and a fraction or a unit, as both in "22 31/32 in". */
+const SPACE_IN_LENGTH_PATTERN = /(\d) (?=\d+\/\d|(?:mm|cm|m|in|ft)\b)/g;
+
+/** A length that wraps, such as "22" above "31/32", is misread at the saw. */
+function preventLengthWrapping(text: string): string {
+  return text.replace(SPACE_IN_LENGTH_PATTERN, `$1${NO_BREAK_SPACE}`);
+}
+
 export function Text({
   variant = 'body',
   color = 'text',
   align,
   numeric = false,
   style,
+  children,
   ...textProps
 }: TextProps) {
+  const maxFontScale = use(MaxFontScaleContext);
   return (
     <NativeText
-      maxFontSizeMultiplier={
-        LIMITED_VARIANTS.includes(variant) ? LIMITED_FONT_SCALE : MAX_FONT_SCALE
-      }
+      maxFontSizeMultiplier={LIMITED_VARIANTS.includes(variant) ? LIMITED_FONT_SCALE : maxFontScale}
       {...textProps}
       style={[
         typography[variant],
@@ -36,7 +49,9 @@ export function Text({
         numeric && styles.numeric,
         style,
       ]}
-    />
+    >
+      {typeof children === 'string' ? preventLengthWrapping(children) : children}
+    </NativeText>
   );
 }
 

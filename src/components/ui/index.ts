@@ -16,6 +16,7 @@ export * from './IconTile';
 export * from './LengthField';
 export * from './ListGroup';
 export * from './ListRow';
+export * from './ListSheet';
 export * from './ModalSheet';
 export * from './ModalWindow';
 export * from './NameDialog';

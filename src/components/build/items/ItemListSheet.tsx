@@ -1,9 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
-import { StyleSheet } from 'react-native';
-
-import { ModalSheet } from '@/components/ui';
+import { ListSheet } from '@/components/ui';
 import { formatCount } from '@core/cutList';
-import { spacing } from '@core/theme';
 
 import { ItemRow } from './ItemRow';
 import type { EditorProps } from '../useBuildEditor';
@@ -19,24 +15,14 @@ export function ItemListSheet({ editor }: EditorProps) {
   }
 
   return (
-    <ModalSheet
+    <ListSheet
       title={choosesTarget ? 'Align to' : formatCount(content.items.length, 'item')}
       subtitle={choosesTarget ? undefined : 'Hidden items stay in the cut list.'}
-      scrolls={false}
+      items={content.items.filter((item) => !choosesTarget || item !== selectedItem)}
+      renderRow={(item) => (
+        <ItemRow editor={editor} item={item} onPress={() => chooseItem(item.id)} />
+      )}
       onClose={() => showDialog(null)}
-    >
-      <FlashList
-        data={content.items.filter((item) => !choosesTarget || item !== selectedItem)}
-        keyExtractor={({ id }) => id}
-        renderItem={({ item }) => (
-          <ItemRow editor={editor} item={item} onPress={() => chooseItem(item.id)} />
-        )}
-        contentContainerStyle={styles.list}
-      />
-    </ModalSheet>
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  list: { paddingVertical: spacing.sm },
-});

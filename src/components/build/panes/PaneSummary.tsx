@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, Text, type ButtonProps } from '@/components/ui';
+import { Button, MaxFontScaleContext, Text, type ButtonProps } from '@/components/ui';
 import { sizes, spacing } from '@core/theme';
 
 /** Two lines of text must fit a collapsed sheet. */
@@ -18,35 +18,25 @@ interface PaneSummaryProps {
 /** The row that a collapsed sheet still shows. */
 export function PaneSummary({ leading, title, subtitle, children }: PaneSummaryProps) {
   return (
-    <View style={styles.row}>
-      {leading}
-      <View accessible aria-live="polite" style={styles.text}>
-        <Text
-          role="heading"
-          variant="subheading"
-          numberOfLines={1}
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
-        >
-          {title}
-        </Text>
-        <Text
-          variant="caption"
-          color="textMuted"
-          numberOfLines={1}
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
-          numeric
-        >
-          {subtitle}
-        </Text>
+    <MaxFontScaleContext value={MAX_FONT_SCALE}>
+      <View style={styles.row}>
+        {leading}
+        <View accessible aria-live="polite" style={styles.text}>
+          <Text role="heading" variant="subheading" numberOfLines={1}>
+            {title}
+          </Text>
+          <Text variant="caption" color="textMuted" numberOfLines={1} numeric>
+            {subtitle}
+          </Text>
+        </View>
+        {children}
       </View>
-      {children}
-    </View>
+    </MaxFontScaleContext>
   );
 }
 
-/** Keeps the row's height with large text. */
 export function SummaryButton(props: Pick<ButtonProps, 'label' | 'variant' | 'onPress'>) {
-  return <Button {...props} size="small" style={styles.button} />;
+  return <Button {...props} size="small" />;
 }
 
 const styles = StyleSheet.create({
@@ -56,6 +46,5 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     minHeight: sizes.touchTarget,
   },
-  button: { paddingVertical: 0 },
   text: { flex: 1, paddingLeft: spacing.xs },
 });

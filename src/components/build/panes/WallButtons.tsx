@@ -28,9 +28,7 @@ export function WallButtons({ editor, item }: ItemProps) {
   }));
   return (
     <>
-      <Text variant="label" color="textSecondary">
-        Put against a wall
-      </Text>
+      <Text variant="bodyStrong">Put against a wall</Text>
       <ActionGrid actions={actions} columnCount={WALLS.length} disabled={editor.isReadOnly} />
     </>
   );

@@ -1,3 +1,5 @@
+import type { ReactNode } from 'react';
+
 import type { PaneSlots } from '@/components/editor/layout/PaneBody';
 import { PaneTitle } from '@/components/editor/layout/PaneTitle';
 import { CameraControls } from '@/components/editor/view/CameraControls';
@@ -16,14 +18,22 @@ import type { BuildEditorState } from '../useBuildEditor';
 const TOOL_CONTROLS = { move: MoveControls, rotate: RotateControls, align: AlignControls };
 
 /** What the sheet or the side panel holds for the current pane, tool and selection. */
-export function getPaneSlots(editor: BuildEditorState): Omit<PaneSlots, 'footer'> {
+export function getPaneSlots(
+  editor: BuildEditorState,
+  viewPicker: ReactNode,
+): Omit<PaneSlots, 'footer'> {
   const { pane, tool, selectedItem: item } = editor;
   const closePane = () => editor.showPane('summary');
   if (pane === 'camera') {
     return {
       contentKey: pane,
       paneHeader: <PaneTitle title="Camera" onClose={closePane} />,
-      children: <CameraControls viewport={editor.viewport} />,
+      children: (
+        <>
+          {viewPicker}
+          <CameraControls viewport={editor.viewport} />
+        </>
+      ),
     };
   }
   if (pane === 'room') {

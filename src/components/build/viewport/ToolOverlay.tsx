@@ -4,7 +4,13 @@ import Svg, { Circle, G, Line } from 'react-native-svg';
 import { LIMITED_FONT_SCALE, Text } from '@/components/ui';
 import { useSceneProjection } from '@/components/viewport';
 import { useLengthDisplay } from '@/hooks/useLengthDisplay';
-import { interpolatePoint, projectPoint, type ScreenPoint } from '@core/drawing';
+import {
+  areRectsOverlapping,
+  createLabelRect,
+  interpolatePoint,
+  projectPoint,
+  type ScreenPoint,
+} from '@core/drawing';
 import { getGuides, getHeldPoint, type ToolState } from '@core/sceneEditor';
 import { colors, radii, sizes, spacing } from '@core/theme';
 import { formatLengthValue } from '@core/units';
@@ -35,13 +41,30 @@ function PointMarker({ x, y, testID, isHeld }: ScreenPoint & { testID: string; i
   );
 }
 
-function DistanceLabel({ x, y, lengthMm }: ScreenPoint & { lengthMm: number }) {
-  const { unit } = useLengthDisplay();
+interface Label extends ScreenPoint {
+  text: string;
+}
+
+/** Moves each label down until it covers no earlier one. */
+function separateLabels(labels: readonly Label[]): Label[] {
+  const getRect = (label: Label) => createLabelRect(label.text, label);
+  const placedLabels: Label[] = [];
+  for (const label of labels) {
+    const movedLabel = { ...label };
+    while (placedLabels.some((other) => areRectsOverlapping(getRect(other), getRect(movedLabel)))) {
+      movedLabel.y += spacing.sm;
+    }
+    placedLabels.push(movedLabel);
+  }
+  return placedLabels;
+}
+
+function DistanceLabel({ x, y, text }: Label) {
   return (
     <View style={[styles.labelFrame, { left: x, top: y + LABEL_OFFSET }]}>
       <View style={styles.label}>
         <Text variant="label" color="accentText" maxFontSizeMultiplier={LIMITED_FONT_SCALE} numeric>
-          {formatLengthValue(lengthMm, unit)}
+          {text}
         </Text>
       </View>
     </View>
@@ -51,6 +74,7 @@ function DistanceLabel({ x, y, lengthMm }: ScreenPoint & { lengthMm: number }) {
 /** The progress ring, the held point, and the guides and distances of a move or a piece. */
 export function ToolOverlay({ state }: { state: ToolState }) {
   const projection = useSceneProjection();
+  const { unit } = useLengthDisplay();
   const { pointer, firstPoint } = state;
   const heldPoint = getHeldPoint(pointer);
   const lines = getGuides(state).map(({ from, to, lengthMm }) => ({
@@ -58,6 +82,11 @@ export function ToolOverlay({ state }: { state: ToolState }) {
     to: projectPoint(projection, to),
     lengthMm,
   }));
+  const labels = lines.flatMap(({ from, to, lengthMm }) =>
+    lengthMm === null
+      ? []
+      : [{ ...interpolatePoint(from, to, 0.5), text: formatLengthValue(lengthMm, unit) }],
+  );
 
   return (
     <View style={styles.overlay}>
@@ -82,12 +111,9 @@ export function ToolOverlay({ state }: { state: ToolState }) {
         )}
         {pointer.phase === 'pressing' && <HoldRing {...pointer.finger} />}
       </Svg>
-      {lines.map(
-        ({ from, to, lengthMm }, index) =>
-          lengthMm !== null && (
-            <DistanceLabel key={index} {...interpolatePoint(from, to, 0.5)} lengthMm={lengthMm} />
-          ),
-      )}
+      {separateLabels(labels).map((label, index) => (
+        <DistanceLabel key={index} {...label} />
+      ))}
     </View>
   );
 }

@@ -13,6 +13,7 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 
 import { InputContext, Touchable, type InputProps } from '@/components/ui';
+import { useIsPro } from '@/hooks/useAccess';
 import { useBackButton } from '@/hooks/useBackButton';
 import { useWindowLayout } from '@/hooks/useWindowLayout';
 import { colors, radii, shadows, sizes, spacing } from '@core/theme';
@@ -43,13 +44,17 @@ export function ControlSheet({
   ...bodySlots
 }: ControlSheetProps) {
   const { height: windowHeight, fontScale } = useWindowLayout();
+  const hasUpgradeRow = !useIsPro();
   const sheetRef = useRef<BottomSheet>(null);
   const [initialIndex] = useState(prefersCollapsed ? SHEET_INDEX.collapsed : SHEET_INDEX.medium);
   const [index, setIndex] = useState<number>(initialIndex);
   const [footerHeight, setFooterHeight] = useState<number>(sizes.button);
   const [areaHeight, setAreaHeight] = useState(windowHeight - top - footerHeight);
 
-  const heights = useMemo(() => getSheetHeights(areaHeight, fontScale), [areaHeight, fontScale]);
+  const heights = useMemo(
+    () => getSheetHeights(areaHeight, fontScale, hasUpgradeRow),
+    [areaHeight, fontScale, hasUpgradeRow],
+  );
   const mediumHeight = heights[SHEET_INDEX.medium];
   const isExpanded = index === SHEET_INDEX.expanded;
   const inset = footerHeight + (heights[index] ?? mediumHeight) + (isExpanded ? 0 : TOOLBAR_HEIGHT);

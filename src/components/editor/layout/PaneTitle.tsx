@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { IconButton, LIMITED_FONT_SCALE, Text } from '@/components/ui';
+import { IconButton, LIMITED_FONT_SCALE, MaxFontScaleContext, Text } from '@/components/ui';
 import { spacing } from '@core/theme';
 
 interface PaneTitleProps {
@@ -27,7 +27,7 @@ export function PaneTitle({ title, leading, onClose, children }: PaneTitleProps)
       >
         {title}
       </Text>
-      {children}
+      <MaxFontScaleContext value={LIMITED_FONT_SCALE}>{children}</MaxFontScaleContext>
       <IconButton icon="close" label="Close details" variant="plain" onPress={onClose} />
     </View>
   );

@@ -12,16 +12,21 @@ export const SHEET_INDEX = { collapsed: 0, medium: 1, expanded: 2 } as const;
 const COLLAPSED_HEIGHT = GRABBER_HEIGHT + sizes.touchTarget + spacing.sm;
 /** Three fields and the top of a fourth, which shows that the content scrolls. */
 const MEDIUM_CONTENT_HEIGHT = 190;
-const MAX_MEDIUM_FRACTION = 0.48;
+const UPGRADE_ROW_HEIGHT = sizes.touchTarget + spacing.sm;
+const MAX_MEDIUM_FRACTION = 0.47;
 const EXPANDED_FRACTION = 0.72;
 
 const SIDE_PANEL_FRACTION = 0.43;
 const MIN_SIDE_PANEL_WIDTH = 288;
 
 /** The sheet's height at each `SHEET_INDEX`. `availableHeight` runs from header to footer. */
-export function getSheetHeights(availableHeight: number, fontScale: number) {
+export function getSheetHeights(
+  availableHeight: number,
+  fontScale: number,
+  hasUpgradeRow: boolean,
+) {
   const mediumHeight = Math.min(
-    COLLAPSED_HEIGHT + MEDIUM_CONTENT_HEIGHT * fontScale,
+    COLLAPSED_HEIGHT + MEDIUM_CONTENT_HEIGHT * fontScale + (hasUpgradeRow ? UPGRADE_ROW_HEIGHT : 0),
     availableHeight * MAX_MEDIUM_FRACTION,
   );
   const heights: [number, number, number] = [

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { IconButton, Text, Toolbar } from '@/components/ui';
+import { Text, Toolbar, ToolbarButton } from '@/components/ui';
 import { useWindowLayout } from '@/hooks/useWindowLayout';
 import { colors, radii, spacing } from '@core/theme';
 
@@ -14,35 +14,35 @@ export function PlanToolbar({ view, onFit }: { view: PlanView; onFit: () => void
   const hiddenCount = view.hiddenPanels.length;
   return (
     <Toolbar label="Model tools">
-      <IconButton
+      <ToolbarButton
         icon="resize-outline"
-        label="Dimension lines"
-        variant="plain"
+        caption="Sizes"
+        label="Sizes as dimension lines"
         checked={view.showsDimensions && !view.isExploded}
         disabled={view.isExploded}
         onPress={() => view.toggleSetting('showsDimensions')}
       />
       {view.canOpen && (
-        <IconButton
+        <ToolbarButton
           icon="open-outline"
+          caption="Open"
           label="Open doors and drawers"
-          variant="plain"
           checked={view.isOpen}
           onPress={() => view.toggleSetting('isOpen')}
         />
       )}
-      <IconButton
+      <ToolbarButton
         icon="layers-outline"
+        caption="Explode"
         label="Exploded view"
-        variant="plain"
         checked={view.isExploded}
         onPress={() => view.toggleSetting('isExploded')}
       />
       <View>
-        <IconButton
+        <ToolbarButton
           icon="eye-off-outline"
+          caption="Pieces"
           label={hiddenCount > 0 ? `Hidden pieces, ${hiddenCount}` : 'Hidden pieces'}
-          variant="plain"
           checked={view.mode === 'pieces'}
           onPress={() => view.toggleMode('pieces')}
         />
@@ -54,23 +54,23 @@ export function PlanToolbar({ view, onFit }: { view: PlanView; onFit: () => void
           </View>
         )}
       </View>
-      <IconButton
+      <ToolbarButton
         icon="hammer-outline"
+        caption="Steps"
         label="Assembly steps"
-        variant="plain"
         checked={view.mode === 'assembly'}
         disabled={view.steps.length === 0}
         onPress={() => view.toggleMode('assembly')}
       />
-      <IconButton
-        icon="cube-outline"
+      <ToolbarButton
+        icon="videocam-outline"
+        caption="Camera"
         label="Views and camera"
-        variant="plain"
         checked={view.mode === 'camera'}
         onPress={() => view.toggleMode('camera')}
       />
       {Math.min(width, height) >= FIT_BUTTON_MIN_WIDTH && (
-        <IconButton icon="scan-outline" label="Fit to screen" variant="plain" onPress={onFit} />
+        <ToolbarButton icon="scan-outline" caption="Fit" label="Fit to screen" onPress={onFit} />
       )}
     </Toolbar>
   );

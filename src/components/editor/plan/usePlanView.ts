@@ -5,19 +5,24 @@ import { Keyboard } from 'react-native';
 import { useCommitFields } from '@/components/ui';
 import { useBackButton } from '@/hooks/useBackButton';
 import type { ProjectCutList } from '@/hooks/useCutList';
+import { useWindowLayout } from '@/hooks/useWindowLayout';
 
 import { listPanels } from './panelEntries';
 
 /** What the sheet shows while no panel is selected. */
 export type PlanMode = 'edit' | 'pieces' | 'assembly' | 'camera';
 
-const INITIAL_TOGGLES = { showsDimensions: true, isOpen: false, isExploded: false };
-
 /** How the plan is being looked at. None of this is saved, and none of it changes the design. */
 export function usePlanView({ design, cutList }: ProjectCutList) {
   const commitFields = useCommitFields();
+  const { isNarrow } = useWindowLayout();
   const [mode, setMode] = useState<PlanMode>('edit');
-  const [toggles, setToggles] = useState(INITIAL_TOGGLES);
+  const [toggles, setToggles] = useState({
+    // On the smallest phones, the labels would cover the model.
+    showsDimensions: !isNarrow,
+    isOpen: false,
+    isExploded: false,
+  });
   const [hiddenPanelIds, setHiddenPanelIds] = useState<string[]>([]);
   const [selectedPanelId, setSelectedPanelId] = useState<string | null>(null);
   const [stepIndex, setStepIndex] = useState(0);
