@@ -40,9 +40,14 @@ export function signUpDevice(services = createTestServices()): Promise<TestDevic
   return startDevice(services, 'signUp');
 }
 
+/** A device that has signed in with `TEST_CREDENTIALS` and synced. */
+export function signInDevice(services: TestServices): Promise<TestDevice> {
+  return startDevice(services, 'signIn');
+}
+
 /** Another device of the same account, synced. */
 export function addDevice({ services: { server } }: TestDevice): Promise<TestDevice> {
-  return startDevice(createTestServices({ server }), 'signIn');
+  return signInDevice(createTestServices({ server }));
 }
 
 /** Launches the app again on the same storage, once the pending writes have ended. */

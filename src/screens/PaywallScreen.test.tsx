@@ -6,7 +6,12 @@ import { dropRequest, getAccess, interceptPath, recordUsage } from '@/stores/tes
 
 import { SLOW_STORE_DELAY_MS } from '../../dev/fakeBilling';
 import { createTestServices } from '../../dev/testing/createTestServices';
-import { restartDevice, signUpDevice, TEST_CREDENTIALS } from '../../dev/testing/launchStores';
+import {
+  restartDevice,
+  signInDevice,
+  signUpDevice,
+  TEST_CREDENTIALS,
+} from '../../dev/testing/launchStores';
 import { enterValue, pressButton, renderApp, renderSignedInApp } from '../../dev/testing/renderApp';
 
 const PURCHASE_LABEL = 'Start 14-day free trial';
@@ -46,8 +51,10 @@ describe('a Pro plan', () => {
 
   it('opens for a subscriber whose entitlement has not loaded', async () => {
     const services = createTestServices();
+    services.server.createAccount(TEST_CREDENTIALS);
+    services.server.grantPro(TEST_CREDENTIALS.email);
     interceptPath({ services }, '/entitlement', dropRequest);
-    const app = await pressProPlan(await renderSignedInApp({ services }));
+    const app = await pressProPlan(await renderApp(await signInDevice(services)));
     expect(app.getRouteName()).toBe('PlanEditor');
   });
 });

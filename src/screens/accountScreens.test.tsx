@@ -1,5 +1,4 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { Image } from 'expo-image';
 
 import {
   addItem,
@@ -217,10 +216,6 @@ describe('expired session', () => {
 });
 
 describe('Settings', () => {
-  beforeEach(() => {
-    jest.spyOn(Image, 'clearDiskCache').mockClear().mockResolvedValue(true);
-  });
-
   async function renderSettings() {
     const app = await renderSignedInApp({ projects: [createContent()] });
     await pressButton('Settings');
@@ -287,10 +282,11 @@ describe('Settings', () => {
   });
 
   it('clears cached photos when the account is deleted', async () => {
-    await renderSettings();
+    const { services } = await renderSettings();
+    const clearDownloads = jest.spyOn(services.photoFiles, 'clearDownloads');
     await pressButton('Delete account');
     await submitForm({ Password: password }, 'Delete my account');
-    await waitFor(() => expect(Image.clearDiskCache).toHaveBeenCalledTimes(1));
+    await waitFor(() => expect(clearDownloads).toHaveBeenCalledTimes(1));
   });
 
   it('keeps the account when the password is wrong', async () => {

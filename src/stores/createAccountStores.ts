@@ -68,6 +68,7 @@ export function createAccountStores(
   const projects = createProjectsStore(projectServices, api, services.photoFiles);
   const drafts = createDraftsStore({ services, storage, editor, projects, onWriteError });
   const access = createAccessStore({ services, api, syncEngine, getPersistedStore });
+  const runs = createRunsStore(services, getPersistedStore);
   const loadQueue = createSerialQueue();
   let isDisposed = false;
 
@@ -114,7 +115,7 @@ export function createAccountStores(
     projects,
     projectActions: createProjectActions(services, projectServices, drafts),
     drafts,
-    runs: createRunsStore(services, getPersistedStore),
+    runs,
     access,
     loadData: () => loadQueue.enqueue(loadData),
     async eraseData() {
@@ -125,6 +126,7 @@ export function createAccountStores(
       isDisposed = true;
       syncEngine.stop();
       access.getState().stop();
+      runs.getState().cancelAllRuns();
       clearToken();
       disposeQueryClient();
     },

@@ -20,12 +20,19 @@ export interface Stores {
 export function createStores(services: Services): Stores {
   const toast = createToastStore();
   const showWarning = (message: string) => toast.getState().showToast(message, 'danger');
+  const sessionStore = createSessionStore({
+    services,
+    createAccount: (session) => createAccountStores(services, session, showWarning),
+    onWriteError: (error) => showWarning(error.message),
+  });
+
+  // A toast can name a project of the account that has just signed out.
+  sessionStore.subscribe(({ status }) => {
+    if (status === 'signedOut') toast.getState().dismissToast();
+  });
+
   return {
-    session: createSessionStore({
-      services,
-      createAccount: (session) => createAccountStores(services, session, showWarning),
-      onWriteError: (error) => showWarning(error.message),
-    }),
+    session: sessionStore,
     connectivity: createConnectivityStore(services.connectivity),
     toast,
     queryClient: createQueryClient(services).queryClient,

@@ -3,7 +3,6 @@ import { useState } from 'react';
 import { ListGroup, ListRow } from '@/components/ui';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useProjectActions } from '@/hooks/useProjects';
-import { useSession } from '@/hooks/useSession';
 import { useSyncLabel } from '@/hooks/useSyncLabel';
 
 import { DeleteAccountSheet } from './DeleteAccountSheet';
@@ -13,10 +12,10 @@ export function AccountSettings() {
   const [dialog, setDialog] = useState<'signOut' | 'deleteAccount' | null>(null);
   const closeDialog = () => setDialog(null);
   const syncLabel = useSyncLabel();
-  const sync = useAsyncAction(useProjectActions().syncNow);
-  const syncBeforeSignOut = useSession((session) => session.syncBeforeSignOut);
+  const { syncNow } = useProjectActions();
+  const sync = useAsyncAction(syncNow);
   const finalSync = useAsyncAction(async () => {
-    await syncBeforeSignOut();
+    await syncNow();
     setDialog('signOut');
   });
 

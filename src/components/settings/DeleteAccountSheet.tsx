@@ -3,12 +3,10 @@ import * as z from 'zod';
 import { PasswordField } from '@/components/form';
 import { Button, ModalSheet, Notice, Text } from '@/components/ui';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
-import { useUser } from '@/hooks/useSession';
+import { useSession, useUser } from '@/hooks/useSession';
 import { useValidatedForm } from '@/hooks/useValidatedForm';
 import { useServices } from '@/stores/StoresProvider';
 import { IDENTITY_PROVIDER_NAMES, passwordSchema, type IdentityProvider } from '@core/accounts';
-
-import { useDeleteAccount } from './useDeleteAccount';
 
 const confirmationSchema = z.object({ password: passwordSchema });
 const CONFIRM_LABEL = 'Delete my account';
@@ -32,7 +30,7 @@ export function DeleteAccountSheet({ onClose }: { onClose: () => void }) {
 }
 
 function PasswordConfirmation() {
-  const deleteAccount = useDeleteAccount();
+  const deleteAccount = useSession((session) => session.deleteAccount);
   const form = useValidatedForm(confirmationSchema, { password: '' }, deleteAccount);
   return (
     <>
@@ -50,7 +48,7 @@ function PasswordConfirmation() {
 
 function PlatformConfirmation({ provider }: { provider: IdentityProvider }) {
   const { platformSignIn } = useServices();
-  const deleteAccount = useDeleteAccount();
+  const deleteAccount = useSession((session) => session.deleteAccount);
   const deletion = useAsyncAction(async () => {
     const credential = await platformSignIn.requestCredential(provider);
     if (credential) await deleteAccount({ platform: credential });

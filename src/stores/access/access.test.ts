@@ -1,5 +1,12 @@
 import { createTestServices } from '../../../dev/testing/createTestServices';
-import { addDevice, restartDevice, signUpDevice } from '../../../dev/testing/launchStores';
+import {
+  addDevice,
+  getAccount,
+  launchStores,
+  restartDevice,
+  signUpDevice,
+  TEST_CREDENTIALS,
+} from '../../../dev/testing/launchStores';
 import {
   dropRequest,
   getAccess,
@@ -58,6 +65,18 @@ describe('usage', () => {
 });
 
 describe('entitlement', () => {
+  test('is free after a sign-up, without an answer from the server', async () => {
+    const services = createTestServices();
+    interceptPath({ services }, '/entitlement', dropRequest);
+    expect(getAccess(await signUpDevice(services)).status).toBe('free');
+  });
+
+  test('is known when a first sign-in resolves', async () => {
+    const stores = await launchStores(createTestServices({ server: phone.services.server }));
+    await stores.session.getState().signIn(TEST_CREDENTIALS);
+    expect(getAccount(stores).access.getState().status).toBe('free');
+  });
+
   test('is known at an offline launch', async () => {
     await grantPro(phone, HOUR_MS);
     phone.services.connectivity.setOnline(false);

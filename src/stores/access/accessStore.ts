@@ -1,3 +1,4 @@
+import noop from 'lodash/noop';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { AccountApi } from '@/services/api/accountApi';
@@ -20,9 +21,11 @@ import { createAccessTransfer } from './accessTransfer';
 import type { GetPersistedStore } from '../persistedStore';
 
 /** An expiry and a new month take effect within this time, also offline. */
-export const ACCESS_REFRESH_INTERVAL_MS = 60_000;
+const ACCESS_REFRESH_INTERVAL_MS = 60_000;
 
-export interface BlockedAction {
+const FREE_ENTITLEMENT = { expiresAt: null, inTrial: false };
+
+interface BlockedAction {
   request: AccessRequest;
   /** Runs if the maker gets Pro before the Paywall closes. */
   run?: () => void;
@@ -37,6 +40,8 @@ export interface AccessState extends Access {
   recordUsage(kind: UsageKind): void;
   /** Rejects with an `ApiError`. Unless that is a refusal, every sync sends the receipt again. */
   redeemPurchase(purchase: Purchase): Promise<void>;
+  /** Gives a sign-in its entitlement. If the request fails, `status` waits for the next sync. */
+  loadEntitlement(options: { isNewAccount: boolean }): Promise<void>;
   /** Resolves once the cached entitlement and usage are read. */
   start(): Promise<void>;
   stop(): void;
@@ -93,6 +98,11 @@ export function createAccessStore(options: AccessStoreOptions): AccessStore {
     async redeemPurchase({ receipt }) {
       await updateValue((value) => ({ ...value, unsentReceipt: receipt }));
       await syncEngine.enqueueTransfer(() => transfer.sendReceipt(receipt));
+    },
+
+    async loadEntitlement({ isNewAccount }) {
+      if (isNewAccount) await updateValue((value) => ({ ...value, entitlement: FREE_ENTITLEMENT }));
+      else await syncEngine.enqueueTransfer(transfer.pullEntitlement).catch(noop);
     },
 
     start() {

@@ -24,6 +24,7 @@ export interface RunsState {
   executeRun(projectId: string, cutList: CutList, settings: RunSettings): Promise<boolean>;
   /** Discards the search. The project keeps its previous run. */
   cancelRun(projectId: string): void;
+  cancelAllRuns(): void;
   /** Replaces the project's last run. */
   saveRun(projectId: string, run: OptimizeRun): void;
 }
@@ -48,6 +49,10 @@ export function createRunsStore(
     function cancelRun(projectId: string): void {
       controllers.get(projectId)?.abort();
       setSearch(projectId, undefined);
+    }
+
+    function cancelAllRuns(): void {
+      for (const projectId of controllers.keys()) cancelRun(projectId);
     }
 
     async function executeRun(projectId: string, cutList: CutList, settings: RunSettings) {
@@ -78,7 +83,7 @@ export function createRunsStore(
       }
     }
 
-    return { searches: {}, executeRun, cancelRun, saveRun };
+    return { searches: {}, executeRun, cancelRun, cancelAllRuns, saveRun };
   });
 }
 

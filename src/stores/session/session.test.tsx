@@ -1,8 +1,10 @@
 import { act, renderHook } from '@testing-library/react-native';
 
+import { getProjectCutList } from '@/hooks/useCutList';
 import { useProjects } from '@/hooks/useProjects';
 import { useUser } from '@/hooks/useSession';
 import { useSyncStatus } from '@/hooks/useSyncStatus';
+import { getDefaultRunSettings } from '@core/sheetLayout';
 
 import { createStandInIdToken } from '../../../dev/memoryServer';
 import { createTestServices } from '../../../dev/testing/createTestServices';
@@ -24,6 +26,7 @@ import {
   getDraftActions,
   getItemIdsByName,
   getProjects,
+  getToastMessage,
   holdResponses,
   interceptRequests,
   respondWithError,
@@ -127,16 +130,37 @@ describe('the stored session', () => {
 });
 
 describe('signing out', () => {
-  test('syncBeforeSignOut returns 0 after pushing the changes', async () => {
+  test('unsyncedCount is 0 after syncNow has pushed the changes', async () => {
     await saveItem(phone, id, 'b');
-    expect(await getSession().syncBeforeSignOut()).toBe(0);
+    await phone.account.projectActions.syncNow();
+    expect(phone.account.projects.getState().unsyncedCount).toBe(0);
   });
 
-  test('syncBeforeSignOut counts the projects that could not be pushed', async () => {
+  test('unsyncedCount counts the projects that could not be pushed', async () => {
     phone.services.connectivity.setOnline(false);
     await saveItem(phone, id, 'b');
     await phone.account.projectActions.addProject(createContent('Wardrobe'));
-    expect(await getSession().syncBeforeSignOut()).toBe(2);
+    await phone.account.projectActions.syncNow();
+    expect(phone.account.projects.getState().unsyncedCount).toBe(2);
+  });
+
+  test('dismisses the toast', async () => {
+    phone.stores.toast.getState().showToast('Imported “Kitchen”.');
+    await getSession().signOut();
+    expect(getToastMessage(phone)).toBeUndefined();
+  });
+
+  test('cancels a running optimizer', async () => {
+    const resumeWork = phone.services.scheduler.pauseWork();
+    const { executeRun } = phone.account.runs.getState();
+    const run = executeRun(
+      id,
+      getProjectCutList(createContent()).cutList,
+      getDefaultRunSettings('mm'),
+    );
+    await getSession().signOut();
+    resumeWork();
+    expect(await run).toBe(false);
   });
 
   test('revokes the token on the server', async () => {
@@ -246,7 +270,7 @@ describe('preferences', () => {
   test('a default unit that is set offline syncs after a restart', async () => {
     const tablet = await addDevice(phone);
     phone.services.connectivity.setOnline(false);
-    getSession().setDefaultUnit('in');
+    getPreferences(phone).setDefaultUnit('in');
     phone = await restartDevice(phone);
     phone.services.connectivity.setOnline(true);
     await syncDevices(phone, tablet);
@@ -257,7 +281,7 @@ describe('preferences', () => {
     const releaseResponses = holdResponses(phone, /^GET .*account/);
     const run = syncDevices(phone);
     await flushPromises();
-    getSession().setDefaultUnit('cm');
+    getPreferences(phone).setDefaultUnit('cm');
     releaseResponses();
     await run;
     await syncDevices(phone);

@@ -7,7 +7,7 @@ import type { Services } from '@/services/services';
 import { parseStoredJson } from '@/services/storage/parseStoredJson';
 import { createSerialQueue } from '@/services/storage/serialQueue';
 import { StorageWriteError } from '@/services/storage/storage';
-import type { Unit } from '@core/types';
+import { UserFacingError } from '@/services/userFacingError';
 
 import type { AccountStores } from '../createAccountStores';
 import {
@@ -17,7 +17,7 @@ import {
   type User,
 } from './accountSession';
 
-/** Each action rejects with an error that is written for the user. */
+/** Each action rejects with a `UserFacingError`. */
 export interface SessionState {
   /** It becomes `signedIn` after the account's projects and drafts have been read. */
   status: 'loading' | 'signedOut' | 'signedIn';
@@ -32,16 +32,14 @@ export interface SessionState {
   requestPasswordReset(email: string): Promise<void>;
   /** Sets the new password and signs in. */
   resetPassword(reset: ApiSchemas['ConfirmPasswordResetRequest']): Promise<void>;
-  /** Tries to sync for up to 10 s, and returns the number of projects that are still unsynced. */
-  syncBeforeSignOut(): Promise<number>;
   /** Works offline. The user's data stays on the device, under that user. */
   signOut(): Promise<void>;
   deleteAccount(confirmation: ApiSchemas['DeleteAccountRequest']): Promise<void>;
-  /** Works offline, and syncs later. */
-  setDefaultUnit(unit: Unit): void;
 }
 
 export type SessionStore = StoreApi<SessionState>;
+
+type SessionOrigin = 'storage' | 'signIn' | 'signUp';
 
 interface SessionStoreOptions {
   services: Services;
@@ -67,7 +65,7 @@ export function createSessionStore(options: SessionStoreOptions): SessionStore {
     }
   }
 
-  async function openAccount(storedSession: StoredSession): Promise<void> {
+  async function openAccount(storedSession: StoredSession, origin: SessionOrigin): Promise<void> {
     if (active) closeAccount();
     const session = createStore(() => storedSession);
     const account = createAccount(session);
@@ -78,6 +76,10 @@ export function createSessionStore(options: SessionStoreOptions): SessionStore {
       });
     });
     active = { account, unsubscribe };
+    // An unknown entitlement locks nothing, so no screen is shown before this.
+    if (origin !== 'storage') {
+      await account.access.getState().loadEntitlement({ isNewAccount: origin === 'signUp' });
+    }
     await account.loadData();
     if (active?.account !== account) return;
     store.setState({ ...getSessionFields(session.getState()), status: 'signedIn', account });
@@ -93,11 +95,14 @@ export function createSessionStore(options: SessionStoreOptions): SessionStore {
   async function restoreSession(): Promise<void> {
     const text = await tokenStorage.readSession().catch(recordError);
     const storedSession = text ? parseStoredJson(text, storedSessionSchema) : undefined;
-    if (storedSession) await openAccount(storedSession);
+    if (storedSession) await openAccount(storedSession, 'storage');
     else store.setState({ status: 'signedOut' });
   }
 
-  async function startSession(call: ApiCall<ApiSchemas['Session']>): Promise<void> {
+  async function startSession(
+    call: ApiCall<ApiSchemas['Session']>,
+    origin: SessionOrigin = 'signIn',
+  ): Promise<void> {
     const { token, user } = await api.request(call);
     if (active?.account.userId === user.id) {
       active.account.session.setState({ token });
@@ -105,14 +110,14 @@ export function createSessionStore(options: SessionStoreOptions): SessionStore {
     }
     const storedSession = { token, user, isUserDirty: false };
     await writeSession(storedSession);
-    await openAccount(storedSession);
+    await openAccount(storedSession, origin);
   }
 
   async function endSession(): Promise<void> {
     try {
       await tokenStorage.clearSession();
     } catch (cause) {
-      throw new Error("Couldn't sign out. Try again.", { cause });
+      throw new UserFacingError("Couldn't sign out. Try again.", { cause });
     }
     // If this request fails, the server's session ends when it expires.
     active?.account.api.request((client) => client.POST('/auth/logout')).catch(noop);
@@ -129,7 +134,7 @@ export function createSessionStore(options: SessionStoreOptions): SessionStore {
 
     signUp({ defaultUnit = locale.defaultUnit, ...credentials }) {
       const body = { ...credentials, defaultUnit };
-      return startSession((client) => client.POST('/auth/signup', { body }));
+      return startSession((client) => client.POST('/auth/signup', { body }), 'signUp');
     },
 
     signInWithPlatform(credential) {
@@ -144,12 +149,6 @@ export function createSessionStore(options: SessionStoreOptions): SessionStore {
     resetPassword: (body) =>
       startSession((client) => client.POST('/auth/password-reset/confirm', { body })),
 
-    async syncBeforeSignOut() {
-      const account = active?.account;
-      await account?.projectActions.syncNow();
-      return account?.projects.getState().unsyncedCount ?? 0;
-    },
-
     signOut: () => writeQueue.enqueue(endSession),
 
     async deleteAccount(body) {
@@ -160,8 +159,6 @@ export function createSessionStore(options: SessionStoreOptions): SessionStore {
       await tokenStorage.clearSession().catch(recordError);
       await account.eraseData().catch(recordError);
     },
-
-    setDefaultUnit: (unit) => active?.account.preferences.getState().setDefaultUnit(unit),
   }));
 
   void restoreSession();
