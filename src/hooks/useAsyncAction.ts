@@ -1,10 +1,10 @@
 import { useRef, useState } from 'react';
 
-/**
- * Tracks one user action. `action` must reject with an `Error` whose message is written for the
- * user. A call that arrives while one is running is ignored.
- */
+import { useDescribeError } from './useDescribeError';
+
+/** Tracks one user action. A call that arrives while one is running is ignored. */
 export function useAsyncAction<Args extends unknown[]>(action: (...args: Args) => unknown) {
+  const describeError = useDescribeError();
   const [isRunning, setIsRunning] = useState(false);
   const [error, setError] = useState<string | null>(null);
   const isRunningRef = useRef(false);
@@ -17,7 +17,7 @@ export function useAsyncAction<Args extends unknown[]>(action: (...args: Args) =
     try {
       await action(...args);
     } catch (cause) {
-      setError(cause instanceof Error ? cause.message : "That didn't work. Try again.");
+      setError(describeError(cause));
     }
     isRunningRef.current = false;
     setIsRunning(false);

@@ -3,6 +3,7 @@ import { Dimensions, type View } from 'react-native';
 
 import { createFileName } from '@/services/files/createFileName';
 import type { ExportContent, ShareAnchor } from '@/services/files/files';
+import { UserFacingError } from '@/services/userFacingError';
 import { useServices } from '@/stores/StoresProvider';
 
 import { useToast } from './useToast';
@@ -31,7 +32,7 @@ function measureAnchor(view: View | null | undefined): ShareAnchor {
 
 /**
  * Returns a function that saves a file to the device's files and then opens the share sheet. It
- * resolves when the sheet closes, and rejects with an error that is written for the user. Keep a
+ * resolves when the sheet closes, and rejects with a `UserFacingError`. Keep a
  * modal that calls it open until then: iOS closes the share sheet with the modal beneath it.
  */
 export function useExport(): (request: ExportRequest) => Promise<void> {
@@ -41,7 +42,7 @@ export function useExport(): (request: ExportRequest) => Promise<void> {
   return async ({ projectName, title, content, anchorRef }) => {
     const fileName = createFileName(projectName, `${title ? ` ${title}` : ''}.${content.format}`);
     const file = await files.saveFile(fileName, content).catch((cause: unknown) => {
-      throw new Error(SAVE_FAILURE_MESSAGE, { cause });
+      throw new UserFacingError(SAVE_FAILURE_MESSAGE, { cause });
     });
     const formatName = content.format === 'json' ? 'Project' : content.format.toUpperCase();
     const outcome = file.isInDeviceFiles
@@ -50,7 +51,7 @@ export function useExport(): (request: ExportRequest) => Promise<void> {
 
     if (file.isInDeviceFiles) haptics.playFeedback('success');
     await files.shareFile(file, measureAnchor(anchorRef?.current)).catch((cause: unknown) => {
-      throw new Error(`${SHARE_FAILURE_MESSAGE} ${outcome}`, { cause });
+      throw new UserFacingError(`${SHARE_FAILURE_MESSAGE} ${outcome}`, { cause });
     });
     showToast(outcome, file.isInDeviceFiles ? 'success' : 'danger');
   };

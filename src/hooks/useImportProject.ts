@@ -1,3 +1,4 @@
+import { UserFacingError } from '@/services/userFacingError';
 import { useServices } from '@/stores/StoresProvider';
 import { describeImportError, importProjectFile } from '@core/projectFile';
 
@@ -6,8 +7,8 @@ import { useProjectActions } from './useProjects';
 import { useToast } from './useToast';
 
 /**
- * Returns a function that asks for a project file and saves it as a new project. It rejects with an
- * error that is written for the user.
+ * Returns a function that asks for a project file and saves it as a new project. It rejects with a
+ * `UserFacingError`.
  */
 export function useImportProject(): () => Promise<void> {
   const { pickers, createId, haptics } = useServices();
@@ -20,14 +21,16 @@ export function useImportProject(): () => Promise<void> {
       const file = await pickers.pickFile();
       return file && (await importProjectFile(file, createId));
     } catch (cause) {
-      throw new Error("Couldn't open this file. Save it to this device and try again.", { cause });
+      throw new UserFacingError("Couldn't open this file. Save it to this device and try again.", {
+        cause,
+      });
     }
   }
 
   return async () => {
     const result = await readPickedFile();
     if (!result) return;
-    if (!result.ok) throw new Error(describeImportError(result.error, unit));
+    if (!result.ok) throw new UserFacingError(describeImportError(result.error, unit));
     await addProject(result.content);
     haptics.playFeedback('success');
     showToast(`Imported “${result.content.name}”.`);

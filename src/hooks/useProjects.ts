@@ -1,5 +1,6 @@
 import { useStore } from 'zustand';
 
+import { isFirstSyncRunning } from '@/services/sync/syncEngine';
 import type { ProjectActions } from '@/stores/projects/projectActions';
 import type { ProjectsState } from '@/stores/projects/projectsStore';
 import type { ProjectSummary } from '@/stores/projects/projectSummary';
@@ -12,8 +13,7 @@ interface ProjectList extends Pick<ProjectsState, 'loadStatus' | 'projects'> {
 
 /** An empty list is `loading` during the first sync, which may bring the account's projects. */
 function selectLoadStatus({ loadStatus, projects, sync }: ProjectsState) {
-  const isFirstSync = sync.isRunning && sync.lastSyncedAt === null && sync.errorMessage === null;
-  return isFirstSync && projects.length === 0 ? 'loading' : loadStatus;
+  return isFirstSyncRunning(sync) && projects.length === 0 ? 'loading' : loadStatus;
 }
 
 export function useProjects(): ProjectList {

@@ -65,7 +65,7 @@ export function useShareLinkPolling(isEnabled: boolean) {
   return { isLoading: isLoading && !hasFailed, hasFailed, retry: () => void refetch() };
 }
 
-/** Each action rejects with an error that is written for the user. */
+/** Each action rejects with a `UserFacingError`. */
 export function useShareLinkActions() {
   const { api, getPersistedStore, preferences, projectActions, queryClient } = useAccountStores();
 

@@ -37,12 +37,12 @@ export function CheckoutNotice({ checkout }: { checkout: Checkout }) {
   }
   if (!checkout.failure) return null;
 
-  const { error, retry } = checkout.failure;
+  const { error, message, retry } = checkout.failure;
   const code = error instanceof BillingError ? error.code : null;
   return (
     <Notice
       tone={code === 'cancelled' ? 'neutral' : 'danger'}
-      message={error.message}
+      message={message}
       action={code === 'unreachable' ? { label: 'Retry', onPress: retry } : undefined}
     />
   );

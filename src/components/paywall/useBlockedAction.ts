@@ -4,12 +4,8 @@ import { useEffect, useSyncExternalStore } from 'react';
 import { useAccess, useIsPro } from '@/hooks/useAccess';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
 import { useToast } from '@/hooks/useToast';
-import type { SyncState } from '@/services/sync/syncEngine';
+import { isFirstSyncRunning } from '@/services/sync/syncEngine';
 import { useAccountStores, useServices } from '@/stores/StoresProvider';
-
-function isFirstSyncRunning({ isRunning, lastSyncedAt, errorMessage }: SyncState): boolean {
-  return isRunning && lastSyncedAt === null && errorMessage === null;
-}
 
 /** Closes the Paywall and runs the blocked action once the maker has Pro, from any source. */
 export function useBlockedAction() {

@@ -2,14 +2,17 @@ import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 
 import { useAccess } from '@/hooks/useAccess';
-import type { Purchase } from '@/services/billing/billing';
+import { useDescribeError } from '@/hooks/useDescribeError';
+import { BillingError, type Purchase } from '@/services/billing/billing';
+import { UserFacingError } from '@/services/userFacingError';
 import { useAccountStores, useServices } from '@/stores/StoresProvider';
 import { hasFreeLimits } from '@core/access';
 
 type StoreCall = 'purchase' | 'restore';
 
 interface Failure {
-  error: Error;
+  error: unknown;
+  message: string;
   retry(): void;
 }
 
@@ -17,6 +20,7 @@ interface Failure {
 export function useCheckout() {
   const { billing } = useServices();
   const { access } = useAccountStores();
+  const describeError = useDescribeError();
   const hasUnsentReceipt = useAccess((state) => state.hasUnsentReceipt);
   const offersQuery = useQuery({ queryKey: ['offers'], queryFn: () => billing.getOffers() });
   const [selectedId, selectOffer] = useState<string | null>(null);
@@ -30,11 +34,14 @@ export function useCheckout() {
       const purchase = await getPurchase();
       if (purchase) await access.getState().redeemPurchase(purchase);
       if (hasFreeLimits(access.getState().status)) {
-        throw new Error('The store has no active subscription for you.');
+        throw new UserFacingError('The store has no active subscription for you.');
       }
-    } catch (cause) {
-      const error = cause instanceof Error ? cause : new Error("That didn't work. Try again.");
-      setCallFailure({ error, retry: () => void runCall(call, getPurchase) });
+    } catch (error) {
+      setCallFailure({
+        error,
+        message: describeError(error),
+        retry: () => void runCall(call, getPurchase),
+      });
     }
     setRunningCall(null);
   }
@@ -42,6 +49,10 @@ export function useCheckout() {
   const offers = offersQuery.data ?? [];
   const offersFailure: Failure | null = offersQuery.error && {
     error: offersQuery.error,
+    message:
+      offersQuery.error instanceof BillingError
+        ? offersQuery.error.message
+        : "Couldn't load the prices.",
     retry: () => void offersQuery.refetch(),
   };
   return {

@@ -1,10 +1,11 @@
 import type { components } from './schema';
+import { UserFacingError } from '../userFacingError';
 
 /** `unreachable` covers no connection, a timeout and a response that is not from our server. */
 export type ApiErrorCode = components['schemas']['ErrorCode'] | 'unreachable';
 
-/** A failed request. `message` is written for the user. */
-export class ApiError extends Error {
+/** A failed request. */
+export class ApiError extends UserFacingError {
   readonly code: ApiErrorCode;
   /** The HTTP status, or null when `code` is `unreachable`. */
   readonly status: number | null;

@@ -1,3 +1,5 @@
+import { UserFacingError } from '../userFacingError';
+
 export interface Offer {
   productId: string;
   period: 'month' | 'year';
@@ -19,8 +21,7 @@ const ERROR_MESSAGES = {
   unreachable: "Can't reach the store.",
 };
 
-/** `message` is written for the user. */
-export class BillingError extends Error {
+export class BillingError extends UserFacingError {
   readonly code: keyof typeof ERROR_MESSAGES;
 
   constructor(code: BillingError['code']) {

@@ -8,6 +8,7 @@ import { IDENTITY_PROVIDER_NAMES, IDENTITY_PROVIDERS } from '@core/accounts';
 
 import type { PlatformCredential, PlatformSignIn } from './platformSignIn';
 import { hasErrorCode } from '../device/hasErrorCode';
+import { UserFacingError } from '../userFacingError';
 
 async function requestAppleCredential(): Promise<PlatformCredential | null> {
   const nonce = randomUUID();
@@ -58,7 +59,7 @@ export function createPhonePlatformSignIn(config: PlatformSignInConfig): Platfor
         provider === 'apple' ? requestAppleCredential() : requestGoogleCredential(config);
       return request.catch((cause: unknown) => {
         const providerName = IDENTITY_PROVIDER_NAMES[provider];
-        throw new Error(`Couldn't sign in with ${providerName}. Try again.`, { cause });
+        throw new UserFacingError(`Couldn't sign in with ${providerName}. Try again.`, { cause });
       });
     },
   };

@@ -9,7 +9,7 @@ export interface PlatformSignIn {
   providers: readonly IdentityProvider[];
   /**
    * Opens the provider's own dialog. Resolves with null when the user cancels it, and rejects with
-   * an error that is written for the user.
+   * a `UserFacingError`.
    */
   requestCredential(provider: IdentityProvider): Promise<PlatformCredential | null>;
 }

@@ -9,6 +9,8 @@ import {
 import { pickProjectContent } from '@core/sync';
 import type { ProjectContent } from '@core/types';
 
+import { UserFacingError } from '../userFacingError';
+
 /** `newerApp`: a later release wrote the project, and an edit here could drop what it added. */
 export type ReadOnlyReason = 'newerApp';
 
@@ -33,19 +35,21 @@ export function getReadableContent(row: ProjectContent): ProjectContent {
   return { schemaVersion, name, kind: 'build', items: [], settings };
 }
 
-/** Returns the trimmed name, or throws an error that is written for the user. */
+/** Returns the trimmed name, or throws a `UserFacingError`. */
 export function parseProjectName(name: string): string {
   const result = nameSchema.safeParse(name);
-  if (!result.success) throw new Error(result.error.issues[0]?.message);
+  if (!result.success) throw new UserFacingError(result.error.issues[0]?.message);
   return result.data;
 }
 
-/** Throws an error that is written for the user unless the server would accept `content`. */
+/** Throws a `UserFacingError` unless the server would accept `content`. */
 export function assertValidContent(content: ProjectContent): void {
-  if (getReadOnlyReason(content)) throw new Error(NEWER_APP_MESSAGE);
+  if (getReadOnlyReason(content)) throw new UserFacingError(NEWER_APP_MESSAGE);
   const { error } = projectContentSchema.safeParse(content);
   if (!error) return;
-  throw new Error(describeContentIssue(content, error.issues[0]?.path ?? []), { cause: error });
+  throw new UserFacingError(describeContentIssue(content, error.issues[0]?.path ?? []), {
+    cause: error,
+  });
 }
 
 function describeContentIssue({ items }: ProjectContent, [field, index]: PropertyKey[]): string {

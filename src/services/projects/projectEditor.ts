@@ -13,8 +13,9 @@ import {
   type RevisionContext,
 } from './projectRecord';
 import type { ProjectRepository } from './projectRepository';
+import { UserFacingError } from '../userFacingError';
 
-/** Makes local revisions. Each method rejects with an error that is written for the user. */
+/** Makes local revisions. Each method rejects with a `UserFacingError`. */
 export interface ProjectEditor {
   /** `base` is the revision that `content` was edited from, or null for a new project. */
   saveContent(
@@ -28,10 +29,11 @@ export interface ProjectEditor {
   deleteProject(projectId: string): Promise<void>;
 }
 
-/** Returns the record of a project that is not deleted, or throws an error for the user. */
+/** Returns the record of a project that is not deleted, or throws a `UserFacingError`. */
 export function getLiveRecord(repository: ProjectRepository, projectId: string): ProjectRecord {
   const record = repository.getRecord(projectId);
-  if (!record || record.row.deleted) throw new Error("This project isn't in your account.");
+  if (!record || record.row.deleted)
+    throw new UserFacingError("This project isn't in your account.");
   return record;
 }
 

@@ -1,3 +1,5 @@
+import { UserFacingError } from '../userFacingError';
+
 export type StorageEntry = [key: string, text: string];
 
 export interface KeyValueStorage {
@@ -19,8 +21,8 @@ export interface TokenStorage {
   clearSession(): Promise<void>;
 }
 
-/** A failed local write. `message` is written for the user. */
-export class StorageWriteError extends Error {
+/** A failed local write. */
+export class StorageWriteError extends UserFacingError {
   constructor(cause: unknown) {
     super("Couldn't save on this device. Free up some space and try again.", { cause });
     this.name = 'StorageWriteError';

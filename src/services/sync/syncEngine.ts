@@ -1,16 +1,16 @@
 import type { ProjectTransfer } from './projectTransfer';
-import { ApiError, createUnreachableError, isRefusal, isServerError } from '../api/apiError';
+import { createUnreachableError, isRefusal, isServerError, type ApiError } from '../api/apiError';
 import { rejectOnTimeout, REQUEST_TIMEOUT_MS, TRANSFER_TIMEOUT_MS } from '../api/timeout';
 import { createEmitter, type Unsubscribe } from '../device/emitter';
 import type { PhotoQueue } from '../photos/photoQueue';
 import type { ProjectRepository, RecordChange } from '../projects/projectRepository';
 import type { Services } from '../services';
 import { createSerialQueue, type SerialQueue } from '../storage/serialQueue';
-import { StorageWriteError } from '../storage/storage';
+import { UserFacingError } from '../userFacingError';
 
 export const POLL_INTERVAL_MS = 30_000;
 export const FIRST_RETRY_DELAY_MS = 2_000;
-export const MAX_RETRY_DELAY_MS = 60_000;
+const MAX_RETRY_DELAY_MS = 60_000;
 
 export interface SyncState {
   isRunning: boolean;
@@ -20,6 +20,10 @@ export interface SyncState {
   lastSyncedAt: string | null;
   /** The server's reason for each refused `revisionId` or `PhotoChange.id`. */
   refusals: Record<string, string>;
+}
+
+export function isFirstSyncRunning({ isRunning, lastSyncedAt, errorMessage }: SyncState): boolean {
+  return isRunning && lastSyncedAt === null && errorMessage === null;
 }
 
 /** Decides when to sync, and keeps one request in flight at a time. */
@@ -131,7 +135,7 @@ export function createSyncEngine(options: SyncEngineOptions): SyncEngine {
       failureCount = 0;
       setState({ isRunning: false, errorMessage: null, lastSyncedAt: clock.now().toISOString() });
     } catch (error) {
-      const isExpected = error instanceof ApiError || error instanceof StorageWriteError;
+      const isExpected = error instanceof UserFacingError;
       if (!isExpected) crashReporter.recordError(error);
       failureCount += 1;
       setState({ isRunning: false, errorMessage: isExpected ? error.message : "Couldn't sync." });

@@ -6,6 +6,7 @@ import type { ProjectEditor } from '@/services/projects/projectEditor';
 import type { Services } from '@/services/services';
 import type { AccountStorage } from '@/services/storage/accountStorage';
 import { createSerialQueue } from '@/services/storage/serialQueue';
+import { UserFacingError } from '@/services/userFacingError';
 import type { ProjectContent } from '@core/types';
 
 import {
@@ -31,7 +32,7 @@ export interface DraftActions {
   edit(update: ContentUpdate, options?: { mergeKey?: string }): void;
   undo(): void;
   redo(): void;
-  /** Rejects with an error that is written for the user, and keeps the draft. */
+  /** Rejects with a `UserFacingError`, and keeps the draft. */
   save(name?: string): Promise<void>;
   discard(): void;
   /** The content on screen, preview included, or null if the project is gone. */
@@ -96,7 +97,7 @@ export function createDraftsStore(options: DraftsStoreOptions): DraftsStore {
 
   async function saveDraft(projectId: string, name: string | undefined): Promise<void> {
     const draft = getDraft(projectId);
-    if (!draft) throw new Error('This project has been deleted.');
+    if (!draft) throw new UserFacingError('This project has been deleted.');
     const oldName = draft.content.name;
     const newName = parseProjectName(name ?? oldName);
     if (!draft.isEdited && newName === oldName && getProject(projectId)) return;

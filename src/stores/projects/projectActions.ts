@@ -10,7 +10,7 @@ import type { ProjectContent } from '@core/types';
 
 import type { DraftsStore } from '../drafts/draftsStore';
 
-/** Each action rejects with an error that is written for the user. */
+/** Each action rejects with a `UserFacingError`. */
 export interface ProjectActions {
   /** Saves `content` as a new project and returns its id. */
   addProject(content: ProjectContent): Promise<string>;

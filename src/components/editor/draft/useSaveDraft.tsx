@@ -4,6 +4,7 @@ import { NameDialog } from '@/components/ui';
 import { useAccessGate } from '@/hooks/useAccess';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useCommittedDraft } from '@/hooks/useCommittedDraft';
+import { useDescribeError } from '@/hooks/useDescribeError';
 import { useDraftActions } from '@/hooks/useDraft';
 import { useServices } from '@/stores/StoresProvider';
 
@@ -19,6 +20,7 @@ export function useSaveDraft({ projectId, onSaved, onError }: SaveDraftOptions) 
   const draft = useCommittedDraft(projectId);
   const actions = useDraftActions(projectId);
   const { haptics } = useServices();
+  const describeError = useDescribeError();
   const runWithAccess = useAccessGate();
   const [isNaming, setIsNaming] = useState(false);
   const closeNameDialog = () => setIsNaming(false);
@@ -30,7 +32,7 @@ export function useSaveDraft({ projectId, onSaved, onError }: SaveDraftOptions) 
   }
 
   const saving = useAsyncAction(async () => {
-    if (draft?.isSaved) await saveDraft().catch((error: Error) => onError(error.message));
+    if (draft?.isSaved) await saveDraft().catch((error) => onError(describeError(error)));
     else setIsNaming(true);
   });
 

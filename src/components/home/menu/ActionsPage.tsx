@@ -1,6 +1,7 @@
 import { Notice } from '@/components/ui';
 import { useAccessGate, useCanAccess } from '@/hooks/useAccess';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { useDescribeError } from '@/hooks/useDescribeError';
 import { useProjectActions } from '@/hooks/useProjects';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
 import { useToast } from '@/hooks/useToast';
@@ -16,6 +17,7 @@ export function ActionsPage({ project, onOpenPage, onClose }: MenuPageProps) {
   const flags = useProjectFlags(project);
   const { duplicateProject } = useProjectActions();
   const showToast = useToast();
+  const describeError = useDescribeError();
   const runWithAccess = useAccessGate();
   const saveRequest = { kind: 'saveProject', content } as const;
   const canSave = useCanAccess(saveRequest);
@@ -34,7 +36,7 @@ export function ActionsPage({ project, onOpenPage, onClose }: MenuPageProps) {
   function duplicateAfterPurchase() {
     onClose();
     runWithAccess(saveRequest, () => {
-      duplicateAndClose().catch((cause: Error) => showToast(cause.message, 'danger'));
+      duplicateAndClose().catch((cause) => showToast(describeError(cause), 'danger'));
     });
   }
 

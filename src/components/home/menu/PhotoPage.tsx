@@ -8,6 +8,7 @@ import { useIsOnline } from '@/hooks/useIsOnline';
 import { useProjectActions } from '@/hooks/useProjects';
 import { useWindowLayout } from '@/hooks/useWindowLayout';
 import type { PhotoSource } from '@/services/pickers/pickers';
+import { UserFacingError } from '@/services/userFacingError';
 import { useServices } from '@/stores/StoresProvider';
 import { colors, radii } from '@core/theme';
 
@@ -26,15 +27,16 @@ export function PhotoPage({ project, onClose }: MenuPageProps) {
   const isOnline = useIsOnline();
   const [isCameraDenied, setIsCameraDenied] = useState(false);
 
+  const settingsRequest = useAsyncAction(pickers.openAppSettings);
   const removal = useAsyncAction(() => setPhoto(id, null));
   const selection = useAsyncAction(async (source: PhotoSource) => {
     const result = await pickers.pickPhoto(source).catch((cause: unknown) => {
-      throw new Error("Couldn't get the photo. Try again, or choose another.", { cause });
+      throw new UserFacingError("Couldn't get the photo. Try again, or choose another.", { cause });
     });
     setIsCameraDenied(result.status === 'permissionDenied');
     if (result.status === 'picked') await setPhoto(id, result.jpegUri);
   });
-  const error = selection.error ?? removal.error;
+  const error = selection.error ?? removal.error ?? settingsRequest.error;
   const isBusy = selection.isRunning || removal.isRunning;
 
   return (
@@ -53,7 +55,7 @@ export function PhotoPage({ project, onClose }: MenuPageProps) {
           tone="warning"
           title="Kerfbench can't use the camera"
           message="Allow the camera in your device's settings, or choose a photo from your library."
-          action={{ label: 'Open device settings', onPress: pickers.openAppSettings }}
+          action={{ label: 'Open device settings', onPress: settingsRequest.run }}
         />
       )}
       {error && <Notice tone="danger" message={error} />}

@@ -70,6 +70,27 @@ describe('project menu', () => {
     expect(getProjects(app)).toHaveLength(1);
   });
 
+  describe('an unexpected error', () => {
+    const error = new TypeError('undefined is not a function');
+
+    async function failDuplication() {
+      const app = await renderProject();
+      jest.spyOn(app.account.projectActions, 'duplicateProject').mockRejectedValue(error);
+      await pressMenuButtons('Duplicate');
+      return app;
+    }
+
+    it('is shown as a general message', async () => {
+      await failDuplication();
+      expect(screen.getByRole('alert')).toHaveTextContent("That didn't work. Try again.");
+    });
+
+    it('is sent to the crash reporter', async () => {
+      const { services } = await failDuplication();
+      expect(services.crashReporter.errors).toEqual([error]);
+    });
+  });
+
   it("offers no Duplicate, Rename or Export for a newer app's project", async () => {
     const device = await signUpDevice();
     const otherDevice = await addDevice(device);
