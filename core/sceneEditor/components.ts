@@ -5,10 +5,9 @@ import {
   LEG_HEIGHT_MM,
   type Figure,
 } from '../construction';
-import { getIntervalSize, ORIGIN, type Region } from '../geometry';
+import { ORIGIN, type Region } from '../geometry';
 import { createCustomBoxItem } from '../project';
 import type { ComponentKind, ProjectContent, SceneItem, Unit } from '../types';
-import { normalizeMm } from '../units';
 import {
   fitEndPanel,
   fitFiller,
@@ -16,14 +15,9 @@ import {
   fitWorktop,
   type FitComponent,
 } from './fittedComponents';
-import { containsInterval, getItemRegion, mapAxes, translateItem } from './itemBox';
-import { appendItems, replaceItems, type AddContext } from './itemEdits';
+import { appendJoinedPieces, setBoxRegion } from './fittedPieces';
+import { appendItems, type AddContext } from './itemEdits';
 import { findAnchor, placeItem } from './placement';
-import { spansRun } from './runs';
-import { moveBoxEnds } from './updateItem';
-
-/** The furthest that the end of a worktop or a plinth moves to meet another in a corner. */
-const MAX_CORNER_OFFSET_MM = 100;
 
 const MODULE_MM = defineFigure(600, 24);
 const CARCASS_HEIGHT_MM = defineFigure(720, 28.5);
@@ -109,47 +103,10 @@ export function createComponentItem(preset: ComponentPreset, id: string, unit: U
 }
 
 function fitItemToRegion(item: SceneItem, region: Region, cabinet: SceneItem): SceneItem {
-  const { x, y, z } = mapAxes((axis) => normalizeMm(getIntervalSize(region[axis])));
   const { rotationY, frontMaterial, frontFinishId } = cabinet;
   const board =
     item.componentKind === 'worktop' ? {} : { material: frontMaterial, finishId: frontFinishId };
-  const fitted = {
-    ...item,
-    ...board,
-    customBox: { w: x, h: y, d: z },
-    position: ORIGIN,
-    rotationY,
-  };
-  return translateItem(
-    fitted,
-    mapAxes((axis) => region[axis].start),
-    rotationY,
-  );
-}
-
-/** Moves an end of `item` onto the face of a piece that passes it at a right angle. */
-function joinCorner(content: ProjectContent, item: SceneItem, other: SceneItem): SceneItem {
-  if (Math.abs(item.rotationY - other.rotationY) % 180 !== 90) return item;
-  const { x, y, z } = getItemRegion(content, item, item.rotationY);
-  const crossing = getItemRegion(content, other, item.rotationY);
-  if (!containsInterval(crossing.z, z) || crossing.y.start !== y.start) return item;
-  const limitOffset = (offsetMm: number) =>
-    Math.abs(offsetMm) <= MAX_CORNER_OFFSET_MM ? offsetMm : 0;
-  return moveBoxEnds(
-    item,
-    limitOffset(crossing.x.end - x.start),
-    limitOffset(crossing.x.start - x.end),
-  );
-}
-
-function appendJoinedPieces(content: ProjectContent, pieces: SceneItem[], kind: ComponentKind) {
-  const existingPieces = content.items.filter(
-    (item) => spansRun(item) && item.componentKind === kind,
-  );
-  const joinPieces = (items: SceneItem[], others: SceneItem[]) =>
-    items.map((item) => others.reduce((joined, other) => joinCorner(content, joined, other), item));
-  const joinedContent = replaceItems(content, joinPieces(existingPieces, pieces));
-  return appendItems(joinedContent, joinPieces(pieces, existingPieces));
+  return setBoxRegion({ ...item, ...board }, region, rotationY);
 }
 
 /**
@@ -163,12 +120,12 @@ export function addComponent(context: AddContext, preset: ComponentPreset): Proj
   const selectedCabinets = cabinets.filter(({ id }) => id === selectedId);
 
   if (preset.fit && item.customBox) {
-    const system = getUnitSystem(unit);
+    const system = content.settings.construction.measurementSystem;
     for (const cabinet of [...selectedCabinets, ...cabinets]) {
       const pieces = preset
         .fit({ content, cabinet, defaultBox: item.customBox, system })
         .map((region) => fitItemToRegion({ ...item, id: createId() }, region, cabinet));
-      if (pieces.length > 0) return appendJoinedPieces(content, pieces, preset.kind);
+      if (pieces.length > 0) return appendJoinedPieces(content, pieces);
     }
   }
   return appendItems(content, [placeItem(content, item, findAnchor(content, selectedId))]);

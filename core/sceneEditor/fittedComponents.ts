@@ -4,23 +4,17 @@ import {
   PLINTH_SETBACK_MM,
   type MeasurementSystem,
 } from '../construction';
-import {
-  createIntervalAround,
-  createIntervalFrom,
-  createIntervalTo,
-  getMidpoint,
-  type Region,
-} from '../geometry';
+import { createIntervalFrom, createIntervalTo, type Region } from '../geometry';
 import { generateItemModel } from '../project';
 import type { ComponentKind, CustomBox, ProjectContent, SceneItem } from '../types';
 import { measureGaps } from './gaps';
-import { areRegionsFacing, containsInterval, getItemBox, getItemRegion } from './itemBox';
+import { getItemBox, getItemRegion } from './itemBox';
 import { getSurroundings } from './placement';
-import { CONTACT_MARGIN_MM, findRun, getRunInterval, splitAtJoints, type RunMember } from './runs';
+import { coversItem, findRun, getRunInterval, splitAtJoints, type RunMember } from './runs';
 
 const WORKTOP_OVERHANG_MM = defineFigure(22, 1.25);
 const MAX_WORKTOP_LEVEL_MM = 1250;
-const MAX_FILLER_WIDTH_MM = 300;
+export const MAX_FILLER_WIDTH_MM = 300;
 
 export interface FitContext {
   content: ProjectContent;
@@ -33,16 +27,9 @@ export interface FitContext {
 export type FitComponent = (context: FitContext) => Region[];
 
 /** Returns a test of whether a run member lacks a component of `kind`. */
-function createUncoveredTest({ content, cabinet }: FitContext, kind: ComponentKind) {
-  const covers = content.items
-    .filter((item) => item.componentKind === kind && item.rotationY === cabinet.rotationY)
-    .map((item) => getItemRegion(content, item, cabinet.rotationY));
-  return ({ region }: RunMember) =>
-    !covers.some(
-      (cover) =>
-        areRegionsFacing(cover, region, 'x', CONTACT_MARGIN_MM) &&
-        containsInterval(cover.x, createIntervalAround(getMidpoint(region.x), 0)),
-    );
+function createUncoveredTest({ content }: FitContext, kind: ComponentKind) {
+  const pieces = content.items.filter(({ componentKind }) => componentKind === kind);
+  return ({ item }: RunMember) => !pieces.some((piece) => coversItem(content, piece, item));
 }
 
 function getCabinetMember({ content, cabinet }: FitContext): RunMember {

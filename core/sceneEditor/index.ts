@@ -1,5 +1,6 @@
 export * from './components';
 export * from './exampleKitchen';
+export * from './fitProblems';
 export { getItemRegion } from './itemBox';
 export * from './itemEdits';
 export { findOverlappingIds } from './overlaps';
@@ -12,4 +13,4 @@ export { FINGER_RADIUS, HOLD_DURATION_MS, type PointerView } from './tools/point
 export * from './tools/preview';
 export * from './tools/toolState';
 export * from './transforms';
-export { updateItem } from './updateItem';
+export { deleteItem, updateItem } from './updateItem';

@@ -35,8 +35,9 @@ export function replaceItems(
   return { ...content, items: content.items.map((item) => itemsById.get(item.id) ?? item) };
 }
 
-export function deleteItem(content: ProjectContent, itemId: string): ProjectContent {
-  return { ...content, items: content.items.filter(({ id }) => id !== itemId) };
+export function removeItems(content: ProjectContent, items: readonly SceneItem[]): ProjectContent {
+  const ids = new Set(items.map(({ id }) => id));
+  return { ...content, items: content.items.filter(({ id }) => !ids.has(id)) };
 }
 
 function createUniqueName(items: readonly SceneItem[], name: string): string {

@@ -1,7 +1,7 @@
 import { isShorter } from '../construction';
-import type { Interval, Region } from '../geometry';
+import { createIntervalAround, getMidpoint, type Interval, type Region } from '../geometry';
 import type { ProjectContent, SceneItem } from '../types';
-import { areLengthsEqual, areRegionsFacing, getItemRegion } from './itemBox';
+import { areLengthsEqual, areRegionsFacing, containsInterval, getItemRegion } from './itemBox';
 
 /** Makes a worktop that rests on a cabinet count as facing it. */
 export const CONTACT_MARGIN_MM = 1;
@@ -18,6 +18,17 @@ export interface RunMember {
 /** Worktops and plinths lie along a run and are not members of it. */
 export function spansRun({ componentKind }: SceneItem): boolean {
   return componentKind === 'worktop' || componentKind === 'plinth';
+}
+
+/** Whether the worktop or plinth `piece` touches `item` and passes its middle. */
+export function coversItem(content: ProjectContent, piece: SceneItem, item: SceneItem): boolean {
+  if (piece.rotationY !== item.rotationY) return false;
+  const cover = getItemRegion(content, piece, item.rotationY);
+  const region = getItemRegion(content, item, item.rotationY);
+  return (
+    areRegionsFacing(cover, region, 'x', CONTACT_MARGIN_MM) &&
+    containsInterval(cover.x, createIntervalAround(getMidpoint(region.x), 0))
+  );
 }
 
 /** `item` and those that stand side by side with it and face the same way, from left to right. */

@@ -1,7 +1,7 @@
 import { isShorter } from '../construction';
 import { MAX_ITEM_COUNT } from '../project';
 import type { ProjectContent, SceneItem } from '../types';
-import { normalizeMm } from '../units';
+import { createPieceId, moveBoxEnds } from './fittedPieces';
 import { measureGaps } from './gaps';
 import {
   areIntervalsOverlapping,
@@ -11,8 +11,9 @@ import {
   getItemRegion,
   translateItem,
 } from './itemBox';
-import { appendItems, findItem, replaceItems } from './itemEdits';
+import { appendItems, findItem, removeItems, replaceItems } from './itemEdits';
 import { getSurroundings } from './placement';
+import { refitRun } from './refitRun';
 import {
   CONTACT_MARGIN_MM,
   findRun,
@@ -22,22 +23,6 @@ import {
   type RunMember,
 } from './runs';
 
-/** Moves the left and right ends of a custom box along its width. */
-export function moveBoxEnds(item: SceneItem, leftOffsetMm: number, rightOffsetMm: number) {
-  if (!item.customBox) return item;
-  const w = normalizeMm(item.customBox.w + rightOffsetMm - leftOffsetMm);
-  if (w <= 0) return item;
-  const resized = { ...item, customBox: { ...item.customBox, w } };
-  return translateItem(resized, { x: leftOffsetMm }, item.rotationY);
-}
-
-function createPlinthId({ items }: ProjectContent): string {
-  const ids = new Set(items.map(({ id }) => id));
-  let number = 1;
-  while (ids.has(`plinth-${number}`)) number++;
-  return `plinth-${number}`;
-}
-
 /** Replaces a plinth that no longer fits a sheet by pieces that do. */
 function splitPlinth(content: ProjectContent, plinth: SceneItem, run: readonly RunMember[]) {
   const { x } = getItemRegion(content, plinth, plinth.rotationY);
@@ -46,7 +31,8 @@ function splitPlinth(content: ProjectContent, plinth: SceneItem, run: readonly R
   );
   if (!first || content.items.length + others.length > MAX_ITEM_COUNT) return content;
   return others.reduce(
-    (current, piece) => appendItems(current, [{ ...piece, id: createPlinthId(current) }]),
+    (current, piece) =>
+      appendItems(current, [{ ...piece, id: createPieceId(current.items, piece) }]),
     replaceItems(content, [first]),
   );
 }
@@ -93,8 +79,8 @@ function reflowRun(content: ProjectContent, item: SceneItem, resized: SceneItem,
 
 /**
  * Applies `update` to one item. When its width changes, its run stays closed: the neighbours on its
- * right move, or those on its left if only the run's right end is against something, and the run's
- * worktop and plinth follow.
+ * right move, or those on its left if only the run's right end is against something. Worktops and
+ * plinths follow every change.
  */
 export function updateItem(
   content: ProjectContent,
@@ -110,5 +96,12 @@ export function updateItem(
   const affectsRun = growthMm !== 0 && content.items.length > 1 && !spansRun(item);
   return affectsRun
     ? reflowRun(content, item, updated, growthMm)
-    : replaceItems(content, [updated]);
+    : refitRun({ before: content, after: replaceItems(content, [updated]), itemId });
+}
+
+export function deleteItem(content: ProjectContent, itemId: string): ProjectContent {
+  const item = findItem(content, itemId);
+  return item
+    ? refitRun({ before: content, after: removeItems(content, [item]), itemId })
+    : content;
 }

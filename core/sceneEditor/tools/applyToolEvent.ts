@@ -3,8 +3,10 @@ import type { ScreenPoint } from '../../drawing';
 import { ORIGIN } from '../../geometry';
 import { classifyCustomBox, MAX_ITEM_COUNT } from '../../project';
 import type { ProjectContent, SceneItem, Vec3 } from '../../types';
-import { appendItems, findItem, replaceItems } from '../itemEdits';
+import { appendItems, findItem } from '../itemEdits';
 import { findAnchor, moveIntoLimits, placeItem } from '../placement';
+import { refitRun } from '../refitRun';
+import { updateItem } from '../updateItem';
 import { computeDragStep, createDragStep, startDrag } from './drag';
 import { createPieceItem, findPiecePoint, getPieceBounds } from './piece';
 import { followFinger } from './pointer';
@@ -16,23 +18,31 @@ import {
   type ToolTransition,
 } from './toolState';
 
-/** Commits `content` and selects its last item, unless it has too many. */
-function commitNewItems(state: ToolState, content: ProjectContent): ToolTransition {
-  if (content.items.length > MAX_ITEM_COUNT) return { state, outcome: 'itemLimitReached' };
-  const item = content.items.at(-1);
+/** Commits `after` and selects its last item, unless it has too many. */
+function commitNewItems(
+  state: ToolState,
+  before: ProjectContent,
+  after: ProjectContent,
+): ToolTransition {
+  if (after.items.length > MAX_ITEM_COUNT) return { state, outcome: 'itemLimitReached' };
+  const item = after.items.at(-1);
   if (!item) return { state };
   const { id, customBox, componentKind } = item;
   const isPlaceholder = customBox && classifyCustomBox(customBox, componentKind) === 'placeholder';
   return {
     state: { ...state, selectedId: id, alignTargetId: null, firstPoint: null },
-    content,
+    content: refitRun({ before, after, itemId: id }),
     outcome: isPlaceholder ? 'placeholderAdded' : 'itemAdded',
   };
 }
 
 function commitPiece(state: ToolState, piece: SceneItem, { content }: ToolContext) {
   const tool = state.pieceOptions.keepsGoing ? 'piece' : 'move';
-  return commitNewItems({ ...state, tool }, appendItems(content, [moveIntoLimits(content, piece)]));
+  return commitNewItems(
+    { ...state, tool },
+    content,
+    appendItems(content, [moveIntoLimits(content, piece)]),
+  );
 }
 
 function addTypedPiece(state: ToolState, size: Vec3, context: ToolContext): ToolTransition {
@@ -105,7 +115,7 @@ function endHold({ pointer, ...fields }: ToolState, context: ToolContext): ToolT
   if (pointer.phase === 'dragging') {
     const item = findItem(content, pointer.start.box.id);
     const { position } = pointer.step;
-    return { state, content: item && replaceItems(content, [{ ...item, position }]) };
+    return { state, content: item && updateItem(content, item.id, () => ({ ...item, position })) };
   }
   if (pointer.phase !== 'pointing') return { state };
   if (!state.firstPoint) return { state: { ...state, firstPoint: pointer.point } };
@@ -151,7 +161,7 @@ export function applyToolEvent(
       return addTypedPiece(idleState, event.size, context);
     case 'addItems': {
       const content = event.addItems({ ...context, selectedId: state.selectedId });
-      return commitNewItems({ ...idleState, tool: 'move' }, content);
+      return commitNewItems({ ...idleState, tool: 'move' }, context.content, content);
     }
   }
 }

@@ -10,7 +10,7 @@ import {
 import type { ProjectContent, Room, SceneItem, Vec3 } from '../../types';
 import type { Surroundings } from '../gaps';
 import { getBoxRegion, getItemBox, mapAxes, translateItem, type ItemBox } from '../itemBox';
-import { deleteItem } from '../itemEdits';
+import { removeItems } from '../itemEdits';
 import { createCollider, findCollisionIds, findOverlappingIds, type Collider } from '../overlaps';
 import { getSurroundings } from '../placement';
 import { getOffsetIntoLimits } from '../room';
@@ -68,7 +68,7 @@ export function startDrag(
 ): DragStart {
   const box = getItemBox(content, item);
   const frameDeg = item.rotationY % 90;
-  const others = deleteItem(content, item.id);
+  const others = removeItems(content, [item]);
   // A plinth lies within the cabinets' outline, so it would only offer edges that nobody means.
   const snapTargets = others.items.filter(
     ({ hidden, componentKind }) =>
