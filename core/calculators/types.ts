@@ -78,6 +78,8 @@ export interface ToolError {
 
 export interface Calculator<Input> {
   getDefaultInput: (system: MeasurementSystem) => Input;
+  /** The figures of the maker's own hardware. Once edited, they apply to every part. */
+  hardwareKeys?: readonly (keyof Input)[];
   getForm: (input: Input, context: ToolContext) => FormSection<Input>[];
   /** Each length in the form must be within its limits; `runCalculator` checks that first. */
   calculateResult: (input: Input, context: ToolContext) => ToolResult | ToolError;

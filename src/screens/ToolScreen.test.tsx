@@ -134,6 +134,14 @@ describe('a tool', () => {
     expect(screen.getByLabelText('Clear space: 249')).toBeOnTheScreen();
   });
 
+  test('keeps its input for the next visit', async () => {
+    const app = await openTool('shelfSpacing');
+    await enterValue('Opening height', '900');
+    await pressButton('Back');
+    await app.navigate('Tool', { toolId: 'shelfSpacing' });
+    expect(getTextInput('Opening height')).toHaveDisplayValue('900');
+  });
+
   test("fills in a brand's hinge figures", async () => {
     await openTool('hingeDrilling');
     selectOption('Hettich');
@@ -148,6 +156,17 @@ describe('a part of the cut list', () => {
     await pressButton(/Hinge drilling/);
     expect(getTextInput('Door height')).toHaveDisplayValue('2217');
     expect(screen.getByLabelText('Hinges: 5')).toBeOnTheScreen();
+  });
+
+  test("keeps edited hinge figures, and takes the door's size from the design again", async () => {
+    await openPart('four-door-wardrobe', 'door');
+    await pressButton(/Hinge drilling/);
+    await enterValue('Screw spacing', '48');
+    await enterValue('Door height', '2000');
+    await pressButton('Back');
+    await pressButton(/Hinge drilling/);
+    expect(getTextInput('Screw spacing')).toHaveDisplayValue('48');
+    expect(getTextInput('Door height')).toHaveDisplayValue('2217');
   });
 
   test('offers the doors that hang on a divider separately', async () => {

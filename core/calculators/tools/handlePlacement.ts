@@ -196,6 +196,7 @@ export const handlePlacement: Calculator<HandlePlacementInput> = {
     edgeDistanceMm: HANDLE_EDGE_DISTANCE_MM[system],
     endDistanceMm: HANDLE_END_DISTANCE_MM[system],
   }),
+  hardwareKeys: ['centersMm'],
   getForm: getHandlePlacementForm,
   calculateResult,
 };

@@ -149,6 +149,15 @@ export const hingeDrilling: Calculator<HingeDrillingInput> = {
     cupDepthMm: HINGE_CUP_DEPTH_MM,
     shelves: [],
   }),
+  hardwareKeys: [
+    'brand',
+    'cupDiameterMm',
+    'cupDepthMm',
+    'screwSpacingMm',
+    'screwOffsetMm',
+    'fullConstantMm',
+    'halfConstantMm',
+  ],
   getForm: () => HINGE_DRILLING_FORM,
   calculateResult,
 };

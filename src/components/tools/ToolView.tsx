@@ -27,7 +27,7 @@ interface ToolViewProps<Id extends ToolId> {
 export function ToolView<Id extends ToolId>({ toolId, subtitle, presets }: ToolViewProps<Id>) {
   const navigation = useRootNavigation();
   const { name, summary, calculator } = toolDefinitions[toolId];
-  const form = useToolForm<ToolInputs[Id]>(calculator, presets?.[toolId] ?? []);
+  const form = useToolForm<ToolInputs[Id]>(toolId, calculator, presets?.[toolId] ?? []);
   const { result, error, unit } = form;
 
   const statColor = error ? 'textMuted' : tones[result?.advice?.tone ?? 'accent'].foreground;
@@ -53,12 +53,14 @@ export function ToolView<Id extends ToolId>({ toolId, subtitle, presets }: ToolV
           onPress={form.resetInput}
         />
       </ScreenHeader>
-      <ToolLayout
-        diagram={diagram}
-        stats={result && <StatRow stats={result.stats} color={statColor} />}
-        form={<ToolForm form={form} />}
-        details={result && <ResultDetails result={result} unit={unit} />}
-      />
+      {form.isLoaded && (
+        <ToolLayout
+          diagram={diagram}
+          stats={result && <StatRow stats={result.stats} color={statColor} />}
+          form={<ToolForm form={form} />}
+          details={result && <ResultDetails result={result} unit={unit} />}
+        />
+      )}
     </Screen>
   );
 }
