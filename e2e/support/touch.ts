@@ -34,10 +34,9 @@ export async function startTouch(page, ...startPoints) {
   };
 }
 
-/** Rests on `from` for `holdMs`, then moves to `to` and lifts. */
-export async function dragTouch(page, from, to, { holdMs = 0 } = {}) {
+/** Drags one finger from `from` to `to`, and lifts it. */
+export async function dragTouch(page, from, to) {
   const touch = await startTouch(page, from);
-  await page.waitForTimeout(holdMs);
   await touch.moveTo(to);
   await touch.end();
 }

@@ -1,19 +1,15 @@
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 
 import { KitchenPicture } from '@/components/build/KitchenPicture';
 import { EmptyProjectList } from '@/components/home/EmptyProjectList';
-import { ProjectMenu } from '@/components/home/menu/ProjectMenu';
-import { ProjectCard } from '@/components/home/ProjectCard';
-import { Button, CardGrid, EmptyState, Screen, ScreenHeader } from '@/components/ui';
-import { useOpenProject } from '@/hooks/useOpenProject';
+import { ProjectGrid } from '@/components/home/ProjectGrid';
+import { Button, EmptyState, Screen, ScreenHeader } from '@/components/ui';
 import { useProjects } from '@/hooks/useProjects';
 import { useStartRoom } from '@/hooks/useStartRoom';
 
 export function BuildScreen() {
   const { projects } = useProjects();
   const startRoom = useStartRoom();
-  const openProject = useOpenProject();
-  const [menuProjectId, setMenuProjectId] = useState<string | null>(null);
   const rooms = useMemo(
     () => projects.filter(({ content }) => content.kind === 'build'),
     [projects],
@@ -30,12 +26,8 @@ export function BuildScreen() {
           onPress={startRoom}
         />
       </ScreenHeader>
-      <CardGrid
-        data={rooms}
-        keyExtractor={(room) => room.id}
-        renderCard={(room) => (
-          <ProjectCard project={room} onOpen={openProject} onOpenMenu={setMenuProjectId} />
-        )}
+      <ProjectGrid
+        projects={rooms}
         emptyState={
           <EmptyProjectList>
             <EmptyState
@@ -48,13 +40,6 @@ export function BuildScreen() {
           </EmptyProjectList>
         }
       />
-      {menuProjectId && (
-        <ProjectMenu
-          key={menuProjectId}
-          projectId={menuProjectId}
-          onClose={() => setMenuProjectId(null)}
-        />
-      )}
     </Screen>
   );
 }

@@ -5,9 +5,9 @@ import { MissingProject } from '@/components/app/MissingProject';
 import { CutListActions } from '@/components/cutList/CutListActions';
 import { CUT_LIST_TABS, CutListBody, type CutListTab } from '@/components/cutList/CutListBody';
 import { CutListOptionsSheet } from '@/components/cutList/CutListOptionsSheet';
-import { SaveChangesButton } from '@/components/cutList/SaveChangesButton';
-import { useHasEditor } from '@/components/cutList/useHasEditor';
 import { LeaveGuard } from '@/components/editor/draft/LeaveGuard';
+import { SaveChangesButton } from '@/components/editor/draft/SaveChangesButton';
+import { useHasEditor } from '@/components/editor/draft/useHasEditor';
 import { QuoteButton } from '@/components/quote/QuoteButton';
 import {
   IconButton,

@@ -1,8 +1,8 @@
 import { useEffect } from 'react';
 
 import { MissingProject } from '@/components/app/MissingProject';
-import { useHasEditor } from '@/components/cutList/useHasEditor';
 import { LeaveGuard } from '@/components/editor/draft/LeaveGuard';
+import { useHasEditor } from '@/components/editor/draft/useHasEditor';
 import { useCommitOnRotation } from '@/components/editor/layout/useCommitOnRotation';
 import { QuoteForm } from '@/components/quote/QuoteForm';
 import { Screen, useCommitFields } from '@/components/ui';

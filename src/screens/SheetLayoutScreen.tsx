@@ -1,7 +1,7 @@
 import { useStore } from 'zustand';
 
 import { MissingProject } from '@/components/app/MissingProject';
-import { SaveChangesButton } from '@/components/cutList/SaveChangesButton';
+import { SaveChangesButton } from '@/components/editor/draft/SaveChangesButton';
 import { LoadingCards } from '@/components/optimize/LoadingCards';
 import { MissingRun, OUT_OF_DATE_TEXT } from '@/components/sheets/MissingRun';
 import { CurrentRunActions, OutOfDateActions, SearchActions } from '@/components/sheets/RunActions';

@@ -12,9 +12,6 @@ import { createCutListCsv } from '@core/reports';
 
 import { isCutListComplete } from './CutListNotices';
 
-/** The least window width at which both buttons fit one row with their icons. */
-const MIN_ICON_WIDTH = 350;
-
 interface CutListActionsProps {
   project: DraftCutList;
   onOptimize: () => void;
@@ -24,7 +21,7 @@ export function CutListActions({ project, onOptimize }: CutListActionsProps) {
   const { content, cutList } = project;
   const { unit } = useLengthDisplay();
   const { decimalSeparator } = useServices().locale;
-  const hasIcons = useWindowLayout().width >= MIN_ICON_WIDTH;
+  const hasIcons = !useWindowLayout().isNarrow;
   const anchorRef = useRef<View>(null);
   const exportFile = useExport();
   const csvExport = useAsyncAction(() =>

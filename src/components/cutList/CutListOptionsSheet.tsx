@@ -1,3 +1,4 @@
+import { applyConstructionSettings } from '@/components/editor/controls/useCommitConstruction';
 import { ModalSheet, SegmentedControl, SwitchRow, UNIT_OPTIONS } from '@/components/ui';
 import { useDraftActions } from '@/hooks/useDraft';
 import { usePreferences } from '@/hooks/usePreferences';
@@ -22,10 +23,7 @@ export function CutListOptionsSheet({
   const { edit } = useDraftActions(projectId);
 
   function setDeductBands(value: boolean): void {
-    edit((content) => {
-      const construction = { ...content.settings.construction, deductBands: value };
-      return { ...content, settings: { ...content.settings, construction } };
-    });
+    edit((content) => applyConstructionSettings(content, { deductBands: value }));
   }
 
   return (

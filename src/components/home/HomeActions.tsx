@@ -1,11 +1,11 @@
 import { Notice } from '@/components/ui';
 import { useAccessGate } from '@/hooks/useAccess';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
-import { useImportProject } from '@/hooks/useImportProject';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
 import { useStartRoom } from '@/hooks/useStartRoom';
 
 import { ActionTiles, type TileAction } from './ActionTiles';
+import { useImportProject } from './useImportProject';
 
 /** The ways to start a project. */
 export function HomeActions() {

@@ -5,9 +5,10 @@ import { StyleSheet, View } from 'react-native';
 import { ProjectPicture } from '@/components/project';
 import { ConfirmDialog, IconButton, ListGroup, ListRow } from '@/components/ui';
 import { useDraftActions } from '@/hooks/useDraft';
-import { useOpenProject } from '@/hooks/useOpenProject';
 import { useUnsavedDrafts, type UnsavedDraft } from '@/hooks/useUnsavedDrafts';
 import { colors, radii, sizes, spacing } from '@core/theme';
+
+import { useOpenProject } from './useOpenProject';
 
 /** The drafts that have no saved project, and so no card. */
 export function UnsavedDrafts() {

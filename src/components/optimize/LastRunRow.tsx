@@ -12,13 +12,16 @@ export function LastRunRow({ projectId }: { projectId: string }) {
   const { stepIndex } = useCutProgress(projectId);
   if (!run) return null;
 
-  const facts = [formatCount(run.sheetCount, 'sheet'), `${formatWastePct(run.wastePct)} waste`];
-  if (stepIndex > 0) facts.push(`${formatCount(stepIndex, 'cut')} made`);
+  const subtitleParts = [
+    formatCount(run.sheetCount, 'sheet'),
+    `${formatWastePct(run.wastePct)} waste`,
+  ];
+  if (stepIndex > 0) subtitleParts.push(`${formatCount(stepIndex, 'cut')} made`);
   return (
     <ListGroup>
       <ListRow
         title="Last layout"
-        subtitle={isCurrent ? facts.join(' · ') : 'Out of date: the parts have changed'}
+        subtitle={isCurrent ? subtitleParts.join(' · ') : 'Out of date: the parts have changed'}
         icon={isCurrent ? 'layers-outline' : 'warning-outline'}
         tone={isCurrent ? 'success' : 'warning'}
         onPress={() => navigation.navigate('SheetLayout', { projectId }, { pop: true })}

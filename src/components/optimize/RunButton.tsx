@@ -1,17 +1,16 @@
 import { useState } from 'react';
-import { Keyboard } from 'react-native';
 
 import { isCutListComplete } from '@/components/cutList/CutListNotices';
-import { Button, useCommitFields } from '@/components/ui';
+import { useValidateFields } from '@/components/editor/draft/useValidateFields';
+import { Button } from '@/components/ui';
 import type { DraftCutList } from '@/hooks/useCutList';
 import { useCutProgress } from '@/hooks/useCutProgress';
 import { useLastRun } from '@/hooks/useLastRun';
 import { useRunSettings } from '@/hooks/useRunSettings';
-import { useStartRun } from '@/hooks/useStartRun';
-import { useToast } from '@/hooks/useToast';
 import { findRunProblems, listCutSteps, type RunSettings } from '@core/sheetLayout';
 
 import { RunDialog } from './RunDialog';
+import { useStartRun } from './useStartRun';
 
 interface RunButtonProps {
   projectId: string;
@@ -22,8 +21,7 @@ interface RunButtonProps {
 /** Starts a run with the remembered settings, or says why it cannot. */
 export function RunButton({ projectId, project, label }: RunButtonProps) {
   const { cutList } = project;
-  const commitFields = useCommitFields();
-  const showToast = useToast();
+  const validateFields = useValidateFields();
   const { getSettings, isLoaded } = useRunSettings();
   const { run: lastRun } = useLastRun(projectId);
   const { stepIndex } = useCutProgress(projectId);
@@ -42,10 +40,7 @@ export function RunButton({ projectId, project, label }: RunButtonProps) {
   }
 
   function handlePress() {
-    const areFieldsValid = commitFields();
-    Keyboard.dismiss();
-    if (areFieldsValid) requestRun(getSettings());
-    else showToast('Correct the size marked in red first.', 'danger');
+    if (validateFields()) requestRun(getSettings());
   }
 
   return (

@@ -17,14 +17,14 @@ export function PaywallPicture({ request }: { request: AccessRequest }) {
   const requestedName = request.kind === 'usePlan' ? request.name : null;
   const requested = planTemplates.find(({ name }) => name === requestedName);
   const others = planTemplates.filter((template) => !template.isFree && template !== requested);
-  const [left, centre, right] = SHOWN_CATEGORIES.map((shownCategory) =>
+  const [left, center, right] = SHOWN_CATEGORIES.map((shownCategory) =>
     others.find(({ category }) => category === shownCategory),
   );
-  const featured = requested ?? centre;
+  const featured = requested ?? center;
   return (
     <View style={styles.row}>
       <View style={styles.side}>{left && <PlanPicture template={left} />}</View>
-      <View style={styles.centre}>{featured && <PlanPicture template={featured} />}</View>
+      <View style={styles.center}>{featured && <PlanPicture template={featured} />}</View>
       <View style={styles.side}>{right && <PlanPicture template={right} />}</View>
     </View>
   );
@@ -32,6 +32,6 @@ export function PaywallPicture({ request }: { request: AccessRequest }) {
 
 const styles = StyleSheet.create({
   row: { flex: 1, flexDirection: 'row', alignItems: 'flex-end', paddingHorizontal: spacing.md },
-  centre: { flex: 4, height: '100%' },
+  center: { flex: 4, height: '100%' },
   side: { flex: 3, height: '65%' },
 });

@@ -26,14 +26,14 @@ export function SheetCard({ sheet, status, showsSheetSize, onPress }: SheetCardP
   const { boardLayout } = sheet;
   const { unit } = useLengthDisplay();
   const title = describeBoard(boardLayout.board, unit);
-  const facts = [describeSheetNumber(sheet)];
-  if (showsSheetSize) facts.push(formatSheetSize(boardLayout, unit));
-  if (status === 'outOfDate') facts.push('Out of date');
-  else if (hasFewestSheets(boardLayout)) facts.push('Fewest possible');
+  const subtitleParts = [describeSheetNumber(sheet)];
+  if (showsSheetSize) subtitleParts.push(formatSheetSize(boardLayout, unit));
+  if (status === 'outOfDate') subtitleParts.push('Out of date');
+  else if (hasFewestSheets(boardLayout)) subtitleParts.push('Fewest possible');
 
   return (
     <Touchable
-      aria-label={[title, ...facts].join(', ')}
+      aria-label={[title, ...subtitleParts].join(', ')}
       aria-busy={status === 'searching'}
       accessibilityHint="Opens the sheet full screen"
       feedback="fade"
@@ -44,7 +44,7 @@ export function SheetCard({ sheet, status, showsSheetSize, onPress }: SheetCardP
         <ListRow
           flush
           title={title}
-          subtitle={facts.join(' · ')}
+          subtitle={subtitleParts.join(' · ')}
           trailing={status === 'current' && <Icon name="expand-outline" color="textSecondary" />}
         />
         <SheetPicture sheet={sheet} />

@@ -17,7 +17,7 @@ export function SheetHeader({ sheets, sheet, width, onChange }: SheetHeaderProps
   const navigation = useRootNavigation();
   const { unit } = useLengthDisplay();
   const index = sheets.indexOf(sheet);
-  const neighbours = [
+  const adjacentSheets = [
     { icon: 'arrow-up', label: 'Previous sheet', target: sheets[index - 1] },
     { icon: 'arrow-down', label: 'Next sheet', target: sheets[index + 1] },
   ] as const;
@@ -29,7 +29,7 @@ export function SheetHeader({ sheets, sheet, width, onChange }: SheetHeaderProps
       onBack={navigation.goBack}
     >
       {sheets.length > 1 &&
-        neighbours.map(({ icon, label, target }) => (
+        adjacentSheets.map(({ icon, label, target }) => (
           <IconButton
             key={label}
             icon={icon}

@@ -12,7 +12,7 @@ const TABLET_CARD_WIDTH = 210;
 
 interface CardGridProps<Item> extends Pick<
   FlashListProps<Item>,
-  'data' | 'keyExtractor' | 'extraData' | 'refreshing' | 'onRefresh'
+  'data' | 'keyExtractor' | 'refreshing' | 'onRefresh'
 > {
   renderCard: (item: Item) => ReactElement;
   /** Scrolls with the cards. */

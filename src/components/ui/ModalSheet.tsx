@@ -43,7 +43,7 @@ export function ModalSheet({
       <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
       <KeyboardAvoidingView
         behavior="padding"
-        style={[styles.frame, isTablet && styles.centredFrame, { paddingTop: top + spacing.sm }]}
+        style={[styles.frame, isTablet && styles.centeredFrame, { paddingTop: top + spacing.sm }]}
       >
         <Entrance
           onAccessibilityEscape={onClose}
@@ -101,7 +101,7 @@ export function ModalSheet({
 
 const styles = StyleSheet.create({
   frame: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', pointerEvents: 'box-none' },
-  centredFrame: { justifyContent: 'center' },
+  centeredFrame: { justifyContent: 'center' },
   sheet: {
     flexShrink: 1,
     width: '100%',

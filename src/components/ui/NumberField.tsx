@@ -2,15 +2,12 @@ import { FieldRow, type FieldRowProps } from './FieldRow';
 import { NumericInput } from './NumericInput';
 import { usePendingText, type CommitResult } from './usePendingText';
 
-interface NumberFieldProps extends Pick<FieldRowProps, 'label' | 'hint' | 'error' | 'accessory'> {
+interface NumberFieldProps extends Pick<FieldRowProps, 'label' | 'hint'> {
   /** The stored value, formatted. */
   text: string;
   /** Parses and applies the typed text, or returns why it is refused. */
   onCommit: (text: string) => CommitResult;
   suffix?: string;
-  placeholder?: string;
-  /** Commits on each keystroke too. */
-  live?: boolean;
   allowNegative?: boolean;
   disabled?: boolean;
 }
@@ -19,18 +16,16 @@ interface NumberFieldProps extends Pick<FieldRowProps, 'label' | 'hint' | 'error
 export function NumberField({
   label,
   hint,
-  error,
-  accessory,
+
   text,
   onCommit,
-  live = false,
+
   ...inputProps
 }: NumberFieldProps) {
-  const field = usePendingText({ displayText: text, commitText: onCommit, live });
-  const visibleError = field.error ?? error;
+  const field = usePendingText({ displayText: text, commitText: onCommit, live: false });
   return (
-    <FieldRow label={label} hint={hint} error={visibleError} accessory={accessory}>
-      <NumericInput {...inputProps} label={label} field={field} invalid={Boolean(visibleError)} />
+    <FieldRow label={label} hint={hint} error={field.error}>
+      <NumericInput {...inputProps} label={label} field={field} invalid={Boolean(field.error)} />
     </FieldRow>
   );
 }

@@ -17,7 +17,6 @@ interface NumericInputProps {
   field: PendingText;
   invalid: boolean;
   suffix?: string;
-  placeholder?: string;
   /** In points, before text scaling. */
   width?: number;
   allowNegative?: boolean;
@@ -30,7 +29,6 @@ export function NumericInput({
   field,
   invalid,
   suffix,
-  placeholder,
   width = NUMERIC_INPUT_WIDTH,
   allowNegative,
   disabled,
@@ -52,7 +50,6 @@ export function NumericInput({
         aria-label={label}
         accessibilityHint={suffix}
         value={field.text}
-        placeholder={placeholder}
         invalid={invalid}
         readOnly={disabled}
         keyboardType={allowNegative ? SIGNED_KEYBOARD_TYPE : 'decimal-pad'}

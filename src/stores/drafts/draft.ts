@@ -5,7 +5,7 @@ import type { ProjectContent } from '@core/types';
 
 import type { ProjectSummary } from '../projects/projectSummary';
 
-export const MAX_UNDO_COUNT = 100;
+const MAX_UNDO_COUNT = 100;
 
 export type ContentUpdate = (content: ProjectContent) => ProjectContent;
 

@@ -1,11 +1,10 @@
+import { BoundedLengthField } from '@/components/editor/controls/BoundedLengthField';
 import { Notice } from '@/components/ui';
 import { useLengthDisplay } from '@/hooks/useLengthDisplay';
 import { MAX_PANEL_THICKNESS_MM, MIN_PANEL_THICKNESS_MM } from '@core/construction';
 import { classifyCustomBox, MAX_SCENE_LENGTH_MM } from '@core/project';
 import type { ComponentKind, CustomBox, Unit } from '@core/types';
 import { formatLength } from '@core/units';
-
-import { BoundedLengthField } from './BoundedLengthField';
 
 const SIZE_FIELDS: { key: keyof CustomBox; label: string }[] = [
   { key: 'w', label: 'Width' },

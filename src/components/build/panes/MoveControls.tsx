@@ -1,7 +1,7 @@
+import { BoundedLengthField } from '@/components/editor/controls/BoundedLengthField';
 import { getItemDistance, setItemDistance } from '@core/sceneEditor';
 import type { Axis } from '@core/types';
 
-import { BoundedLengthField } from './BoundedLengthField';
 import { WallButtons } from './WallButtons';
 import type { ItemProps } from '../useBuildEditor';
 

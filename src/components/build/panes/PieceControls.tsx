@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import { BoundedLengthField } from '@/components/editor/controls/BoundedLengthField';
 import { useValidateFields } from '@/components/editor/draft/useValidateFields';
 import { PaneSection } from '@/components/editor/layout/PaneSection';
 import { usePaneLayout } from '@/components/editor/layout/usePaneLayout';
@@ -9,7 +10,6 @@ import { MAX_PANEL_THICKNESS_MM, MIN_PANEL_THICKNESS_MM } from '@core/constructi
 import { getDefaultPieceBox } from '@core/sceneEditor';
 import type { CustomBox } from '@core/types';
 
-import { BoundedLengthField } from './BoundedLengthField';
 import { BoxSizeFields } from './BoxSizeFields';
 import { PaneSummary, SummaryButton } from './PaneSummary';
 import type { EditorProps } from '../useBuildEditor';

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import { BoundedLengthField } from '@/components/editor/controls/BoundedLengthField';
 import { SwitchRow } from '@/components/ui';
 import { useDraftActions } from '@/hooks/useDraft';
 import { useLengthDisplay } from '@/hooks/useLengthDisplay';
@@ -7,7 +8,6 @@ import { MAX_SCENE_LENGTH_MM, MIN_ROOM_LENGTH_MM } from '@core/project';
 import { getDefaultRoom, setRoom } from '@core/sceneEditor';
 import type { Room } from '@core/types';
 
-import { BoundedLengthField } from './BoundedLengthField';
 import type { EditorProps } from '../useBuildEditor';
 
 const ROOM_FIELDS: { key: keyof Room; label: string; hint: string }[] = [

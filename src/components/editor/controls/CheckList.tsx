@@ -8,10 +8,10 @@ import {
   type DesignFix,
 } from '@core/project';
 
-import { useEditedItem, type ItemIds } from './editedItem';
-import { InvalidParamsNotice } from './ParamFields';
+import { InvalidParamsNotice } from './InvalidParamsNotice';
 import { useCommitParamEdit } from './useCommitParamEdit';
 import type { DesignCheckResult } from './useDesignChecks';
+import { useEditedItem, type ItemIds } from './useEditedItem';
 
 /** The result of `useDesignChecks`, each check with the button that fixes it. */
 export function CheckList({ checks, isStale, ...itemIds }: ItemIds & DesignCheckResult) {

@@ -1,13 +1,6 @@
-import clamp from 'lodash/clamp';
 import { useState } from 'react';
 
-import {
-  FieldMessage,
-  LengthField,
-  SegmentedControl,
-  SwitchRow,
-  type Option,
-} from '@/components/ui';
+import { FieldMessage, SegmentedControl, SwitchRow, type Option } from '@/components/ui';
 import { useCommittedDraft } from '@/hooks/useCommittedDraft';
 import { useLengthDisplay } from '@/hooks/useLengthDisplay';
 import { useReadOnlyMessage } from '@/hooks/useReadOnlyMessage';
@@ -19,8 +12,8 @@ import {
   type MeasurementSystem,
 } from '@core/construction';
 import type { ConstructionSettings, ProjectContent } from '@core/types';
-import { formatLength } from '@core/units';
 
+import { BoundedLengthField } from './BoundedLengthField';
 import { useCommitConstruction } from './useCommitConstruction';
 import { PaneSection } from '../layout/PaneSection';
 
@@ -68,27 +61,18 @@ export function ConstructionControls({ projectId }: { projectId: string }) {
     refusal?.key === key && refusal.content === content && <FieldMessage error={refusal.message} />;
 
   function renderLengthField(key: LengthSettingKey, label: string, hint: string) {
-    const { minMm, maxMm } = constructionSettingLimits[key];
-    const formatLimit = (limitMm: number) => formatLength(limitMm, unit, 'exact');
-    function commitLength(lengthMm: number) {
-      const limitedMm = clamp(lengthMm, minMm, maxMm);
-      // A limit is shown rounded, and is accepted when it is typed as shown.
-      if (formatLimit(lengthMm) === formatLimit(limitedMm)) {
-        return commitConstruction({ [key]: limitedMm });
-      }
-      return `${label} must be from ${formatLimit(minMm)} to ${formatLimit(maxMm)}.`;
-    }
     const valueMm = settings[key];
     if (valueMm === null) return null;
     return (
-      <LengthField
+      <BoundedLengthField
+        {...constructionSettingLimits[key]}
         label={label}
         hint={hint}
         valueMm={valueMm}
-        unit={unit}
+        errorPrefix={`${label} must be`}
         precision="exact"
         disabled={disabled}
-        onCommit={commitLength}
+        onCommit={(lengthMm) => commitConstruction({ [key]: lengthMm })}
       />
     );
   }

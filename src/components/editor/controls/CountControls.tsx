@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { AllowanceRow } from '@/components/paywall/AllowanceRow';
 import { colors, spacing } from '@core/theme';
 
-import { useEditedItem, type ItemIds } from './editedItem';
 import { ParamFields } from './ParamFields';
+import { useEditedItem, type ItemIds } from './useEditedItem';
 
 /** Steppers for the drawers, shelves and bays that the item's plan offers, above a divider. */
 export function CountControls(itemIds: ItemIds) {

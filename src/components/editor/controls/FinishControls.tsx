@@ -6,8 +6,8 @@ import { updateItem } from '@core/sceneEditor';
 import { finishes, materialNames } from '@core/theme';
 import { MATERIALS, type PartRole, type SceneItem } from '@core/types';
 
-import { useEditedItem, type ItemIds } from './editedItem';
 import { FinishPicker } from './FinishPicker';
+import { useEditedItem, type ItemIds } from './useEditedItem';
 import { PaneSection } from '../layout/PaneSection';
 
 const MATERIAL_OPTIONS = MATERIALS.map((value) => ({ value, label: materialNames[value] }));

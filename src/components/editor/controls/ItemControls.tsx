@@ -5,10 +5,10 @@ import { SegmentedControl, useCommitFields } from '@/components/ui';
 import { CheckList } from './CheckList';
 import { ConstructionControls } from './ConstructionControls';
 import { CountControls } from './CountControls';
-import type { ItemIds } from './editedItem';
 import { FinishControls } from './FinishControls';
 import { SizeControls } from './SizeControls';
 import type { DesignCheckResult } from './useDesignChecks';
+import type { ItemIds } from './useEditedItem';
 
 export type ItemTab = 'size' | 'interior' | 'finish' | 'checks';
 

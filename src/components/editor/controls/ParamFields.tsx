@@ -1,12 +1,10 @@
-import { LengthField, Notice, Slider, Stepper } from '@/components/ui';
+import { LengthField, Slider, Stepper } from '@/components/ui';
 import { useLengthDisplay } from '@/hooks/useLengthDisplay';
-import { getDefaultParams, getParamRange } from '@core/catalog';
-import { describeContentError, findContentErrors } from '@core/project';
+import { getParamRange } from '@core/catalog';
 import type { ParamDef } from '@core/types';
 import { formatLength, formatLengthValue } from '@core/units';
 
-import { useEditedItem, type ItemIds } from './editedItem';
-import { useCommitParamEdit } from './useCommitParamEdit';
+import { useEditedItem, type ItemIds } from './useEditedItem';
 import { useParamField, type ParamFieldProps } from './useParamField';
 import { usePaneLayout } from '../layout/usePaneLayout';
 
@@ -84,26 +82,4 @@ export function ParamFields({ kind, ...itemIds }: ItemIds & Pick<ParamDef, 'kind
         disabled={isReadOnly}
       />
     ));
-}
-
-/** For stored params that the plan refuses. No single field can correct several at once. */
-export function InvalidParamsNotice(itemIds: ItemIds) {
-  const edited = useEditedItem(itemIds);
-  const { unit } = useLengthDisplay();
-  const commitParamEdit = useCommitParamEdit(itemIds);
-  if (!edited?.template || edited.isReadOnly) return null;
-
-  const [error] = findContentErrors({ items: [edited.item], settings: edited.settings });
-  if (!error) return null;
-  const params = getDefaultParams(edited.template, unit);
-  return (
-    <Notice
-      tone="danger"
-      message={describeContentError(error, unit)}
-      action={{
-        label: "Use the plan's sizes",
-        onPress: () => commitParamEdit((item) => ({ ...item, params })),
-      }}
-    />
-  );
 }

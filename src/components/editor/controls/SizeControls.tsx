@@ -8,9 +8,10 @@ import { sizes } from '@core/theme';
 import type { Unit } from '@core/types';
 import { formatSize } from '@core/units';
 
-import { useEditedItem, type ItemIds } from './editedItem';
+import { InvalidParamsNotice } from './InvalidParamsNotice';
 import { MeasurementSystemNotice } from './MeasurementSystemNotice';
-import { InvalidParamsNotice, ParamFields } from './ParamFields';
+import { ParamFields } from './ParamFields';
+import { useEditedItem, type ItemIds } from './useEditedItem';
 
 /** The item's lengths, the unit picker and the overall size. */
 export function SizeControls(itemIds: ItemIds) {

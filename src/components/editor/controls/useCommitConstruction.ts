@@ -3,7 +3,7 @@ import { useLengthDisplay } from '@/hooks/useLengthDisplay';
 import { describeContentError, findContentErrors } from '@core/project';
 import type { ConstructionSettings, ProjectContent } from '@core/types';
 
-function applySettings(
+export function applyConstructionSettings(
   content: ProjectContent,
   changes: Partial<ConstructionSettings>,
 ): ProjectContent {
@@ -18,9 +18,9 @@ export function useCommitConstruction(projectId: string) {
 
   return function commitConstruction(changes: Partial<ConstructionSettings>): string | null {
     const content = getContent();
-    const [error] = content ? findContentErrors(applySettings(content, changes)) : [];
+    const [error] = content ? findContentErrors(applyConstructionSettings(content, changes)) : [];
     if (error) return `With that setting, ${describeContentError(error, unit)}`;
-    edit((current) => applySettings(current, changes));
+    edit((current) => applyConstructionSettings(current, changes));
     return null;
   };
 }

@@ -6,7 +6,7 @@ import { useDraftActions } from '@/hooks/useDraft';
 import { findItem, updateItem } from '@core/sceneEditor';
 import type { ProjectContent, SceneItem } from '@core/types';
 
-import type { ItemIds } from './editedItem';
+import type { ItemIds } from './useEditedItem';
 
 interface ParamEditOptions {
   /** Consecutive calls with the same key are one edit. */

@@ -2,7 +2,7 @@ import { useDeferredValue, useMemo } from 'react';
 
 import { runDesignChecks, type DesignCheck } from '@core/project';
 
-import { useEditedItem, type ItemIds } from './editedItem';
+import { useEditedItem, type ItemIds } from './useEditedItem';
 
 export interface DesignCheckResult {
   checks: DesignCheck[];

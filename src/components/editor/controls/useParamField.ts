@@ -10,7 +10,6 @@ import { findItem, updateItem } from '@core/sceneEditor';
 import type { ParamDef, PlanParams, SceneItem } from '@core/types';
 import { normalizeMm } from '@core/units';
 
-import type { ItemIds } from './editedItem';
 import {
   findLastValidValue,
   findValueError,
@@ -18,6 +17,7 @@ import {
   type ParamContext,
 } from './paramLimits';
 import { useCommitParamEdit } from './useCommitParamEdit';
+import type { ItemIds } from './useEditedItem';
 
 export interface ParamFieldProps extends ItemIds {
   context: ParamContext;

@@ -7,12 +7,15 @@ import { formatLength } from '@core/units';
 interface BoundedLengthFieldProps extends Omit<LengthFieldProps, 'unit' | 'allowNegative'> {
   minMm: number;
   maxMm: number;
+  /** Precedes the limits in the error message. */
+  errorPrefix?: string;
 }
 
 /** A length in the maker's unit that is refused outside its limits. */
 export function BoundedLengthField({
   minMm,
   maxMm,
+  errorPrefix = 'Enter a length',
   onCommit,
   ...fieldProps
 }: BoundedLengthFieldProps) {
@@ -23,7 +26,7 @@ export function BoundedLengthField({
     const limitedMm = clamp(lengthMm, minMm, maxMm);
     // A limit is shown rounded, and is accepted when it is typed as shown.
     if (formatLimit(lengthMm) === formatLimit(limitedMm)) return onCommit(limitedMm);
-    return `Enter a length from ${formatLimit(minMm)} to ${formatLimit(maxMm)}.`;
+    return `${errorPrefix} from ${formatLimit(minMm)} to ${formatLimit(maxMm)}.`;
   }
 
   return (

@@ -1,10 +1,9 @@
+import { usePreferences } from '@/hooks/usePreferences';
+import { useProjectActions } from '@/hooks/useProjects';
+import { useToast } from '@/hooks/useToast';
 import { UserFacingError } from '@/services/userFacingError';
 import { useServices } from '@/stores/StoresProvider';
 import { describeImportError, importProjectFile } from '@core/projectFile';
-
-import { usePreferences } from './usePreferences';
-import { useProjectActions } from './useProjects';
-import { useToast } from './useToast';
 
 /**
  * Returns a function that asks for a project file and saves it as a new project. It rejects with a

@@ -1,6 +1,7 @@
-import { SaveButton } from '@/components/editor/draft/SaveButton';
 import { useCommittedDraft } from '@/hooks/useCommittedDraft';
 import { useToast } from '@/hooks/useToast';
+
+import { SaveButton } from './SaveButton';
 
 /** Shown while the draft has unsaved changes. */
 export function SaveChangesButton({ projectId }: { projectId: string }) {

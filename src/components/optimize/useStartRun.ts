@@ -1,10 +1,9 @@
+import { useAccessGate } from '@/hooks/useAccess';
+import { useRootNavigation } from '@/hooks/useRootNavigation';
+import { useToast } from '@/hooks/useToast';
 import { useAccountStores, useServices } from '@/stores/StoresProvider';
 import type { CutList } from '@core/cutList';
 import type { RunSettings } from '@core/sheetLayout';
-
-import { useAccessGate } from './useAccess';
-import { useRootNavigation } from './useRootNavigation';
-import { useToast } from './useToast';
 
 /**
  * Returns the function through which every run starts, once `findRunProblems` finds none. It opens

@@ -1,8 +1,7 @@
 import { useCallback } from 'react';
 
+import { useRootNavigation } from '@/hooks/useRootNavigation';
 import type { ProjectSummary } from '@/stores/projects/projectSummary';
-
-import { useRootNavigation } from './useRootNavigation';
 
 /** Returns a function that opens a saved project or a draft in its editor. */
 export function useOpenProject() {
