@@ -1,12 +1,11 @@
 import type { CutNode, Solution } from './cutTree';
-import { listPanels } from './cutTree';
-import type { PanelType, Problem } from './problem';
+import { createDemand, getPatternValue, takeSheets, updatePriorities } from './pattern';
+import type { Problem } from './problem';
 import { createRandom } from './random';
 import type { Random } from './random';
 import { hasReachedLowerBound } from './search';
 import type { Search, Steps } from './search';
 import { createStripPattern } from './stripPattern';
-import type { Demand, StripPattern } from './stripPattern';
 import { sumBy } from './sumBy';
 
 interface ConstructionEffort {
@@ -27,49 +26,21 @@ const FULL_EFFORT: ConstructionEffort = {
 
 const QUICK_SEED = 1;
 const PRIORITY_EXPONENT = 0.05;
-/** Small jobs get few rounds: ruin and recreate serves them better. */
-const PANELS_PER_ROUND = 40;
-/** No round starts after this share of the budget. */
-const BUDGET_FRACTION = 0.3;
-const CORRECTION_RATE = 0.3;
-/** A nearly empty last sheet says little about how hard its panels are to place. */
-const MIN_CORRECTION_YIELD = 0.7;
+/** With fewer, there are too few identical panels to make good strips. */
+const MIN_PANELS_PER_TYPE = 1.5;
 
 /** The first solution. It has at most three stages and does not depend on the caller's seed. */
 export function constructQuickSolution(problem: Problem): Steps<Solution> {
-  const values = createValues(problem, QUICK_EFFORT);
-  return constructSolution(problem, values, QUICK_EFFORT, createRandom(QUICK_SEED));
+  return constructSolution(problem, QUICK_EFFORT, createRandom(QUICK_SEED));
 }
 
-/**
- * Sequential value correction: constructs whole solutions repeatedly, and after each one raises
- * the value of the panels on wasteful sheets, so that the next round places them earlier.
- */
+/** Constructs a second solution with more trials for each sheet, and keeps the better one. */
 export function* improveConstruction(search: Search): Steps {
-  const values = createValues(search.problem, FULL_EFFORT);
-  const roundCount = Math.max(1, Math.floor(search.problem.panelCount / PANELS_PER_ROUND));
-  for (let round = 0; round < roundCount; round++) {
-    if (hasReachedLowerBound(search) || search.budgetFraction > BUDGET_FRACTION) return;
-    const solution = yield* constructSolution(search.problem, values, FULL_EFFORT, search.random);
-    if (compareSolutions(solution, search.bestSolution) < 0) search.bestSolution = solution;
-    correctValues(values, solution);
-  }
-}
-
-function createValues(problem: Problem, effort: ConstructionEffort): Map<PanelType, number> {
-  return new Map(problem.panelTypes.map((type) => [type, type.area ** effort.valueExponent]));
-}
-
-function correctValues(values: Map<PanelType, number>, solution: Solution): void {
-  for (const [panelType, value] of values) values.set(panelType, value * (1 - CORRECTION_RATE));
-  for (const root of solution) {
-    const sheetYield = Math.max(root.panelArea, MIN_CORRECTION_YIELD);
-    for (const panelType of listPanels(root)) {
-      const targetValue = panelType.area ** FULL_EFFORT.valueExponent / sheetYield;
-      const increment = (CORRECTION_RATE * targetValue) / panelType.parts.length;
-      values.set(panelType, (values.get(panelType) ?? 0) + increment);
-    }
-  }
+  const { problem, random } = search;
+  const hasRepeatedPanels = problem.panelCount >= MIN_PANELS_PER_TYPE * problem.panelTypes.length;
+  if (hasReachedLowerBound(search) || !hasRepeatedPanels) return;
+  const solution = yield* constructSolution(problem, FULL_EFFORT, random);
+  if (compareSolutions(solution, search.bestSolution) < 0) search.bestSolution = solution;
 }
 
 /** Fewer sheets first, then the solution whose free area is concentrated on fewer sheets. */
@@ -81,37 +52,29 @@ function compareSolutions(a: Solution, b: Solution): number {
 /** Cuts each sheet to the most valuable of several random patterns. */
 function* constructSolution(
   problem: Problem,
-  values: ReadonlyMap<PanelType, number>,
-  { maxTrialCount, workLimit }: ConstructionEffort,
+  { valueExponent, maxTrialCount, workLimit }: ConstructionEffort,
   random: Random,
 ): Steps<Solution> {
-  const trialCount = Math.min(maxTrialCount, Math.ceil(workLimit / values.size));
-  let demands: Demand[] = [...values].map(([panelType, value]) => ({
-    panelType,
-    remainingCount: panelType.parts.length,
-    value,
-    priority: (value / panelType.area) * panelType.area ** PRIORITY_EXPONENT,
-  }));
+  const trialCount = Math.min(maxTrialCount, Math.ceil(workLimit / problem.panelTypes.length));
+  let demands = problem.panelTypes.map((type) => createDemand(type, type.area ** valueExponent));
+  updatePriorities(demands, PRIORITY_EXPONENT);
 
   const roots: CutNode[] = [];
   while (demands.length > 0) {
     let bestPattern = createStripPattern(problem, demands, 'y', random);
+    let bestValue = getPatternValue(bestPattern);
     yield;
     for (let trial = 1; trial < trialCount; trial++) {
       const pattern = createStripPattern(problem, demands, trial % 2 === 0 ? 'y' : 'x', random);
-      if (pattern.value > bestPattern.value) bestPattern = pattern;
+      const value = getPatternValue(pattern);
+      if (value > bestValue) {
+        bestPattern = pattern;
+        bestValue = value;
+      }
       yield;
     }
-    while (consumeDemands(bestPattern)) roots.push(bestPattern.root);
+    roots.push(...takeSheets(bestPattern, Infinity));
     demands = demands.filter((demand) => demand.remainingCount > 0);
   }
   return roots;
-}
-
-/** Subtracts one sheet of the pattern. Returns false, and changes nothing, if too few remain. */
-function consumeDemands({ demands }: StripPattern): boolean {
-  for (const demand of demands) demand.remainingCount--;
-  if (demands.every((demand) => demand.remainingCount >= 0)) return true;
-  for (const demand of demands) demand.remainingCount++;
-  return false;
 }

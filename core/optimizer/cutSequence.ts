@@ -61,7 +61,7 @@ export function createCutSequence(options: SheetCutOptions): {
   function trimEdge(piece: Piece, axis: SheetAxis): Piece {
     if (trim === 0) return piece;
     const lastCut = addCut('trim', piece, axis, trim, 0);
-    return { min: { ...piece.min, [axis]: trim }, max: piece.max, lastCut };
+    return { min: movePoint(piece.min, axis, trim), max: piece.max, lastCut };
   }
 
   function placePanel({ panelType, rotated }: PanelNode, piece: Piece) {
@@ -79,11 +79,11 @@ export function createCutSequence(options: SheetCutOptions): {
   }
 
   function getEndPosition(node: CutNode, piece: Piece, axis: SheetAxis) {
-    return piece.min[axis] + getSizeAlong(node, axis) - kerf;
+    return (axis === 'x' ? piece.min.x + node.sizeX : piece.min.y + node.sizeY) - kerf;
   }
 
   function hasExcess(node: CutNode, piece: Piece, axis: SheetAxis) {
-    return getEndPosition(node, piece, axis) < piece.max[axis];
+    return getEndPosition(node, piece, axis) < (axis === 'x' ? piece.max.x : piece.max.y);
   }
 
   function dividePiece(node: CutNode, piece: Piece, axis: SheetAxis, stage: number) {
@@ -101,8 +101,8 @@ export function createCutSequence(options: SheetCutOptions): {
         const { min, max } = remainder;
         const position = getEndPosition(child, remainder, axis);
         const lastCut = addCut(kind, remainder, axis, position, stage);
-        strips.push([child, { min, max: { ...max, [axis]: position }, lastCut }]);
-        remainder = { min: { ...min, [axis]: position + kerf }, max, lastCut };
+        strips.push([child, { min, max: movePoint(max, axis, position), lastCut }]);
+        remainder = { min: movePoint(min, axis, position + kerf), max, lastCut };
       } else {
         strips.push([child, remainder]);
         hasLeftover = false;
@@ -118,6 +118,10 @@ export function createCutSequence(options: SheetCutOptions): {
 
   const stageCount = cuts.reduce((max, cut) => Math.max(max, cut.stage), 0);
   return { sheet: { cuts, offcuts: selectOffcuts(leftovers, usableMax), stageCount }, placements };
+}
+
+function movePoint({ x, y }: Point, axis: SheetAxis, position: number): Point {
+  return axis === 'x' ? { x: position, y } : { x, y: position };
 }
 
 /** Widest first, so that the fence only moves inward and equal widths share a setting. */

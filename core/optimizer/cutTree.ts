@@ -12,6 +12,8 @@ interface NodeMetrics extends Size {
   stageCount: number;
   /** The total area of its panels. */
   panelArea: number;
+  /** True when every panel in it may turn by 90 degrees. */
+  isRotatable: boolean;
 }
 
 export interface PanelNode extends NodeMetrics {
@@ -40,7 +42,16 @@ export function getSizeAlong(size: Size, axis: SheetAxis): number {
 
 export function createPanelNode(panelType: PanelType, orientation: Orientation): PanelNode {
   const { sizeX, sizeY, rotated } = orientation;
-  return { axis: null, sizeX, sizeY, stageCount: 0, panelArea: panelType.area, panelType, rotated };
+  return {
+    axis: null,
+    sizeX,
+    sizeY,
+    stageCount: 0,
+    panelArea: panelType.area,
+    isRotatable: sizeX === sizeY || panelType.orientations.length > 1,
+    panelType,
+    rotated,
+  };
 }
 
 /** Joins one or more nodes side by side along `axis`. */
@@ -52,6 +63,7 @@ export function joinNodes(axis: SheetAxis, nodes: readonly CutNode[]): CutNode {
   let crossSize = 0;
   let stageCount = 0;
   let panelArea = 0;
+  let isRotatable = true;
   let isNormalized = true;
   let previousCrossSize = Infinity;
   for (let index = 0; index < nodes.length; index++) {
@@ -61,6 +73,7 @@ export function joinNodes(axis: SheetAxis, nodes: readonly CutNode[]): CutNode {
     const nodeStageCount = node.axis === axis ? node.stageCount : node.stageCount + 1;
     size += isAlongX ? node.sizeX : node.sizeY;
     panelArea += node.panelArea;
+    isRotatable &&= node.isRotatable;
     if (nodeCrossSize > crossSize) crossSize = nodeCrossSize;
     if (nodeStageCount > stageCount) stageCount = nodeStageCount;
     if (node.axis === axis || nodeCrossSize > previousCrossSize) isNormalized = false;
@@ -73,17 +86,40 @@ export function joinNodes(axis: SheetAxis, nodes: readonly CutNode[]): CutNode {
     sizeY: isAlongX ? crossSize : size,
     stageCount,
     panelArea,
+    isRotatable,
     children: isNormalized ? nodes : normalizeChildren(axis, nodes),
   };
 }
 
-function normalizeChildren(axis: SheetAxis, nodes: readonly CutNode[]): CutNode[] {
-  const children: CutNode[] = [];
-  for (const node of nodes) {
-    if (node.axis === axis) children.push(...node.children);
-    else children.push(node);
+/** Dissolves the groups that have `axis`, and orders the result by cross size. */
+function normalizeChildren(axis: SheetAxis, nodes: readonly CutNode[], children: CutNode[] = []) {
+  const isAlongX = axis === 'x';
+  for (let nodeIndex = 0; nodeIndex < nodes.length; nodeIndex++) {
+    const node = nodes[nodeIndex];
+    if (!node) continue;
+    if (node.axis === axis) {
+      normalizeChildren(axis, node.children, children);
+      continue;
+    }
+    // Insertion sort, because the nodes are nearly in order.
+    let index = children.length;
+    for (; index > 0; index--) {
+      const previous = children[index - 1];
+      if (!previous || (isAlongX ? previous.sizeY >= node.sizeY : previous.sizeX >= node.sizeX))
+        break;
+      children[index] = previous;
+    }
+    children[index] = node;
   }
-  return children.sort(axis === 'x' ? (a, b) => b.sizeY - a.sizeY : (a, b) => b.sizeX - a.sizeX);
+  return children;
+}
+
+/** Mirrors a rotatable subtree about its diagonal, which turns each panel by 90 degrees. */
+export function rotateNode(node: CutNode): CutNode {
+  if (node.axis !== null) return joinNodes(getCrossAxis(node.axis), node.children.map(rotateNode));
+  const orientation = node.panelType.orientations[node.rotated ? 0 : 1];
+  // A square has one orientation.
+  return orientation ? createPanelNode(node.panelType, orientation) : node;
 }
 
 /** A node, and the way from it up to the root. */
@@ -107,11 +143,20 @@ export function replaceNode({ node, parent }: NodePath, replacement: CutNode): C
 /** Returns the root of a tree without `path.node`, or null when that node is the root. */
 export function removeNode({ node, parent }: NodePath): CutNode | null {
   if (!parent) return null;
-  const siblings = parent.node.children.filter((child) => child !== node);
+  const siblings = omitNode(parent.node.children, node);
   return replaceNode(parent, joinNodes(parent.node.axis, siblings));
 }
 
-/** One entry per panel. */
-export function listPanels(node: CutNode): PanelType[] {
-  return node.axis === null ? [node.panelType] : node.children.flatMap(listPanels);
+/** Omits one occurrence only: sheets of one pattern share nodes, so a node can be its own sibling. */
+export function omitNode(nodes: readonly CutNode[], node: CutNode): CutNode[] {
+  const remainingNodes = nodes.slice();
+  remainingNodes.splice(nodes.indexOf(node), 1);
+  return remainingNodes;
+}
+
+/** Appends one entry per panel to `panels`, and returns that array. */
+export function listPanels(node: CutNode, panels: PanelType[] = []): PanelType[] {
+  if (node.axis === null) panels.push(node.panelType);
+  else for (const child of node.children) listPanels(child, panels);
+  return panels;
 }

@@ -1,7 +1,7 @@
 import { createPanelNode } from './cutTree';
-import { fillRectangle } from './packedSheet';
+import { createPackedSheet, fillRectangle } from './packedSheet';
 import type { FreeRectangle, PackedSheet } from './packedSheet';
-import { addSheet, removeSheet } from './packing';
+import { replaceSheet } from './packing';
 import type { Packing } from './packing';
 import type { Orientation, PanelType, Size } from './problem';
 import { pickRandomItem } from './random';
@@ -9,7 +9,7 @@ import type { Random } from './random';
 
 const ORDER_NOISE = 0.4;
 /** How much estimated waste counts beside the free rectangle's area. Each call draws one. */
-const WASTE_WEIGHTS = [0.1, 8];
+const WASTE_WEIGHTS = [0.15, 0.15, 9];
 
 export interface InsertionOptions {
   /** Heavier panels are inserted first. */
@@ -46,10 +46,11 @@ export function insertPanels(packing: Packing, options: InsertionOptions, random
     const position = findPosition(packing.sheets, panelType, wasteWeight, skipProbability, random);
     if (position) {
       const panelNode = createPanelNode(panelType, position.orientation);
-      removeSheet(packing, position.sheet);
-      addSheet(packing, fillRectangle(position.rectangle, panelNode));
+      const root = fillRectangle(position.rectangle, panelNode);
+      replaceSheet(packing, position.sheet, createPackedSheet(root, packing.rules));
     } else if (packing.sheets.length < packing.sheetLimit) {
-      addSheet(packing, createPanelNode(panelType, pickRandomItem(panelType.orientations, random)));
+      const root = createPanelNode(panelType, pickRandomItem(panelType.orientations, random));
+      packing.sheets.push(createPackedSheet(root, packing.rules));
     } else {
       packing.unplacedPanels.push(panelType);
       unplacedWeight += getWeight(panelType);
@@ -70,7 +71,7 @@ function findPosition(
   let bestScore = Infinity;
   for (let sheetIndex = 0; sheetIndex < sheets.length; sheetIndex++) {
     const sheet = sheets[sheetIndex];
-    if (!sheet || sheet.maxFreeArea < area) break;
+    if (!sheet || sheet.maxFreeArea < area) continue;
 
     const { freeRectangles } = sheet;
     for (let rectangleIndex = 0; rectangleIndex < freeRectangles.length; rectangleIndex++) {

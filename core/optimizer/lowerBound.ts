@@ -1,5 +1,6 @@
 import { getSizeAlong } from './cutTree';
 import type { Problem } from './problem';
+import type { Steps } from './search';
 import type { SheetAxis } from './types';
 
 /** Caps function pairs times panel types, which gives large jobs fewer functions. */
@@ -13,29 +14,54 @@ const SUM_TOLERANCE = 1e-9;
  */
 type DualFeasibleFunction = (size: number) => number;
 
-/** The best area bound over pairs of dual feasible functions. It holds for any kind of layout. */
-export function computeLowerBound(problem: Problem): number {
+/** The mapped size of each panel type in its first and last orientation. */
+interface MappedSizes {
+  first: number[];
+  last: number[];
+}
+
+/**
+ * The best area bound over pairs of dual feasible functions. It holds for any kind of layout.
+ * `upperBound`, the sheet count of a known solution, only ends the work early.
+ */
+export function* computeLowerBound(problem: Problem, upperBound = Infinity): Steps<number> {
   if (problem.panelCount === 0) return 0;
+  let lowerBound = Math.max(
+    1,
+    Math.ceil(problem.meanPanelArea * problem.panelCount - SUM_TOLERANCE),
+  );
+  if (lowerBound >= upperBound) return lowerBound;
 
   const counts = problem.panelTypes.map((panelType) => panelType.parts.length);
   const mappingsY = mapSizes(problem, 'y');
-  let maxArea = 1;
-  for (const { first: firstX, last: lastX } of mapSizes(problem, 'x')) {
-    for (const { first: firstY, last: lastY } of mappingsY) {
-      let area = 0;
-      for (let index = 0; index < counts.length; index++) {
-        const firstArea = (firstX[index] ?? 0) * (firstY[index] ?? 0);
-        const lastArea = (lastX[index] ?? 0) * (lastY[index] ?? 0);
-        area += (counts[index] ?? 0) * (firstArea < lastArea ? firstArea : lastArea);
-      }
-      maxArea = Math.max(maxArea, area);
+  for (const mappingX of mapSizes(problem, 'x')) {
+    for (const mappingY of mappingsY) {
+      const area = sumMappedArea(counts, mappingX, mappingY) - SUM_TOLERANCE;
+      if (area > lowerBound) lowerBound = Math.ceil(area);
+      if (lowerBound >= upperBound) return lowerBound;
     }
+    yield;
   }
-  return Math.ceil(maxArea - SUM_TOLERANCE);
+  return lowerBound;
 }
 
-/** For each function, the mapped size of each panel type in its first and last orientation. */
-function mapSizes(problem: Problem, axis: SheetAxis): { first: number[]; last: number[] }[] {
+function sumMappedArea(
+  counts: readonly number[],
+  { first: firstX, last: lastX }: MappedSizes,
+  { first: firstY, last: lastY }: MappedSizes,
+): number {
+  let area = 0;
+  for (let index = counts.length - 1; index >= 0; index--) {
+    const firstArea = (firstX[index] ?? 0) * (firstY[index] ?? 0);
+    if (firstArea === 0) continue;
+    const lastArea = (lastX[index] ?? 0) * (lastY[index] ?? 0);
+    area += (counts[index] ?? 0) * (firstArea < lastArea ? firstArea : lastArea);
+  }
+  return area;
+}
+
+/** One entry per function. */
+function mapSizes(problem: Problem, axis: SheetAxis): MappedSizes[] {
   const sizesByType = problem.panelTypes.map(({ orientations }) =>
     orientations.map((orientation) => getSizeAlong(orientation, axis)),
   );

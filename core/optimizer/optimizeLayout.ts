@@ -27,7 +27,8 @@ export async function optimizeLayout(request: LayoutInput & SearchOptions): Prom
 
   assertValidLayoutInput(request);
   const problem = createProblem(request);
-  const lowerBound = computeLowerBound(problem);
+  const quickSolution = await runInSlices(constructQuickSolution(problem), timer);
+  const lowerBound = await runInSlices(computeLowerBound(problem, quickSolution.length), timer);
 
   const search: Search = {
     problem,
@@ -35,7 +36,7 @@ export async function optimizeLayout(request: LayoutInput & SearchOptions): Prom
     random: createRandom(request.seed ?? DEFAULT_SEED),
     stageLimit: request.simpleCuts ? SIMPLE_CUTS_STAGE_LIMIT : DEFAULT_STAGE_LIMIT,
     budgetFraction: 0,
-    bestSolution: await runInSlices(constructQuickSolution(problem), timer),
+    bestSolution: quickSolution,
   };
   let reportedSolution = search.bestSolution;
   let layout = await runInSlices(createLayout(problem, reportedSolution, lowerBound), timer);
@@ -73,13 +74,14 @@ export function createQuickLayout(input: LayoutInput): Layout {
   assertValidLayoutInput(input);
   const problem = createProblem(input);
   const solution = runToCompletion(constructQuickSolution(problem));
-  return runToCompletion(createLayout(problem, solution, computeLowerBound(problem)));
+  const lowerBound = runToCompletion(computeLowerBound(problem, solution.length));
+  return runToCompletion(createLayout(problem, solution, lowerBound));
 }
 
 /** A sheet count that no layout of these parts can beat. */
 export function getSheetLowerBound(input: LayoutInput): number {
   assertValidLayoutInput(input);
-  return computeLowerBound(createProblem(input));
+  return runToCompletion(computeLowerBound(createProblem(input)));
 }
 
 function* improveSolution(search: Search): Steps {

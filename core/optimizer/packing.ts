@@ -1,5 +1,5 @@
 import type { CutNode } from './cutTree';
-import { createPackedSheet } from './packedSheet';
+import { createPackedSheet, sumSheetCosts } from './packedSheet';
 import type { PackedSheet, PackingRules } from './packedSheet';
 import type { PanelType } from './problem';
 
@@ -7,10 +7,7 @@ import type { PanelType } from './problem';
 export interface Packing {
   readonly rules: PackingRules;
   readonly sheetLimit: number;
-  /** Largest `maxFreeArea` first, so that a scan for space stops at the first sheet without it. */
   readonly sheets: PackedSheet[];
-  /** The total cost of `sheets`. */
-  sheetCost: number;
   /** One entry per panel. */
   unplacedPanels: PanelType[];
 }
@@ -20,9 +17,8 @@ export function createPacking(
   unplacedPanels: PanelType[],
   rules: PackingRules,
 ): Packing {
-  const packing = { rules, sheetLimit: roots.length, sheets: [], sheetCost: 0, unplacedPanels };
-  for (const root of roots) addSheet(packing, root);
-  return packing;
+  const sheets = roots.map((root) => createPackedSheet(root, rules));
+  return { rules, sheetLimit: roots.length, sheets, unplacedPanels };
 }
 
 export function copyPacking(packing: Packing): Packing {
@@ -30,29 +26,24 @@ export function copyPacking(packing: Packing): Packing {
     rules: packing.rules,
     sheetLimit: packing.sheetLimit,
     sheets: packing.sheets.slice(),
-    sheetCost: packing.sheetCost,
     unplacedPanels: packing.unplacedPanels.slice(),
   };
 }
 
-export function addSheet(packing: Packing, root: CutNode): PackedSheet {
-  const sheet = createPackedSheet(root, packing.rules);
-  const { sheets } = packing;
-  let low = 0;
-  let high = sheets.length;
-  while (low < high) {
-    const middle = (low + high) >> 1;
-    if ((sheets[middle]?.maxFreeArea ?? 0) > sheet.maxFreeArea) low = middle + 1;
-    else high = middle;
-  }
-  sheets.splice(low, 0, sheet);
-  packing.sheetCost += sheet.cost;
-  return sheet;
+export function replaceSheet(
+  { sheets }: Packing,
+  sheet: PackedSheet,
+  replacement: PackedSheet,
+): void {
+  sheets[sheets.indexOf(sheet)] = replacement;
 }
 
-export function removeSheet(packing: Packing, sheet: PackedSheet): void {
-  packing.sheets.splice(packing.sheets.indexOf(sheet), 1);
-  packing.sheetCost -= sheet.cost;
+export function removeSheet({ sheets }: Packing, sheet: PackedSheet): void {
+  sheets.splice(sheets.indexOf(sheet), 1);
+}
+
+export function getPackingCost({ sheets, rules }: Packing): number {
+  return sumSheetCosts(sheets, rules);
 }
 
 export function listRoots(packing: Packing): CutNode[] {

@@ -1,25 +1,26 @@
 import { listPanels, removeNode } from './cutTree';
 import type { GroupPath, NodePath } from './cutTree';
+import { createPackedSheet } from './packedSheet';
 import type { PackedSheet } from './packedSheet';
-import { addSheet, removeSheet } from './packing';
+import { removeSheet, replaceSheet } from './packing';
 import type { Packing } from './packing';
 import type { PanelType } from './problem';
 import { pickRandomItem } from './random';
 import type { Random } from './random';
 
-const MAX_REMOVAL_COUNT = 4;
+const MAX_REMOVAL_COUNT = 3;
 /** The probability that the first removal makes room for a panel that was already unplaced. */
-const FIRST_TARGETED_PROBABILITY = 0.4;
+const FIRST_TARGETED_PROBABILITY = 0.35;
 /** The probability that a later removal makes room for a panel that an earlier one removed. */
-const LATER_TARGETED_PROBABILITY = 0.8;
+const LATER_TARGETED_PROBABILITY = 0.7;
 const SAME_SHEET_PROBABILITY = 0.2;
-const WHOLE_SHEET_PROBABILITY = 0.12;
-const WHOLE_GROUP_PROBABILITY = 0.4;
+const WHOLE_SHEET_PROBABILITY = 0.35;
+const WHOLE_GROUP_PROBABILITY = 0.45;
 /** In mean panel areas. A larger subtree is slow to reinsert, and rarely fits again. */
 const MAX_SUBTREE_SIZE = 10;
 /** A targeted removal looks at this many sheets. */
-const SHEET_SAMPLE_SIZE = 8;
-const AREA_NOISE = 0.3;
+const SHEET_SAMPLE_SIZE = 11;
+const AREA_NOISE = 0.25;
 
 interface Removal {
   sheet: PackedSheet;
@@ -45,17 +46,18 @@ export function removeSubtrees(packing: Packing, random: Random): void {
     }
     removal ??= pickRandomRemoval(packing, previousSheet, random);
 
-    removedPanels.push(...listPanels(removal.path.node));
-    removeSheet(packing, removal.sheet);
+    listPanels(removal.path.node, removedPanels);
     const root = removeNode(removal.path);
-    previousSheet = root && addSheet(packing, root);
+    previousSheet = root && createPackedSheet(root, packing.rules);
+    if (previousSheet) replaceSheet(packing, removal.sheet, previousSheet);
+    else removeSheet(packing, removal.sheet);
   }
   packing.unplacedPanels.push(...removedPanels);
 }
 
 /** Finds a small subtree whose removal leaves room for the panel. */
 function findTargetedRemoval(
-  { sheets, rules }: Packing,
+  { sheets }: Packing,
   { orientations, area }: PanelType,
   excludedSheet: PackedSheet | null,
   random: Random,
@@ -63,44 +65,30 @@ function findTargetedRemoval(
   const first = orientations[0];
   const last = orientations[orientations.length - 1];
   if (!first || !last) return null;
+  const { sizeX: firstX, sizeY: firstY } = first;
+  const { sizeX: lastX, sizeY: lastY } = last;
   let bestRemoval: Removal | null = null;
   let bestScore = Infinity;
 
-  /** Removing `path.node` frees `sizeX` by `sizeY`, which is enough for the panel. */
-  const visitNode = (sheet: PackedSheet, path: NodePath, sizeX: number, sizeY: number) => {
-    const { node } = path;
-    // An equal area means an identical panel, and exchanging those changes nothing.
-    if (node.panelArea < bestScore && node.panelArea !== area) {
-      const score = node.panelArea * (1 + AREA_NOISE * random());
-      if (score < bestScore) {
-        bestScore = score;
-        bestRemoval = { sheet, path };
-      }
-    }
-    if (node.axis === null) return;
-
-    const { axis, children } = node;
-    const parent = { node, parent: path.parent };
-    for (let index = 0; index < children.length; index++) {
-      const child = children[index];
-      if (!child) continue;
-      const freeX = axis === 'x' ? sizeX - node.sizeX + child.sizeX : sizeX;
-      const freeY = axis === 'y' ? sizeY - node.sizeY + child.sizeY : sizeY;
-      if (
-        (freeX >= first.sizeX && freeY >= first.sizeY) ||
-        (freeX >= last.sizeX && freeY >= last.sizeY)
-      ) {
-        visitNode(sheet, { node: child, parent }, freeX, freeY);
-      }
-    }
-  };
-
-  const { sizeX, sizeY } = rules.problem.usableSize;
   const offset = Math.floor(random() * sheets.length);
   for (let index = 0; index < SHEET_SAMPLE_SIZE && index < sheets.length; index++) {
     const sheet = sheets[(offset + index) % sheets.length];
-    if (sheet && sheet !== excludedSheet) {
-      visitNode(sheet, { node: sheet.root, parent: null }, sizeX, sizeY);
+    if (!sheet || sheet === excludedSheet) continue;
+
+    const { slots } = sheet;
+    for (let slotIndex = slots.length - 1; slotIndex >= 0; slotIndex--) {
+      const slot = slots[slotIndex];
+      if (!slot) continue;
+      const { sizeX, sizeY } = slot;
+      if ((sizeX < firstX || sizeY < firstY) && (sizeX < lastX || sizeY < lastY)) continue;
+      const { panelArea } = slot.node;
+      // An equal area means an identical panel, and exchanging those changes nothing.
+      if (panelArea >= bestScore || panelArea === area) continue;
+      const score = panelArea * (1 + AREA_NOISE * random());
+      if (score < bestScore) {
+        bestScore = score;
+        bestRemoval = { sheet, path: slot };
+      }
     }
   }
   return bestRemoval;

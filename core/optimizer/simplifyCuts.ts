@@ -2,13 +2,13 @@ import type { CutNode } from './cutTree';
 import { insertPanels } from './insertPanels';
 import type { InsertionOptions } from './insertPanels';
 import { SIMPLE_CUTS_STAGE_LIMIT } from './limits';
-import { copyPacking, createPacking, listRoots } from './packing';
+import { copyPacking, createPacking, getPackingCost, listRoots } from './packing';
 import type { Packing } from './packing';
 import { removeSubtrees } from './removeSubtrees';
 import { selectSawingPlan } from './sawingCost';
 import type { Search, Steps } from './search';
 
-const ITERATIONS_PER_PANEL = 60;
+const ITERATIONS_PER_PANEL = 80;
 /** In cuts, like the sawing cost. It falls linearly to zero. */
 const START_TEMPERATURE = 0.6;
 /** Larger jobs start colder, because their budget ends before they could cool. */
@@ -53,5 +53,5 @@ export function* simplifyCuts(search: Search): Steps {
 }
 
 function getCost(packing: Packing): number {
-  return COST_PER_SHEET * packing.sheets.length + packing.sheetCost;
+  return COST_PER_SHEET * packing.sheets.length + getPackingCost(packing);
 }

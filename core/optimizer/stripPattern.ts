@@ -1,7 +1,9 @@
-import { createPanelNode, getCrossAxis, getSizeAlong, joinNodes } from './cutTree';
+import { createPanelNode, joinNodes } from './cutTree';
 import type { CutNode } from './cutTree';
 import { SIMPLE_CUTS_STAGE_LIMIT } from './limits';
-import type { Orientation, PanelType, Problem } from './problem';
+import { changeRemainingCounts } from './pattern';
+import type { Demand, Pattern } from './pattern';
+import type { Orientation, Problem, Size } from './problem';
 import type { Random } from './random';
 import type { SheetAxis } from './types';
 
@@ -11,27 +13,12 @@ const SCORE_NOISE = 0.3;
 /** The share of a strip's remainder that is expected to stay empty once smaller panels fill it. */
 const REMAINDER_LOSS = 0.2;
 
-/** What is still to be cut of one panel type. */
-export interface Demand {
-  panelType: PanelType;
-  remainingCount: number;
-  /** What one panel adds to a pattern's value. */
-  value: number;
-  /** How strongly the type is preferred as the start of a strip. */
-  priority: number;
-}
-
-export interface StripPattern {
-  root: CutNode;
-  /** One entry per panel. */
-  demands: Demand[];
-  value: number;
-}
-
-interface PatternBuilder {
+export interface PatternBuilder {
   problem: Problem;
   random: Random;
+  /** Ordered by area. */
   demands: readonly Demand[];
+  /** One entry per panel placed so far. Each has been subtracted from its `remainingCount`. */
   usedDemands: Demand[];
 }
 
@@ -51,49 +38,58 @@ export function createStripPattern(
   demands: readonly Demand[],
   axis: SheetAxis,
   random: Random,
-): StripPattern {
+): Pattern {
   const builder: PatternBuilder = { problem, random, demands, usedDemands: [] };
-  const width = getSizeAlong(problem.usableSize, axis);
-  const length = getSizeAlong(problem.usableSize, getCrossAxis(axis));
-  const root = joinNodes(axis, createStrips(builder, axis, width, length, 1));
+  const root = fillWithStrips(builder, problem.usableSize, axis, SIMPLE_CUTS_STAGE_LIMIT);
+  if (!root) throw new RangeError('demands must have a remaining panel with priority > 0');
+  changeRemainingCounts(builder.usedDemands, 1);
+  return { root, demands: builder.usedDemands };
+}
 
-  let value = 0;
-  for (const demand of builder.usedDemands) {
-    demand.remainingCount++;
-    value += demand.value;
-  }
-  return { root, demands: builder.usedDemands, value };
+/** Returns strips side by side along `axis`, or null if no remaining panel fits the space. */
+export function fillWithStrips(
+  builder: PatternBuilder,
+  space: Size,
+  axis: SheetAxis,
+  stageLimit: number,
+): CutNode | null {
+  const strips: CutNode[] = [];
+  if (axis === 'x') appendStrips(builder, strips, axis, space.sizeX, space.sizeY, stageLimit);
+  else appendStrips(builder, strips, axis, space.sizeY, space.sizeX, stageLimit);
+  return strips.length > 0 ? joinNodes(axis, strips) : null;
 }
 
 /** Fills a space with strips of `length` whose widths, along `axis`, total at most `width`. */
-function createStrips(
+function appendStrips(
   builder: PatternBuilder,
+  strips: CutNode[],
   axis: SheetAxis,
   width: number,
   length: number,
-  stage: number,
-): CutNode[] {
-  const crossAxis = getCrossAxis(axis);
-  const isLastStage = stage === SIMPLE_CUTS_STAGE_LIMIT;
-  const strips: CutNode[] = [];
+  stageLimit: number,
+): void {
+  const isAlongX = axis === 'x';
+  const crossAxis = isAlongX ? 'y' : 'x';
+  const isLastStage = stageLimit === 1;
   let freeWidth = width;
 
   for (;;) {
     const start = selectStripStart(builder, axis, freeWidth, length, isLastStage);
-    if (!start) return strips;
+    if (!start) return;
 
     const { demand, orientation, panelCount } = start;
+    const panelNode = createPanelNode(demand.panelType, orientation);
     const nodes: CutNode[] = [];
     while (nodes.length < panelCount) {
-      nodes.push(createPanelNode(demand.panelType, orientation));
+      nodes.push(panelNode);
       builder.usedDemands.push(demand);
     }
     demand.remainingCount -= panelCount;
 
-    const stripWidth = getSizeAlong(orientation, axis);
+    const stripWidth = isAlongX ? orientation.sizeX : orientation.sizeY;
     if (!isLastStage) {
-      const freeLength = length - panelCount * getSizeAlong(orientation, crossAxis);
-      nodes.push(...createStrips(builder, crossAxis, freeLength, stripWidth, stage + 1));
+      const freeLength = length - panelCount * (isAlongX ? orientation.sizeY : orientation.sizeX);
+      appendStrips(builder, nodes, crossAxis, freeLength, stripWidth, stageLimit - 1);
     }
     strips.push(joinNodes(crossAxis, nodes));
     freeWidth -= stripWidth;
@@ -108,17 +104,24 @@ function selectStripStart(
   isLastStage: boolean,
 ): StripStart | null {
   const isAlongX = axis === 'x';
-  const minWidth = isAlongX ? problem.minPanelSize.sizeX : problem.minPanelSize.sizeY;
-  const minLength = isAlongX ? problem.minPanelSize.sizeY : problem.minPanelSize.sizeX;
+  const { minPanelSize } = problem;
+  const minWidth = isAlongX ? minPanelSize.sizeX : minPanelSize.sizeY;
+  const minLength = isAlongX ? minPanelSize.sizeY : minPanelSize.sizeX;
   if (width < minWidth || length < minLength) return null;
 
+  const sizeX = isAlongX ? width : length;
+  const sizeY = isAlongX ? length : width;
   let bestStart: StripStart | null = null;
   let bestScore = 0;
   let candidateCount = 0;
   let demandIndex = findFirstIndexWithinArea(demands, (width * length) / problem.usableArea);
-  for (; demandIndex < demands.length && candidateCount < CANDIDATE_LIMIT; demandIndex++) {
+  const demandCount = demands.length;
+  for (; demandIndex < demandCount; demandIndex++) {
     const demand = demands[demandIndex];
-    if (!demand?.remainingCount) continue;
+    if (!demand || demand.minSizeX > sizeX || demand.minSizeY > sizeY) continue;
+    const { remainingCount } = demand;
+    if (remainingCount === 0) continue;
+    if (candidateCount >= CANDIDATE_LIMIT || demand.priorityBound <= bestScore) break;
 
     const { orientations } = demand.panelType;
     for (let index = 0; index < orientations.length; index++) {
@@ -128,10 +131,9 @@ function selectStripStart(
       const panelLength = isAlongX ? orientation.sizeY : orientation.sizeX;
       if (panelWidth > width || panelLength > length) continue;
       candidateCount++;
-      if (demand.priority <= bestScore) continue;
 
-      const maxPanelCount = isLastStage ? 1 : demand.remainingCount;
-      const panelCount = Math.min(maxPanelCount, Math.floor(length / panelLength));
+      const isSingle = isLastStage || remainingCount === 1;
+      const panelCount = isSingle ? 1 : Math.min(remainingCount, Math.floor(length / panelLength));
       const freeLength = length - panelCount * panelLength;
       const lostLength = freeLength < minLength ? freeLength : freeLength * REMAINDER_LOSS;
       const widthYield = width - panelWidth < minWidth ? panelWidth / width : 1;
