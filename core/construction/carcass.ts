@@ -1,6 +1,8 @@
 import { normalizeMm } from '../units';
 import {
   defineFigure,
+  floorToStep,
+  isShorter,
   roundToStep,
   SIZE_STEP_MM,
   splitLength,
@@ -59,12 +61,17 @@ export function getOpenBayWidths({ widthMm, thicknessMm, shares, system }: BayDi
 export function getFrontedBayWidths(division: BayDivision): number[] {
   const { widthMm, thicknessMm, shares, system } = division;
   const mmPerShare = widthMm / sumValues(shares);
+  const stepMm = SIZE_STEP_MM[system];
+  const maxOpeningMm = floorToStep(MAX_PART_WIDTH_MM - thicknessMm, stepMm);
   const widthsMm: number[] = [];
   let jointMm = 0;
   let openingStartMm = thicknessMm;
   for (const share of shares.slice(0, -1)) {
     jointMm += share * mmPerShare;
-    const openingMm = roundToStep(jointMm - thicknessMm / 2 - openingStartMm, SIZE_STEP_MM[system]);
+    const roundedMm = roundToStep(jointMm - thicknessMm / 2 - openingStartMm, stepMm);
+    // Where the bay's fronts fit a sheet, rounding up must not make its back too wide for one.
+    const fitsSheet = !isShorter(MAX_PART_WIDTH_MM, share * mmPerShare);
+    const openingMm = fitsSheet ? Math.min(roundedMm, maxOpeningMm) : roundedMm;
     widthsMm.push(openingMm);
     openingStartMm += openingMm + thicknessMm;
   }

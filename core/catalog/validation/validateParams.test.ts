@@ -116,3 +116,7 @@ describe('findNearestValue', () => {
     expect(findNearestValue({ from: 0, to: 95, step: 10 }, (value) => value > 90)).toBeNull();
   });
 });
+
+it('accepts a middle bay of exactly one sheet width with a fractional thickness', () => {
+  expect(findErrors('combination-wardrobe', { widthMm: 2400, thicknessMm: 19.5 })).toEqual([]);
+});
