@@ -37,4 +37,19 @@ describe('countSheets', () => {
     const { boards } = measureDesign(createKitchenProject(30), getDefaultRunSettings('mm'));
     expect(boards.map((board) => board.estimatedSheetCount)).toEqual([27, 7, 8]);
   });
+
+  it.each([
+    [true, 353],
+    [false, 354],
+  ])('returns the recorded count for 1,000 mixed sizes when grain is %s', (grain, expected) => {
+    const parts = Array.from({ length: 1000 }, (_, index) => ({
+      id: String(index),
+      label: 'A',
+      lengthMm: 100 + ((index * 389) % 1900),
+      widthMm: 60 + ((index * 211) % 640),
+      qty: 1 + (index % 4),
+      grainLocked: index % 3 > 0,
+    }));
+    expect(countSheets({ ...sheet, grain, parts })).toBe(expected);
+  });
 });

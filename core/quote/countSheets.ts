@@ -1,3 +1,10 @@
+// A second packer, deliberately separate from the optimizer's search. A quote's total is part of
+// the design that a client approves, so the same parts must give the same count on every device,
+// on the server and in every release. The optimizer's count changes as its search improves, and
+// depends on its time limit and on the engine's `Math.pow`. Only its input handling is shared.
+//
+// Never improve the counts here: that would change approved totals. The tests record them.
+
 import {
   createProblem,
   validateLayoutInput,
@@ -7,9 +14,13 @@ import {
   type Size,
 } from '../optimizer';
 
+interface Offcut extends Size {
+  area: number;
+}
+
 type SizeMeasure = (size: Size) => number;
 /** The two rectangles left when `panel` is cut from a corner of `space`. The last is used first. */
-type SplitRule = (space: Size, panel: Size) => Size[];
+type SplitRule = (space: Size, panel: Size) => [Size, Size];
 
 const getArea: SizeMeasure = ({ sizeX, sizeY }) => sizeX * sizeY;
 
@@ -23,8 +34,11 @@ const splitByCrosscut: SplitRule = (space, panel) => [
   { sizeX: panel.sizeX, sizeY: space.sizeY - panel.sizeY },
 ];
 
+function getLargestArea(sizes: [Size, Size]): number {
+  return Math.max(getArea(sizes[0]), getArea(sizes[1]));
+}
+
 const splitForLargestOffcut: SplitRule = (space, panel) => {
-  const getLargestArea = (sizes: Size[]) => Math.max(...sizes.map(getArea));
   const ripped = splitByRip(space, panel);
   const crosscut = splitByCrosscut(space, panel);
   return getLargestArea(ripped) >= getLargestArea(crosscut) ? ripped : crosscut;
@@ -52,60 +66,95 @@ function compareSizes(a: Size, b: Size, measureSize: SizeMeasure): number {
   return measureSize(b) - measureSize(a) || b.sizeX - a.sizeX || b.sizeY - a.sizeY;
 }
 
-/** Cuts each panel from the smallest offcut that holds it, or else from a new sheet. */
+/** Binary search in `offcuts`, which are sorted by area and then by `sizeX`. */
+function findInsertionIndex(offcuts: readonly Offcut[], area: number, sizeX: number): number {
+  let start = 0;
+  let end = offcuts.length;
+  while (start < end) {
+    const middle = (start + end) >> 1;
+    const offcut = offcuts[middle];
+    if (offcut && (offcut.area === area ? offcut.sizeX < sizeX : offcut.area < area)) {
+      start = middle + 1;
+    } else {
+      end = middle;
+    }
+  }
+  return start;
+}
+
+/** Drops a space that is narrower than every panel. */
+function insertOffcut(offcuts: Offcut[], { sizeX, sizeY }: Size, minPanelSize: Size): void {
+  if (sizeX < minPanelSize.sizeX || sizeY < minPanelSize.sizeY) return;
+  const area = sizeX * sizeY;
+  offcuts.splice(findInsertionIndex(offcuts, area, sizeX), 0, { sizeX, sizeY, area });
+}
+
+/** Removes and returns the smallest of `offcuts` that holds a panel of this type, if any does. */
+function removeSmallestOffcut(offcuts: Offcut[], { orientations }: PanelType): Size | undefined {
+  const [panel, rotatedPanel = panel] = orientations;
+  if (!panel || !rotatedPanel) return undefined;
+  let index = findInsertionIndex(offcuts, getArea(panel), 0);
+  for (let offcut = offcuts[index]; offcut; offcut = offcuts[++index]) {
+    const { sizeX, sizeY } = offcut;
+    if (
+      (sizeX >= panel.sizeX && sizeY >= panel.sizeY) ||
+      (sizeX >= rotatedPanel.sizeX && sizeY >= rotatedPanel.sizeY)
+    ) {
+      return offcuts.splice(index, 1)[0];
+    }
+  }
+  return undefined;
+}
+
+/**
+ * Cuts each panel beside the previous one of its type, or else from the smallest offcut that holds
+ * it, or else from a new sheet. Returns the sheet count, and stops early at `maxSheetCount`.
+ */
 function packPanels(
   { panelTypes, usableSize, minPanelSize }: Problem,
   splitSpace: SplitRule,
+  maxSheetCount: number,
 ): number {
   let sheetCount = 0;
-  let offcuts: Size[] = [];
+  const offcuts: Offcut[] = [];
   for (const panelType of panelTypes) {
-    const minSizeX = Math.min(...panelType.orientations.map(({ sizeX }) => sizeX));
-    const minSizeY = Math.min(...panelType.orientations.map(({ sizeY }) => sizeY));
-    const candidates: Size[] = [];
-    const smallerOffcuts: Size[] = [];
-    for (const offcut of offcuts) {
-      const { sizeX, sizeY } = offcut;
-      if (sizeX >= minSizeX && sizeY >= minSizeY) candidates.push(offcut);
-      else if (sizeX >= minPanelSize.sizeX && sizeY >= minPanelSize.sizeY)
-        smallerOffcuts.push(offcut);
-    }
-    candidates.sort((a, b) => compareSizes(a, b, getArea));
-
+    const adjacentSpaces: Size[] = [];
     let remainingCount = panelType.parts.length;
     while (remainingCount > 0) {
-      if (candidates.length === 0) sheetCount++;
-      const space = candidates.pop() ?? usableSize;
+      const space = adjacentSpaces.pop() ?? removeSmallestOffcut(offcuts, panelType) ?? usableSize;
+      if (space === usableSize) sheetCount++;
+      if (sheetCount === maxSheetCount) return sheetCount;
+
       const panel = findOrientation(panelType, space);
       if (panel) {
-        candidates.push(...splitSpace(space, panel));
+        adjacentSpaces.push(...splitSpace(space, panel));
         remainingCount--;
       } else {
-        smallerOffcuts.push(space);
+        insertOffcut(offcuts, space, minPanelSize);
       }
     }
-    offcuts = smallerOffcuts.concat(candidates);
+    for (const space of adjacentSpaces) insertOffcut(offcuts, space, minPanelSize);
   }
   return sheetCount;
 }
 
-/**
- * A number of sheets that the parts can be cut from, or null if they cannot be laid out.
- *
- * It does not call the optimizer, whose result changes as its search improves and depends on each
- * engine's `Math.pow`. The app and the server must count alike, also across releases: a change to
- * this function changes totals that clients have approved.
- */
+/** A number of sheets that the parts can be cut from, or null if they cannot be laid out. */
 export function countSheets(input: LayoutInput): number | null {
   if (validateLayoutInput(input).length > 0) return null;
   const problem = createProblem(input);
-  const { usableSize } = problem;
-  const getSize = (panelType: PanelType) => findOrientation(panelType, usableSize) ?? usableSize;
-  const sheetCounts = SORT_MEASURES.flatMap((measureSize) => {
-    const panelTypes = [...problem.panelTypes].sort((a, b) =>
-      compareSizes(getSize(a), getSize(b), measureSize),
-    );
-    return SPLIT_RULES.map((splitSpace) => packPanels({ ...problem, panelTypes }, splitSpace));
-  });
-  return Math.min(...sheetCounts);
+  const sizedTypes = problem.panelTypes.map((panelType) => ({
+    panelType,
+    size: findOrientation(panelType, problem.usableSize) ?? problem.usableSize,
+  }));
+
+  let bestCount = Infinity;
+  for (const measureSize of SORT_MEASURES) {
+    const panelTypes = [...sizedTypes]
+      .sort((a, b) => compareSizes(a.size, b.size, measureSize))
+      .map(({ panelType }) => panelType);
+    for (const splitSpace of SPLIT_RULES) {
+      bestCount = packPanels({ ...problem, panelTypes }, splitSpace, bestCount);
+    }
+  }
+  return bestCount;
 }
