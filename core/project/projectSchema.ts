@@ -23,6 +23,7 @@ import {
   SCHEMA_VERSION,
 } from './limits';
 import { quoteSchema } from './quoteSchema';
+import { limitKeyCount } from './recordSchema';
 import { nameSchema } from './textSchema';
 
 const identifierSchema = z.string().regex(/^[\w.:-]{1,64}$/);
@@ -42,16 +43,9 @@ const partOverrideSchema = z.object({
   grainLocked: z.boolean().optional(),
 });
 
-/** Counts the keys first, so that an oversize record is refused before any entry is parsed. */
-const partOverridesSchema = z.preprocess(
-  (value, context) => {
-    const keyCount = typeof value === 'object' && value !== null ? Object.keys(value).length : 0;
-    if (keyCount > MAX_PART_OVERRIDE_COUNT) {
-      context.addIssue(`partOverrides must have at most ${MAX_PART_OVERRIDE_COUNT} keys`);
-    }
-    return value;
-  },
+const partOverridesSchema = limitKeyCount(
   z.record(identifierSchema, partOverrideSchema),
+  MAX_PART_OVERRIDE_COUNT,
 );
 
 export const sceneItemSchema = z

@@ -3,12 +3,7 @@ import has from 'lodash/has';
 import omit from 'lodash/omit';
 import * as z from 'zod';
 
-import {
-  findContentErrors,
-  MAX_ITEM_COUNT,
-  projectContentSchema,
-  SCHEMA_VERSION,
-} from '../project';
+import { findContentErrors, projectContentSchema, SCHEMA_VERSION } from '../project';
 import type { ProjectContent } from '../types';
 import { MAX_PROJECT_FILE_BYTES, PROJECT_FILE_FORMAT } from './fileFormat';
 import type { ImportError } from './importError';
@@ -42,6 +37,7 @@ function convertIssue(issue: z.core.$ZodIssue | undefined, input: unknown): Impo
   // The size limit is the schema's only check of the project as a whole.
   if (!issue?.path.length) return { code: 'projectTooLarge' };
   const { code, path } = issue;
+  if (code === 'too_big' && path.join() === 'items') return { code: 'tooManyItems' };
   if (get(input, path) === undefined) return { code: 'missingField', path };
   if (code === 'invalid_key') return { code: 'unknownField', path };
   if (code === 'unrecognized_keys')
@@ -67,10 +63,6 @@ function parseProjectFile(text: string): ImportResult {
   if (!file) return createFailure({ code: 'unknownFormat' });
   if (typeof file.schemaVersion === 'number' && file.schemaVersion > SCHEMA_VERSION) {
     return createFailure({ code: 'newerSchema' });
-  }
-  // The schema would validate every item before it counts them.
-  if (Array.isArray(file.items) && file.items.length > MAX_ITEM_COUNT) {
-    return createFailure({ code: 'tooManyItems' });
   }
 
   const { data: content, error } = projectContentSchema.safeParse(file);

@@ -294,3 +294,9 @@ test.each([
 ])('quoteSchema rejects %s', (_, changes) => {
   expect(quoteSchema.safeParse(createSampleQuote(changes)).success).toBe(false);
 });
+
+test('quoteSchema rejects more than 10,000 prices without parsing them', () => {
+  const unitPricesMinor = { ...Array(10_001).fill('invalid') };
+  const { error } = quoteSchema.safeParse(createSampleQuote({ unitPricesMinor }));
+  expect(error.issues).toMatchObject([{ path: ['unitPricesMinor'] }]);
+});

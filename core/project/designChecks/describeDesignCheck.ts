@@ -62,9 +62,3 @@ export function describeDesignFix(fix: DesignFix, unit: Unit): string {
   }
   return `Make it ${formatLength(value, unit)} ${SIZE_ADJECTIVES[key]}`;
 }
-
-/** The problem and its fix: "This shelf will sag about 7 mm. Add a divider." */
-export function describeDesignCheck(check: DesignCheck, unit: Unit): string {
-  const problem = describeDesignProblem(check, unit);
-  return check.fix ? `${problem} ${describeDesignFix(check.fix, unit)}.` : problem;
-}

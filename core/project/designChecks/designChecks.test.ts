@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { applyDesignFix, describeDesignCheck, runDesignChecks } from '.';
+import { applyDesignFix, describeDesignFix, describeDesignProblem, runDesignChecks } from '.';
 import { createBuildProject, createCustomBoxItem, createPlanItem, generateItemModel } from '..';
 import { getPlanTemplate, planTemplates, validateParams } from '../../catalog';
 import { createInputArbitrary, repairParams } from '../../catalog/testing/planCases';
@@ -13,7 +13,9 @@ function createItem(id, params, fields = {}) {
 }
 
 function describeChecks(item, unit = 'mm') {
-  return runDesignChecks(item, settings).map((check) => describeDesignCheck(check, unit));
+  return runDesignChecks(item, settings).map(
+    (check) => `${describeDesignProblem(check, unit)} ${describeDesignFix(check.fix, unit)}.`,
+  );
 }
 
 describe('runDesignChecks', () => {
