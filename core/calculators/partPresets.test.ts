@@ -1,6 +1,6 @@
+import { sumValues } from '../geometry';
 import { getPartPresets } from './partPresets';
 import { getPlanTemplate, planTemplates } from '../catalog';
-import { sumValues } from '../construction';
 import { createPlanProject, generateDesign } from '../project';
 import { formatSize } from '../units';
 import { runTool } from './testing/runTool';

@@ -12,10 +12,9 @@ import {
   findHingeBoring,
   HANDLE_REACH_HEIGHT_MM,
   HINGE_SERIES,
-  sumValues,
   type MeasurementSystem,
 } from '../construction';
-import { getIntervalSize, type Interval } from '../geometry';
+import { getIntervalSize, sumValues, type Interval } from '../geometry';
 import type { Bounds, Part, ProjectContent } from '../types';
 import { normalizeMm } from '../units';
 import { drawerFronts } from './tools/drawerFronts';

@@ -9,7 +9,7 @@ export interface ToolContext {
   system: MeasurementSystem;
 }
 
-export type NumberKey<Input> = string &
+type NumberKey<Input> = string &
   { [Key in keyof Input]: Input[Key] extends number ? Key : never }[keyof Input];
 
 export interface LengthLimits {

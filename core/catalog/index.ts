@@ -8,7 +8,6 @@ export {
   resolveParams,
   type Appearance,
   type PlanTemplate,
-  type ResolvedParams,
 } from './planTemplate';
 export * from './validation/describeParamError';
 export * from './validation/findNearestValue';

@@ -1,3 +1,4 @@
+import { sumValues } from '../geometry';
 import { normalizeMm } from '../units';
 import {
   defineFigure,
@@ -6,7 +7,6 @@ import {
   roundToStep,
   SIZE_STEP_MM,
   splitLength,
-  sumValues,
   type MeasurementSystem,
 } from './measurementSystem';
 

@@ -15,23 +15,23 @@ export const STOCK_SLIDE_LENGTHS_MM: Record<MeasurementSystem, readonly number[]
 export const SLIDE_REAR_CLEARANCE_MM = 10;
 
 /** The opening less the box's outside width. */
-export const SIDE_MOUNT_CLEARANCE_MM = defineFigure(26, 1 + 1 / 32);
+const SIDE_MOUNT_CLEARANCE_MM = defineFigure(26, 1 + 1 / 32);
 /** The step that cut sizes are stated to in inches. */
 const INCH_CUT_STEP_MM = convertToMm(1 / 32, 'in');
-export const SIDE_MOUNT_BOTTOM_RECESS_MM = defineFigure(10, 3 / 8);
+const SIDE_MOUNT_BOTTOM_RECESS_MM = defineFigure(10, 3 / 8);
 
 /** The opening less the box's inside width. */
-export const UNDERMOUNT_CLEARANCE_MM = defineFigure(42, 1 + 21 / 32);
-export const UNDERMOUNT_MAX_THICKNESS_MM = defineFigure(16, 5 / 8);
-export const UNDERMOUNT_LENGTH_DEDUCTION_MM = defineFigure(10, 3 / 8);
-export const UNDERMOUNT_BOTTOM_RECESS_MM = defineFigure(13, 1 / 2);
+const UNDERMOUNT_CLEARANCE_MM = defineFigure(42, 1 + 21 / 32);
+const UNDERMOUNT_MAX_THICKNESS_MM = defineFigure(16, 5 / 8);
+const UNDERMOUNT_LENGTH_DEDUCTION_MM = defineFigure(10, 3 / 8);
+const UNDERMOUNT_BOTTOM_RECESS_MM = defineFigure(13, 1 / 2);
 
 /** The least space between a box and the panel below or above it. */
 export const DRAWER_BOX_CLEARANCE_MM = 10;
-export const DRAWER_BOX_HEIGHT_STEP_MM = defineFigure(10, 1 / 4);
+const DRAWER_BOX_HEIGHT_STEP_MM = defineFigure(10, 1 / 4);
 export const MIN_DRAWER_BOX_HEIGHT_MM = 50;
 export const DRAWER_GROOVE_DEPTH_MM = defineFigure(6, 1 / 4);
-export const DRAWER_BOTTOM_ENGAGEMENT_MM = defineFigure(5, 3 / 16);
+const DRAWER_BOTTOM_ENGAGEMENT_MM = defineFigure(5, 3 / 16);
 /** Thicker boards leave too little of a drawer's height for its box. */
 export const MAX_DRAWER_UNIT_THICKNESS_MM = 26;
 /** A box wider than this many slide lengths racks when it is pulled off-centre. */

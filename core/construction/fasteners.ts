@@ -6,7 +6,7 @@ const MAX_SCREW_SPACING_MM = 200;
 export const SCREWS_PER_FRONT = 4;
 
 /** 27 in, the threshold of US 16 CFR 1261. An anchor alone does not make a unit compliant. */
-export const WALL_ANCHOR_MIN_HEIGHT_MM = convertToMm(27, 'in');
+const WALL_ANCHOR_MIN_HEIGHT_MM = convertToMm(27, 'in');
 const MAX_WIDTH_PER_WALL_ANCHOR_MM = 1200;
 
 export function getScrewCount(jointLengthMm: number): number {

@@ -1,3 +1,4 @@
+import { clampNumber } from '../geometry';
 import { convertToMm, normalizeMm } from '../units';
 import { defineFigure, type MeasurementSystem } from './measurementSystem';
 
@@ -50,7 +51,7 @@ export function getDoorHandleHoles(input: {
   const xMm = input.edgeDistanceMm ?? HANDLE_EDGE_DISTANCE_MM[system];
   const lowestMm = input.endDistanceMm ?? HANDLE_END_DISTANCE_MM[system];
   const highestMm = heightMm - lowestMm - centersMm;
-  const lowerHoleMm = Math.min(highestMm, Math.max(lowestMm, targetHeightMm - centersMm / 2));
+  const lowerHoleMm = clampNumber(targetHeightMm - centersMm / 2, lowestMm, highestMm);
   return [
     { xMm, yMm: normalizeMm(lowerHoleMm) },
     { xMm, yMm: normalizeMm(lowerHoleMm + centersMm) },

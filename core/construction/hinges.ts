@@ -55,7 +55,7 @@ export function getSeriesHinges(series: HingeSeries): Hinge[] {
   ];
 }
 
-export const HINGES: readonly Hinge[] = HINGE_SERIES.flatMap(getSeriesHinges);
+const HINGES: readonly Hinge[] = HINGE_SERIES.flatMap(getSeriesHinges);
 
 const HINGE_COUNT_LIMITS = [
   { hingeCount: 2, maxHeightMm: 900, maxMassKg: 6 },

@@ -6,7 +6,7 @@ export const ELASTIC_MODULUS_N_PER_MM2: Record<Material, number> = {
   plywood: 6000,
 };
 
-export const DENSITY_KG_PER_M3: Record<Material, number> = {
+const DENSITY_KG_PER_M3: Record<Material, number> = {
   melamine: 680,
   mdf: 750,
   plywood: 550,

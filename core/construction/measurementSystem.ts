@@ -1,3 +1,4 @@
+import { sumValues } from '../geometry';
 import type { ConstructionSettings, Unit } from '../types';
 import { convertToMm, LENGTH_TOLERANCE_MM, normalizeMm } from '../units';
 
@@ -31,10 +32,6 @@ export function roundToStep(lengthMm: number, stepMm: number): number {
 /** Whether `lengthMm` is less than `limitMm` by more than floating-point error. */
 export function isShorter(lengthMm: number, limitMm: number): boolean {
   return lengthMm < limitMm - LENGTH_TOLERANCE_MM;
-}
-
-export function sumValues(values: readonly number[]): number {
-  return values.reduce((sum, value) => sum + value, 0);
 }
 
 /** Round sizes in proportion to `shares` that sum to `totalMm`. The first take the remainder. */

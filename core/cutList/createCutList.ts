@@ -1,4 +1,5 @@
-import { defineFigure, sumValues } from '../construction';
+import { defineFigure } from '../construction';
+import { sumValues } from '../geometry';
 import type { Board, ConstructionSettings, Design, DesignItem, Part } from '../types';
 import { normalizeMm } from '../units';
 import { getCutSize, sumEdgeBands } from './edgeBands';

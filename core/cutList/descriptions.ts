@@ -12,7 +12,7 @@ import {
   type Part,
   type Unit,
 } from '../types';
-import { formatLength } from '../units';
+import { formatLength, getUnitName } from '../units';
 import { getBandedEdgeKeys, isLengthEdge } from './edgeBands';
 import { formatFinishedSize, ROUNDED_SIGN } from './formatSizes';
 import type { CutList, CutPart } from './types';
@@ -113,7 +113,7 @@ export function describeUncuttablePart({ code, label }: Pick<CutPart, 'code' | '
 /** How to read the sizes of `cutList`, for the foot of the screen and the head of the PDF's list. */
 export function describeSizeConvention(cutList: CutList, display: LengthDisplay): string {
   const sentences = [
-    `Sizes are length × width in ${display.unit === 'in' ? 'inches' : display.unit}, with the length along the grain.`,
+    `Sizes are length × width in ${getUnitName(display.unit)}, with the length along the grain.`,
     cutList.deductBands
       ? 'Cut sizes have the edge bands taken off.'
       : 'Edge bands are not taken off the cut sizes.',

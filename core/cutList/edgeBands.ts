@@ -16,11 +16,11 @@ export function isLengthEdge(edgeKey: EdgeKey): boolean {
   return edgeKey === 'l1' || edgeKey === 'l2';
 }
 
-export function getEdgeLengthMm(part: Part, edgeKey: EdgeKey): number {
+function getEdgeLengthMm(part: Part, edgeKey: EdgeKey): number {
   return isLengthEdge(edgeKey) ? part.lengthMm : part.widthMm;
 }
 
-export function getBandKey({ finishId, thicknessMm }: EdgeBand): string {
+function getBandKey({ finishId, thicknessMm }: EdgeBand): string {
   return `${finishId}:${normalizeMm(thicknessMm)}`;
 }
 

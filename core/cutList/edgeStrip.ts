@@ -1,12 +1,4 @@
-import type { EdgeKey } from '../types';
-
-/** A rectangle in a drawing, with y pointing down. */
-export interface DrawingRect {
-  x: number;
-  y: number;
-  width: number;
-  height: number;
-}
+import type { DrawingRect, EdgeKey } from '../types';
 
 /** A strip parallel to an edge, `inset` inside it. L1 is the bottom edge and W1 the left one. */
 export function getEdgeStrip(

@@ -1,8 +1,8 @@
-import { subtractVectors } from '../geometry';
+import { getDotProduct, subtractVectors } from '../geometry';
 import type { Vec3 } from '../types';
 import type { ProjectedBox } from './projectedBox';
-import { getDotProduct, type Projection } from './projection';
-import type { ScreenPoint } from './screenGeometry';
+import type { Projection } from './projection';
+import { getScreenNormal, type ScreenPoint } from './screenGeometry';
 
 /** Outlines that overlap by less than this many points only touch. */
 const TOUCH_TOLERANCE = 0.02;
@@ -42,11 +42,7 @@ function createOutlineStrips({ faces, corners }: ProjectedBox): Strip[] {
       const isShared = faces.some(
         (face) => face.quad !== quad && face.quad.includes(start) && face.quad.includes(end),
       );
-      if (!isShared) {
-        const length = Math.hypot(end.x - start.x, end.y - start.y);
-        const normal = { x: (end.y - start.y) / length, y: (start.x - end.x) / length };
-        strips.push(measureStrip(corners, normal));
-      }
+      if (!isShared) strips.push(measureStrip(corners, getScreenNormal(start, end)));
       start = end;
     }
   }

@@ -1,5 +1,6 @@
 import {
   AXES,
+  clampNumber,
   encloseBounds,
   getCorners,
   ORIGIN,
@@ -13,7 +14,8 @@ import { formatLengthValue, getPartPrecision } from '../units';
 import { projectPoint, type Projection } from './projection';
 import {
   areRectsOverlapping,
-  clampNumber,
+  getScreenDistance,
+  getScreenNormal,
   interpolatePoint,
   type ScreenInsets,
   type ScreenPoint,
@@ -115,10 +117,10 @@ function findOutlineEdge(
   for (const corner of corners.filter((each) => each[axis] === bounds.position[axis])) {
     const start = project(corner);
     const end = project({ ...corner, [axis]: corner[axis] + bounds.size[axis] });
-    const length = Math.hypot(end.x - start.x, end.y - start.y);
+    const length = getScreenDistance(start, end);
     if (length <= bounds.size[axis] * projection.pointsPerMm * MIN_FORESHORTENING) continue;
 
-    const normal = { x: (end.y - start.y) / length, y: (start.x - end.x) / length };
+    const normal = getScreenNormal(start, end);
     const sign = normal.x * side.x + normal.y * side.y < 0 ? -1 : 1;
     const outward = { x: normal.x * sign, y: normal.y * sign };
     const isOutermost = screenCorners.every(

@@ -1,7 +1,5 @@
-import { rotateAboutY } from '../geometry';
+import { getDotProduct, interpolateNumber, rotateAboutY } from '../geometry';
 import type { Bounds, Vec3 } from '../types';
-import { getDotProduct } from './projection';
-import { interpolateNumber } from './screenGeometry';
 
 /** sRGB components from 0 to 1. */
 export type Rgb = readonly [red: number, green: number, blue: number];

@@ -1,7 +1,7 @@
-import { rotateAboutY, scaleVector } from '../geometry';
+import { getDotProduct, rotateAboutY, scaleVector } from '../geometry';
 import type { Axis, Vec3 } from '../types';
 import type { OrientedBox } from './orientedBox';
-import { getDotProduct, getEyeDirection, projectPoint, type Projection } from './projection';
+import { getEyeDirection, projectPoint, type Projection } from './projection';
 import { encloseScreenPoints, type ScreenPoint, type ScreenRect } from './screenGeometry';
 
 export type Quad = readonly [ScreenPoint, ScreenPoint, ScreenPoint, ScreenPoint];

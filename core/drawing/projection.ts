@@ -3,6 +3,7 @@ import {
   convertToRadians,
   enclosePoints,
   getCenter,
+  getVectorLength,
   scaleVector,
   subtractVectors,
 } from '../geometry';
@@ -46,14 +47,6 @@ export interface Ray {
   origin: Vec3;
   /** A unit vector. */
   direction: Vec3;
-}
-
-export function getDotProduct(a: Vec3, b: Vec3): number {
-  return a.x * b.x + a.y * b.y + a.z * b.z;
-}
-
-export function getVectorLength({ x, y, z }: Vec3): number {
-  return Math.hypot(x, y, z);
 }
 
 export function createProjection(pose: CameraPose): Projection {

@@ -47,12 +47,14 @@ export function areRectsOverlapping(a: ScreenRect, b: ScreenRect): boolean {
   return a.left < b.right && b.left < a.right && a.top < b.bottom && b.top < a.bottom;
 }
 
-export function clampNumber(value: number, min: number, max: number): number {
-  return Math.min(Math.max(value, min), max);
+export function getScreenDistance(a: ScreenPoint, b: ScreenPoint): number {
+  return Math.hypot(a.x - b.x, a.y - b.y);
 }
 
-export function interpolateNumber(from: number, to: number, fraction: number): number {
-  return from + (to - from) * fraction;
+/** The unit vector that points to the left, on screen, of the line from `start` to `end`. */
+export function getScreenNormal(start: ScreenPoint, end: ScreenPoint): ScreenPoint {
+  const length = getScreenDistance(start, end);
+  return { x: (end.y - start.y) / length, y: (start.x - end.x) / length };
 }
 
 export function interpolatePoint(

@@ -1,5 +1,5 @@
 import { FACE_AXES, type ProjectedFace } from './projectedBox';
-import { interpolatePoint } from './screenGeometry';
+import { getScreenDistance, interpolatePoint } from './screenGeometry';
 import type { Solid } from './solids';
 import { formatPolygon } from './svgMarkup';
 
@@ -26,7 +26,7 @@ export function formatGrain({ axis, quad }: ProjectedFace, solid: Solid): string
       lengthFraction,
     );
 
-  const faceWidth = Math.hypot(across.x - origin.x, across.y - origin.y);
+  const faceWidth = getScreenDistance(origin, across);
   const streakCount = Math.floor(faceWidth / STREAK_SPACING);
   let pathData = '';
   for (let index = 0; index < streakCount; index++) {

@@ -1,19 +1,8 @@
 import type { Axis, Bounds, Vec3 } from '../types';
+import { addVectors, scaleVector, subtractVectors } from './vectors';
 
 export const AXES: readonly Axis[] = ['x', 'y', 'z'];
 export const ORIGIN: Vec3 = { x: 0, y: 0, z: 0 };
-
-export function addVectors(a: Vec3, b: Vec3): Vec3 {
-  return { x: a.x + b.x, y: a.y + b.y, z: a.z + b.z };
-}
-
-export function subtractVectors(a: Vec3, b: Vec3): Vec3 {
-  return { x: a.x - b.x, y: a.y - b.y, z: a.z - b.z };
-}
-
-export function scaleVector({ x, y, z }: Vec3, factor: number): Vec3 {
-  return { x: x * factor, y: y * factor, z: z * factor };
-}
 
 export function getMaxCorner({ position, size }: Bounds): Vec3 {
   return addVectors(position, size);

@@ -1,5 +1,6 @@
 import type { Bounds, Vec3 } from '../types';
-import { addVectors, enclosePoints, getCorners, subtractVectors } from './bounds';
+import { enclosePoints, getCorners } from './bounds';
+import { addVectors, subtractVectors } from './vectors';
 
 /** An item's placement: a rotation about its origin, then a translation. */
 export interface ItemTransform {

@@ -1,4 +1,4 @@
-import { sumValues } from '../construction';
+import { sumValues } from '../geometry';
 import type { Money, ProjectContent, Quote } from '../types';
 import { multiplyAmount } from './arithmetic';
 import { listQuoteLines } from './lines';

@@ -1,4 +1,4 @@
-import type { Quote, QuoteSheetSettings, Unit } from '../types';
+import type { Quote, SheetSettings, Unit } from '../types';
 
 const FALLBACK_CURRENCY_CODE = 'USD';
 
@@ -8,7 +8,7 @@ export interface NewQuoteOptions {
   deviceCurrencyCode: string | null;
   unit: Unit;
   /** The maker's current optimizer settings. */
-  sheetSettings: QuoteSheetSettings;
+  sheetSettings: SheetSettings;
   now: Date;
 }
 

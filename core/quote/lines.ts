@@ -1,5 +1,6 @@
-import { ceilToStep, sumValues } from '../construction';
+import { ceilToStep } from '../construction';
 import type { EdgeBandTotal, HardwareTotal } from '../cutList';
+import { sumValues } from '../geometry';
 import type { HardwareKind, PricedLengthUnit, Quote } from '../types';
 import { MM_PER_FOOT, MM_PER_METRE } from '../units';
 import { multiplyAmount } from './arithmetic';

@@ -1,8 +1,8 @@
-import { sumValues } from '../construction';
 import { createCutList, type BoardGroup } from '../cutList';
+import { sumValues } from '../geometry';
 import { findContentErrors, generateDesign, needsNewerApp } from '../project';
-import { createLayoutInput, type SheetSize } from '../sheetLayout';
-import type { ProjectContent, QuoteSheetSettings } from '../types';
+import { createLayoutInput } from '../sheetLayout';
+import type { ProjectContent, SheetSettings, SheetSize } from '../types';
 import { countSheets } from './countSheets';
 import type { BoardQuantity, DesignQuantities } from './types';
 
@@ -10,7 +10,7 @@ export function getSheetSizeKey({ sheetLengthMm, sheetWidthMm }: SheetSize): str
   return `${sheetLengthMm}x${sheetWidthMm}`;
 }
 
-function measureBoard(group: BoardGroup, settings: QuoteSheetSettings): BoardQuantity {
+function measureBoard(group: BoardGroup, settings: SheetSettings): BoardQuantity {
   const { boardKey, board, parts, panelCount } = group;
   const input = createLayoutInput(group, { ...settings, simpleCuts: false });
   const sheetSize = { sheetLengthMm: input.sheetLengthMm, sheetWidthMm: input.sheetWidthMm };
@@ -27,7 +27,7 @@ function measureBoard(group: BoardGroup, settings: QuoteSheetSettings): BoardQua
 /** Returns null if the design is empty, or if parts of it may be missing. */
 export function measureDesign(
   content: Pick<ProjectContent, 'schemaVersion' | 'items' | 'settings'>,
-  sheetSettings: QuoteSheetSettings,
+  sheetSettings: SheetSettings,
 ): DesignQuantities | null {
   const isComplete = !needsNewerApp(content) && findContentErrors(content).length === 0;
   if (!isComplete || content.items.length === 0) return null;

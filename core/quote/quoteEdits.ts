@@ -1,6 +1,5 @@
 import { MAX_PRICE_MINOR } from '../project';
-import type { SheetSize } from '../sheetLayout';
-import type { ExtraLine, Quote } from '../types';
+import type { ExtraLine, Quote, SheetSize } from '../types';
 import { getCurrencyDecimalCount } from './money';
 import type { BoardQuantity, QuoteLine } from './types';
 

@@ -1,6 +1,5 @@
 import type { EdgeBandTotal, HardwareTotal } from '../cutList';
-import type { SheetSize } from '../sheetLayout';
-import type { Board, EdgeBand, HardwareKind, PricedLengthUnit } from '../types';
+import type { Board, EdgeBand, HardwareKind, PricedLengthUnit, SheetSize } from '../types';
 
 export interface BoardQuantity {
   boardKey: string;

@@ -1,6 +1,5 @@
 import Papa from 'papaparse';
 
-import { sumValues } from '../construction';
 import {
   CUT_PRECISION,
   formatGroove,
@@ -9,6 +8,7 @@ import {
   type CutList,
   type CutPart,
 } from '../cutList';
+import { sumValues } from '../geometry';
 import { finishes, materialNames } from '../theme';
 import { EDGE_KEYS, type Unit } from '../types';
 import { formatLengthValue, type LengthPrecision } from '../units';

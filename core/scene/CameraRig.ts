@@ -1,10 +1,6 @@
 import {
-  clampNumber,
   createProjection,
   fitCameraPose,
-  getDotProduct,
-  getVectorLength,
-  interpolateNumber,
   interpolatePoint,
   projectPoint,
   type CameraPose,
@@ -13,7 +9,17 @@ import {
   type ScreenPoint,
   type ScreenRect,
 } from '../drawing';
-import { addVectors, enclosePoints, ORIGIN, scaleVector, subtractVectors } from '../geometry';
+import {
+  addVectors,
+  clampNumber,
+  enclosePoints,
+  getDotProduct,
+  getVectorLength,
+  interpolateNumber,
+  ORIGIN,
+  scaleVector,
+  subtractVectors,
+} from '../geometry';
 import { motion } from '../theme';
 import type { Vec3 } from '../types';
 import { areFieldsIdentical } from './areFieldsIdentical';

@@ -10,7 +10,7 @@ import {
 } from 'three';
 
 import type { OrientedBox, Rgb, Solid } from '../drawing';
-import { AXES, convertToRadians, getCenter, ORIGIN } from '../geometry';
+import { AXES, convertToRadians, getCenter, ORIGIN, sumValues } from '../geometry';
 import type { Bounds } from '../types';
 
 /** A solid as it is shown now. */
@@ -23,7 +23,7 @@ export interface SolidInstance {
 }
 
 /** The inside of a carcass, which is shaded by `strength`, from 0 to 1. */
-export interface Cavity {
+interface Cavity {
   bounds: Bounds;
   strength: number;
 }
@@ -41,7 +41,7 @@ const ATTRIBUTE_SIZES = {
   cavitySize: 3,
   cavityStrength: 1,
 };
-const STRIDE = Object.values(ATTRIBUTE_SIZES).reduce((sum, size) => sum + size);
+const STRIDE = sumValues(Object.values(ATTRIBUTE_SIZES));
 const UNIT_SHAPES = { box: new BoxGeometry(), cylinder: new CylinderGeometry(0.5, 0.5, 1, 14) };
 const NO_CAVITY: Cavity = { bounds: { position: ORIGIN, size: ORIGIN }, strength: 0 };
 

@@ -2,4 +2,4 @@ export type { FrameClock } from './FrameScheduler';
 export type { ScenePick } from './picking';
 export * from './SceneController';
 export * from './sceneSurface';
-export { getMotionKey, type SceneViewState } from './viewState';
+export type { SceneViewState } from './viewState';

@@ -1,6 +1,7 @@
 import type { Camera } from 'three';
 
-import { getDotProduct, type Projection, type ScreenSize } from '../drawing';
+import type { Projection, ScreenSize } from '../drawing';
+import { getDotProduct } from '../geometry';
 import type { Vec3 } from '../types';
 import { SHADOW_REACH_MM } from './shadowShader';
 

@@ -1,4 +1,4 @@
-import { interpolateNumber } from '../drawing';
+import { interpolateNumber } from '../geometry';
 
 /** How a design is shown. It never changes the design. Panel ids come from `getPanelId`. */
 export interface SceneViewState {

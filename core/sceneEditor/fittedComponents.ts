@@ -16,7 +16,7 @@ const WORKTOP_OVERHANG_MM = defineFigure(22, 1.25);
 const MAX_WORKTOP_LEVEL_MM = 1250;
 export const MAX_FILLER_WIDTH_MM = 300;
 
-export interface FitContext {
+interface FitContext {
   content: ProjectContent;
   cabinet: SceneItem;
   defaultBox: CustomBox;

@@ -1,6 +1,5 @@
 import { isShorter } from '../construction';
-import { clampNumber } from '../drawing';
-import { getIntervalSize, type Interval } from '../geometry';
+import { clampNumber, getIntervalSize, type Interval } from '../geometry';
 import type { ProjectContent, SceneItem } from '../types';
 import { findFreeIntervals, type Surroundings } from './gaps';
 import {

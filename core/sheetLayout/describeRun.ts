@@ -1,7 +1,7 @@
-import type { Unit } from '../types';
+import type { SheetSize, Unit } from '../types';
 import { formatLength } from '../units';
 import { formatSheetSize, isSameSheetSize } from './settings';
-import type { OptimizeRun, RunSettings, SheetSize } from './types';
+import type { OptimizeRun, RunSettings } from './types';
 
 /** "57%", with one decimal below 10: "0.5%". */
 export function formatWastePct(wastePct: number): string {

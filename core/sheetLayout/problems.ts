@@ -1,9 +1,9 @@
 import type { BoardGroup, CutList, CutPart } from '../cutList';
 import { MAX_PANEL_COUNT, validateLayoutInput, type LayoutInputIssue } from '../optimizer';
-import type { Board } from '../types';
+import type { Board, SheetSize } from '../types';
 import { createLayoutInput } from './layoutInput';
 import { getSheetSize } from './settings';
-import type { RunSettings, SheetSize } from './types';
+import type { RunSettings } from './types';
 
 export type SettingProblem = Extract<
   LayoutInputIssue,

@@ -1,5 +1,5 @@
-import { sumValues } from '../construction';
 import type { CutList } from '../cutList';
+import { sumValues } from '../geometry';
 import { createQuickLayout, getSheetLowerBound } from '../optimizer';
 import { createBoardLayout, createLayoutInput } from './layoutInput';
 import { findRunProblems } from './problems';

@@ -1,5 +1,5 @@
-import { sumValues } from '../construction';
 import type { CutList } from '../cutList';
+import { sumValues } from '../geometry';
 import { normalizeMm } from '../units';
 import { packPart } from './packedPart';
 import type { BoardLayout, BoardParts, OptimizeRun, RunSettings } from './types';

@@ -1,9 +1,9 @@
 import * as z from 'zod';
 
 import { defineFigure, getUnitSystem, type MeasurementSystem } from '../construction';
-import type { Unit } from '../types';
+import type { SheetSize, Unit } from '../types';
 import { convertToMm, formatSize } from '../units';
-import type { RunSettings, SheetSize } from './types';
+import type { RunSettings } from './types';
 
 export interface SheetPreset {
   name: string;

@@ -1,21 +1,8 @@
 import type { CutPart } from '../cutList';
 import type { Layout, LayoutInput } from '../optimizer';
-import type { Board } from '../types';
+import type { Board, SheetSettings } from '../types';
 
-export interface SheetSize {
-  /** Along the grain. */
-  sheetLengthMm: number;
-  sheetWidthMm: number;
-}
-
-export interface RunSettings {
-  /** For every board that has no entry in `boardSheetSizes`. */
-  sheetSize: SheetSize;
-  /** Keyed by `boardKey`. */
-  boardSheetSizes: Record<string, SheetSize>;
-  kerfMm: number;
-  trimMm: number;
-  grain: boolean;
+export interface RunSettings extends SheetSettings {
   simpleCuts: boolean;
 }
 

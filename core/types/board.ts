@@ -26,3 +26,20 @@ export interface EdgeBand {
   finishId: FinishId;
   thicknessMm: number;
 }
+
+export interface SheetSize {
+  /** Along the grain. */
+  sheetLengthMm: number;
+  sheetWidthMm: number;
+}
+
+/** What a sheet count depends on, besides the parts. */
+export interface SheetSettings {
+  /** For every board that has no entry in `boardSheetSizes`. */
+  sheetSize: SheetSize;
+  /** Keyed by `boardKey`. */
+  boardSheetSizes: Record<string, SheetSize>;
+  kerfMm: number;
+  trimMm: number;
+  grain: boolean;
+}

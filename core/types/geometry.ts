@@ -18,3 +18,11 @@ export interface BoxFace {
   axis: Axis;
   side: 'min' | 'max';
 }
+
+/** A rectangle in a drawing, in points from its top left corner. */
+export interface DrawingRect {
+  x: number;
+  y: number;
+  width: number;
+  height: number;
+}

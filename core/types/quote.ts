@@ -1,24 +1,10 @@
+import type { SheetSettings } from './board';
+
 export const PRICED_LENGTH_UNITS = ['m', 'ft'] as const;
 /** What edge band, hanging rails and worktops are priced by. */
 export type PricedLengthUnit = (typeof PRICED_LENGTH_UNITS)[number];
 
-interface QuotedSheetSize {
-  sheetLengthMm: number;
-  sheetWidthMm: number;
-}
-
-/** The inputs of a quote's sheet counts. They are stored, so that every device counts alike. */
-export interface QuoteSheetSettings {
-  /** For every board that has no entry in `boardSheetSizes`. */
-  sheetSize: QuotedSheetSize;
-  /** Keyed by `boardKey`. */
-  boardSheetSizes: Record<string, QuotedSheetSize>;
-  kerfMm: number;
-  trimMm: number;
-  grain: boolean;
-}
-
-export interface SheetCountOverride {
+interface SheetCountOverride {
   sheetCount: number;
   /** Of the parts and the sheet size that it was entered for. It applies to no others. */
   fingerprint: string;
@@ -48,7 +34,8 @@ export interface Quote extends QuoteDetails {
   lengthUnit: PricedLengthUnit;
   /** Keyed by `QuoteLine.key`. Prices that this design does not use are kept for the next quote. */
   unitPricesMinor: Record<string, number>;
-  sheetSettings: QuoteSheetSettings;
+  /** Stored with the quote, so that every device counts the same sheets. */
+  sheetSettings: SheetSettings;
   /** Keyed by `boardKey`. */
   sheetCountOverrides: Record<string, SheetCountOverride>;
   labourHours: number | null;

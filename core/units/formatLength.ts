@@ -92,6 +92,11 @@ export function formatRunningLength(lengthMm: number, unit: Unit): string {
     : `${formatDecimal(lengthMm / MM_PER_METRE, 1)} m`;
 }
 
+/** The unit as it reads after "Sizes in": "mm", "cm", "inches". */
+export function getUnitName(unit: Unit): string {
+  return unit === 'in' ? 'inches' : unit;
+}
+
 /** The precision at which part sizes are shown. */
 export function getPartPrecision(display: LengthDisplay): LengthPrecision {
   return display.finePrecision ? 'fine' : 'standard';

@@ -1,7 +1,6 @@
 import type { Dimension } from './types';
 import {
   areRectsOverlapping,
-  clampNumber,
   createLabelRect,
   encloseScreenPoints,
   interpolatePoint,
@@ -10,6 +9,7 @@ import {
   type ScreenRect,
   type ScreenSize,
 } from '../../drawing';
+import { clampNumber } from '../../geometry';
 
 export interface UnplacedLine extends Pick<DimensionLine, 'start' | 'end' | 'label'> {
   side: Dimension['side'];

@@ -1,6 +1,6 @@
 import type { Hardware } from '../../types';
 
-/** In the order of the hardware list. */
+/** In the order of the hardware list. Quotes store prices under each `label`: never reword one. */
 export const HARDWARE_TYPES = [
   { id: 'fullOverlayHinge', kind: 'hinge', label: 'Full-overlay hinges' },
   { id: 'halfOverlayHinge', kind: 'hinge', label: 'Half-overlay hinges' },

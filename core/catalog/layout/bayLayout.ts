@@ -6,9 +6,8 @@ import {
   MAX_PART_WIDTH_MM,
   MIN_FRONTED_OPENING_MM,
   MIN_KNEE_SPACE_MM,
-  sumValues,
 } from '../../construction';
-import { createIntervalFrom, getIntervalSize } from '../../geometry';
+import { createIntervalFrom, getIntervalSize, sumValues } from '../../geometry';
 import { hasFront, type Bay } from '../structure';
 import type { BayLayout, PlanLayout } from './types';
 

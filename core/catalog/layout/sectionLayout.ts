@@ -4,9 +4,8 @@ import {
   OVEN_NICHE_MM,
   SIZE_STEP_MM,
   splitLength,
-  sumValues,
 } from '../../construction';
-import { createIntervalFrom, getIntervalSize } from '../../geometry';
+import { createIntervalFrom, getIntervalSize, sumValues } from '../../geometry';
 import type { Section } from '../structure';
 import type { BayLayout, PlanLayout, SectionLayout } from './types';
 

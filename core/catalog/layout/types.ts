@@ -52,7 +52,7 @@ export interface SectionLayout {
 }
 
 /** Identical shelves, one above the other. */
-export interface ShelfStack {
+interface ShelfStack {
   kind: 'fixedShelf' | 'shelf' | 'openShelf';
   bay: BayLayout;
   x: Interval;
@@ -84,7 +84,7 @@ export interface DoorLayout {
   overlayMm: number;
 }
 
-export interface HangingRailLayout {
+interface HangingRailLayout {
   x: Interval;
   heightMm: number;
 }

@@ -1,4 +1,4 @@
-import { sumValues } from '../../construction';
+import { sumValues } from '../../geometry';
 import type { Part, ProjectSettings, SceneItem } from '../../types';
 import { normalizeMm } from '../../units';
 import { generateItemModel } from '../generateDesign';

@@ -2,18 +2,9 @@ import escapeText from 'lodash/escape';
 
 import { joinMarkup, markup, roundCoordinate, trustSvg, type Markup } from './markup';
 import type { TextStyle } from './textStyles';
+import type { ScreenPoint } from '../../drawing';
 import { colors } from '../../theme';
-
-/** In points, with y pointing down. */
-export interface Point {
-  x: number;
-  y: number;
-}
-
-export interface Rect extends Point {
-  width: number;
-  height: number;
-}
+import type { DrawingRect } from '../../types';
 
 export type TextAnchor = 'start' | 'middle' | 'end';
 
@@ -37,7 +28,7 @@ function formatPosition(x: number, y: number): string {
 /** One line of text. `y` is the top of its line box. */
 export function drawText(
   text: string,
-  { x, y }: Point,
+  { x, y }: ScreenPoint,
   { sizePt, lineHeightPt, isBold, color }: TextStyle,
   anchor: TextAnchor = 'start',
 ): Markup {
@@ -49,7 +40,7 @@ export function drawText(
 
 export function drawTextLines(
   lines: string[],
-  { x, y }: Point,
+  { x, y }: ScreenPoint,
   style: TextStyle,
   anchor?: TextAnchor,
 ): Markup[] {
@@ -59,7 +50,7 @@ export function drawTextLines(
 }
 
 export function drawRect(
-  { x, y, width, height }: Rect,
+  { x, y, width, height }: DrawingRect,
   { fill = 'none', stroke = 'none', strokeWidth = HAIRLINE_PT }: Paint,
   cornerRadius = 0,
 ): Markup {
@@ -69,15 +60,19 @@ export function drawRect(
 }
 
 export function drawLine(
-  start: Point,
-  end: Point,
+  start: ScreenPoint,
+  end: ScreenPoint,
   { stroke = colors.grabber, strokeWidth = HAIRLINE_PT }: Paint = {},
 ): Markup {
   return markup`<path d="M${start.x} ${start.y}L${end.x} ${end.y}" stroke="${stroke}"
 stroke-width="${strokeWidth}" stroke-linecap="square"/>`;
 }
 
-export function translateShapes(shapes: Markup | Markup[], { x, y }: Point, scale = 1): Markup {
+export function translateShapes(
+  shapes: Markup | Markup[],
+  { x, y }: ScreenPoint,
+  scale = 1,
+): Markup {
   const transform = `translate(${roundCoordinate(x)} ${roundCoordinate(y)}) scale(${scale})`;
   return { source: `<g transform="${transform}">${joinMarkup(shapes)}</g>` };
 }

@@ -1,3 +1,4 @@
+import { getUnitName } from '../../units';
 import { createDesignPictures } from '../designPictures';
 import {
   createFramedDocument,
@@ -54,8 +55,7 @@ export function createQuoteDocument(input: QuoteDocumentInput): PdfDocument {
     ...terms,
     ...createItemTable(design, display.unit, widthPt),
   ];
-  const unitName = display.unit === 'in' ? 'inches' : display.unit;
-  const footnote = `Sizes in ${unitName} · Prices in ${input.currencyCode}`;
+  const footnote = `Sizes in ${getUnitName(display.unit)} · Prices in ${input.currencyCode}`;
   return createFramedDocument(
     { paperSize, projectName, documentName: 'Quote', date, footnote, hasLetterhead: true },
     [blocks],

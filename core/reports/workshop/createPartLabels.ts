@@ -4,6 +4,7 @@ import times from 'lodash/times';
 import { drawPartLabel, LABEL_CONTENT_SIZE_PT } from './drawPartLabel';
 import { listSheetParts, type ReportInput } from './reportInput';
 import { colors } from '../../theme';
+import type { DrawingRect } from '../../types';
 import { MM_PER_INCH } from '../../units';
 import {
   createPdfDocument,
@@ -16,7 +17,6 @@ import {
   type PaperSize,
   type PdfDocument,
   type PdfPage,
-  type Rect,
 } from '../pdf';
 
 interface LabelStock {
@@ -48,7 +48,7 @@ const LABEL_STOCKS: Record<PaperSize, LabelStock> = {
 };
 
 /** Relative to the page's margins. */
-function getLabelRect(index: number, stock: LabelStock, page: PdfPage): Rect {
+function getLabelRect(index: number, stock: LabelStock, page: PdfPage): DrawingRect {
   const columnPitchPt = stock.widthPt + stock.columnGapPt;
   const gridWidthPt = COLUMN_COUNT * columnPitchPt - stock.columnGapPt;
   const left = (page.widthPt - gridWidthPt) / 2 - page.marginPt;
@@ -62,7 +62,7 @@ function getLabelRect(index: number, stock: LabelStock, page: PdfPage): Rect {
 }
 
 /** Centres `content` in an outline, which is a cutting guide on plain paper. */
-function placeLabel(content: Markup[], rect: Rect): Markup[] {
+function placeLabel(content: Markup[], rect: DrawingRect): Markup[] {
   const x = rect.x + (rect.width - LABEL_CONTENT_SIZE_PT.width) / 2;
   const y = rect.y + (rect.height - LABEL_CONTENT_SIZE_PT.height) / 2;
   return [

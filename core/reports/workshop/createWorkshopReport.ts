@@ -4,6 +4,7 @@ import { createCutListSection } from './cutListSection';
 import { listSheetParts, type ReportInput } from './reportInput';
 import { createSheetSection } from './sheetSection';
 import { createSummarySection } from './summarySection';
+import { getUnitName } from '../../units';
 import { createFramedDocument, getBodyWidthPt, type PdfDocument } from '../pdf';
 
 const SHEETS_PER_TIME_SLICE = 10;
@@ -23,7 +24,7 @@ export async function createWorkshopReport(
     sections.push(...sheets.map((sheet) => createSheetSection(sheet, display.unit, widthPt)));
   }
 
-  const footnote = `Sizes in ${display.unit === 'in' ? 'inches' : display.unit}`;
+  const footnote = `Sizes in ${getUnitName(display.unit)}`;
   const frame = { paperSize, projectName, documentName: 'Workshop report', date, footnote };
   return createFramedDocument(frame, sections);
 }

@@ -13,14 +13,14 @@ import {
   isLengthEdge,
   type CutPart,
 } from '../../cutList';
+import type { ScreenPoint } from '../../drawing';
+import type { DrawingRect } from '../../types';
 import {
   drawText,
   measureText,
   textStyles,
   truncateText,
   type Markup,
-  type Point,
-  type Rect,
   type TextStyle,
 } from '../pdf';
 
@@ -38,7 +38,7 @@ const DETAIL_WIDTH_PT = 186;
 const DETAILS_TOP_PT = 29;
 const CODE_GAP_PT = 6;
 
-function drawLines(lines: [string, TextStyle][], { x, y }: Point, widthPt: number): Markup[] {
+function drawLines(lines: [string, TextStyle][], { x, y }: ScreenPoint, widthPt: number): Markup[] {
   let nextY = y;
   return lines.map(([text, style]) => {
     const origin = { x, y: nextY };
@@ -47,7 +47,7 @@ function drawLines(lines: [string, TextStyle][], { x, y }: Point, widthPt: numbe
   });
 }
 
-function drawEdgeNames(part: CutPart, rect: Rect): Markup[] {
+function drawEdgeNames(part: CutPart, rect: DrawingRect): Markup[] {
   const style = textStyles.columnTitle;
   return getBandedEdgeKeys(part.edges).map((edgeKey) => {
     const offsetPt = EDGE_NAME_OFFSETS_PT[isLengthEdge(edgeKey) ? 'length' : 'width'];

@@ -1,8 +1,8 @@
-import { projectPoint } from '../../drawing';
+import { getScreenDistance, projectPoint } from '../../drawing';
 import { createSampleBox } from '../../drawing/testing/sampleDesigns';
 import { generateDesign, MAX_ITEM_COUNT } from '../../project';
 import { duplicateItem } from '../itemEdits';
-import { FINGER_RADIUS, getScreenDistance } from './pointer';
+import { FINGER_RADIUS } from './pointer';
 import { getGuides, getHeldPoint, getPreviewDesign } from './preview';
 import { createToolDriver } from '../testing/createToolDriver';
 import { createCabinet, createScene } from '../testing/sampleScenes';

@@ -1,7 +1,8 @@
 import type { MeasurementSystem } from '../../construction';
-import { clampNumber, projectPoint, type Projection, type ScreenPoint } from '../../drawing';
+import { projectPoint, type Projection, type ScreenPoint } from '../../drawing';
 import {
   AXES,
+  clampNumber,
   rotateAboutY,
   subtractVectors,
   transformToItem,

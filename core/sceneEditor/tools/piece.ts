@@ -5,8 +5,8 @@ import {
   MAX_PANEL_THICKNESS_MM,
   type MeasurementSystem,
 } from '../../construction';
-import { clampNumber, getEyeDirection, type Projection, type ScreenPoint } from '../../drawing';
-import { AXES, enclosePoints, getCenter, getCorners } from '../../geometry';
+import { getEyeDirection, type Projection, type ScreenPoint } from '../../drawing';
+import { AXES, clampNumber, enclosePoints, getCenter, getCorners } from '../../geometry';
 import { classifyCustomBox, createCustomBoxItem, MAX_SCENE_LENGTH_MM } from '../../project';
 import type {
   Axis,

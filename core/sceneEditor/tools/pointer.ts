@@ -1,4 +1,4 @@
-import { createRay, type Projection, type ScreenPoint } from '../../drawing';
+import { createRay, getScreenDistance, type Projection, type ScreenPoint } from '../../drawing';
 import { addVectors, scaleVector } from '../../geometry';
 import type { Axis, Vec3 } from '../../types';
 
@@ -13,7 +13,7 @@ const MIN_FLOOR_DRAG_ELEVATION_DEG = 14;
 const MIN_RAY_SLOPE = 0.02;
 
 /** The furniture under a screen point, with the outward normal of the face that was hit. */
-export interface SurfaceHit {
+interface SurfaceHit {
   itemId: string;
   point: Vec3;
   normal: Vec3;
@@ -23,10 +23,6 @@ export interface SurfaceHit {
 export interface PointerView {
   getProjection(): Projection;
   pickAt(point: ScreenPoint): SurfaceHit | null;
-}
-
-export function getScreenDistance(a: ScreenPoint, b: ScreenPoint): number {
-  return Math.hypot(a.x - b.x, a.y - b.y);
 }
 
 export function getSnapToleranceMm(projection: Projection): number {

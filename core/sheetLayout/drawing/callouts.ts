@@ -1,9 +1,11 @@
 import { createCodeLine, drawLabel, fitsCode, measureWidth } from './labels';
 import { drawPath } from './shapes';
-import { createSheetProjection, type DrawingBox, type SheetView } from './sheetProjection';
+import { createSheetProjection, type SheetView } from './sheetProjection';
 import type { ScreenPoint } from '../../drawing';
 import { formatLine } from '../../drawing/svgMarkup';
+import { clampNumber } from '../../geometry';
 import { colors } from '../../theme';
+import type { DrawingRect } from '../../types';
 import { getSheetPanels, type RunSheet } from '../sheets';
 
 const CODE_GAP = 5;
@@ -13,7 +15,7 @@ const DOT_DIAMETER = 2;
 
 interface SmallPanel {
   code: string;
-  box: DrawingBox;
+  box: DrawingRect;
 }
 
 function getCenterX({ box }: SmallPanel): number {
@@ -26,16 +28,16 @@ function assignColumns(panels: readonly SmallPanel[], columnWidth: number, colum
   return panels.map((panel, index) => {
     const nearestIndex = Math.floor(getCenterX(panel) / columnWidth);
     const lastFreeIndex = columnCount - (panels.length - index);
-    columnIndex = Math.min(Math.max(nearestIndex, columnIndex + 1), lastFreeIndex);
+    columnIndex = clampNumber(nearestIndex, columnIndex + 1, lastFreeIndex);
     return { ...panel, x: (columnIndex + 0.5) * columnWidth };
   });
 }
 
 /** The point on the horizontal centre line of `box` that is nearest to `x`. */
-function getLeaderEnd(box: DrawingBox, x: number): ScreenPoint {
+function getLeaderEnd(box: DrawingRect, x: number): ScreenPoint {
   const margin = Math.min(box.width / 2, 2 * DOT_DIAMETER);
   return {
-    x: Math.min(Math.max(x, box.x + margin), box.x + box.width - margin),
+    x: clampNumber(x, box.x + margin, box.x + box.width - margin),
     y: box.y + box.height / 2,
   };
 }

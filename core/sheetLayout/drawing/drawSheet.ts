@@ -3,7 +3,7 @@ import { CUT_PRECISION, formatCutSize, getBandedEdgeKeys } from '../../cutList';
 import { createElement, formatLine, formatPoint } from '../../drawing/svgMarkup';
 import type { SheetRectangle } from '../../optimizer';
 import { colors } from '../../theme';
-import type { EdgeKey, Unit } from '../../types';
+import type { DrawingRect, EdgeKey, Unit } from '../../types';
 import { formatLengthValue, formatSizeValues } from '../../units';
 import { getLayoutSheet, getSheetPanels, type RunSheet, type SheetPanel } from '../sheets';
 import { drawCutHighlight, drawPanelHighlight } from './highlights';
@@ -17,7 +17,7 @@ import {
   rotateSide,
   type BoxSide,
 } from './shapes';
-import { createSheetProjection, type DrawingBox, type SheetView } from './sheetProjection';
+import { createSheetProjection, type SheetView } from './sheetProjection';
 
 const OUTLINE_WIDTH = 0.6;
 const BAND_WIDTH = 2;
@@ -35,18 +35,18 @@ export interface SheetDrawingOptions extends SheetView {
   /** Default: inherited. */
   fontFamily?: string;
   /** The region to show. Default: the whole sheet. */
-  crop?: DrawingBox;
+  crop?: DrawingRect;
   highlightedPlacementIndex?: number;
   highlightedCutIndex?: number;
 }
 
 interface DrawnPanel extends SheetPanel {
-  box: DrawingBox;
+  box: DrawingRect;
   /** Clockwise, from the part's length running left to right. */
   quarterTurnCount: number;
 }
 
-function formatHatching({ width, height }: DrawingBox): string[] {
+function formatHatching({ width, height }: DrawingRect): string[] {
   return Array.from({ length: Math.floor((width + height) / HATCH_SPACING) }, (_, index) => {
     const offset = (index + 1) * HATCH_SPACING;
     return formatLine(
@@ -57,7 +57,7 @@ function formatHatching({ width, height }: DrawingBox): string[] {
 }
 
 /** Relative commands let one pair of lines repeat. Its opposite directions stagger the dashes. */
-function formatGrain({ x, y, width, height }: DrawingBox, isVertical: boolean): string {
+function formatGrain({ x, y, width, height }: DrawingRect, isVertical: boolean): string {
   const [length, breadth] = isVertical ? [height, width] : [width, height];
   const lineCount = Math.floor(breadth / GRAIN_SPACING);
   const spacing = (breadth / (lineCount + 1)).toFixed(3);

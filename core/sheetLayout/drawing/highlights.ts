@@ -1,12 +1,13 @@
 import { drawPath, formatBox, formatSide, insetBox, rotateSide } from './shapes';
-import type { DrawingBox, SheetProjection } from './sheetProjection';
+import type { SheetProjection } from './sheetProjection';
 import type { Cut } from '../../optimizer';
 import { colors } from '../../theme';
+import type { DrawingRect } from '../../types';
 
 const HIGHLIGHT_WIDTH = 3;
 const OVERLAY_OPACITY = 0.75;
 
-export function drawPanelHighlight(box: DrawingBox): string {
+export function drawPanelHighlight(box: DrawingRect): string {
   return drawPath([formatBox(box)], {
     fill: colors.accentTint,
     stroke: colors.accentDeep,

@@ -1,8 +1,8 @@
 import { insetBox } from './shapes';
-import type { DrawingBox } from './sheetProjection';
 import type { ScreenPoint } from '../../drawing';
 import { createElement } from '../../drawing/svgMarkup';
 import { colors } from '../../theme';
+import type { DrawingRect } from '../../types';
 
 /** Of digits and capitals in Helvetica, Roboto and San Francisco, as shares of the font size. */
 const GLYPH_HEIGHT_EM = 0.74;
@@ -48,12 +48,12 @@ function measureHeight({ fontSize }: TextLine): number {
   return fontSize * GLYPH_HEIGHT_EM;
 }
 
-function getCenter({ x, y, width, height }: DrawingBox): ScreenPoint {
+function getCenter({ x, y, width, height }: DrawingRect): ScreenPoint {
   return { x: x + width / 2, y: y + height / 2 };
 }
 
 /** Centres `lines` in `box`, turned if they only fit that way. Null if they do not fit. */
-function stackLines(lines: readonly TextLine[], box: DrawingBox): Label[] | null {
+function stackLines(lines: readonly TextLine[], box: DrawingRect): Label[] | null {
   const gap = LINE_GAP_EM * Math.max(...lines.map((line) => line.fontSize));
   const width = Math.max(...lines.map(measureWidth));
   const height = lines.reduce((sum, line) => sum + measureHeight(line) + gap, -gap);
@@ -72,7 +72,7 @@ function stackLines(lines: readonly TextLine[], box: DrawingBox): Label[] | null
 /** The code in the middle and each size along an edge that it measures. Null if they do not fit. */
 function placeOnEdges(
   { code, top, left }: Record<'code' | 'top' | 'left', TextLine>,
-  box: DrawingBox,
+  box: DrawingRect,
 ): Label[] | null {
   const sizeHeight = measureHeight(top);
   const margins = 2 * (sizeHeight + (LINE_GAP_EM * top.fontSize) / 2);
@@ -117,12 +117,12 @@ export function createCodeLine(code: string, fontSize: number): TextLine {
 }
 
 /** Whether `drawPanelLabels` has room for `code` in `box`. */
-export function fitsCode(code: string, box: DrawingBox, minFontSize: number): boolean {
+export function fitsCode(code: string, box: DrawingRect, minFontSize: number): boolean {
   return stackLines([createCodeLine(code, minFontSize)], box) !== null;
 }
 
 /** As much of `texts` as fits the panel at `minFontSize` or more. The code is the last to go. */
-export function drawPanelLabels(texts: PanelTexts, box: DrawingBox, minFontSize: number): string {
+export function drawPanelLabels(texts: PanelTexts, box: DrawingRect, minFontSize: number): string {
   const innerBox = insetBox(box, PANEL_PADDING);
   const createCode = (scale: number) => createCodeLine(texts.code, scale * minFontSize);
   const createSize = (text: string, scale = 1): TextLine => ({
@@ -152,7 +152,7 @@ export function drawPanelLabels(texts: PanelTexts, box: DrawingBox, minFontSize:
   ]);
 }
 
-export function drawOffcutLabel(size: string, box: DrawingBox, minFontSize: number): string {
+export function drawOffcutLabel(size: string, box: DrawingRect, minFontSize: number): string {
   const innerBox = insetBox(box, minFontSize / 4);
   const wordings = [[`Offcut ${size}`], ['Offcut', size], [size]];
   return drawFirstFit(

@@ -1,9 +1,9 @@
-import type { DrawingBox } from './sheetProjection';
 import type { ScreenPoint } from '../../drawing';
 import { createElement, formatLine, formatPolygon } from '../../drawing/svgMarkup';
+import type { DrawingRect } from '../../types';
 
 /** Clockwise, so that a quarter turn moves each side to the next. */
-export const BOX_SIDES = ['top', 'right', 'bottom', 'left'] as const;
+const BOX_SIDES = ['top', 'right', 'bottom', 'left'] as const;
 export type BoxSide = (typeof BOX_SIDES)[number];
 
 export function rotateSide(side: BoxSide, quarterTurnCount: number): BoxSide {
@@ -11,16 +11,16 @@ export function rotateSide(side: BoxSide, quarterTurnCount: number): BoxSide {
 }
 
 /** Shrinks `box` on every side, at most to a line. */
-export function insetBox({ x, y, width, height }: DrawingBox, distance: number): DrawingBox {
+export function insetBox({ x, y, width, height }: DrawingRect, distance: number): DrawingRect {
   const inset = Math.min(distance, width / 2, height / 2);
   return { x: x + inset, y: y + inset, width: width - 2 * inset, height: height - 2 * inset };
 }
 
 export function insetSides(
-  box: DrawingBox,
+  box: DrawingRect,
   sides: readonly BoxSide[],
   distance: number,
-): DrawingBox {
+): DrawingRect {
   const getInset = (side: BoxSide) => (sides.includes(side) ? distance : 0);
   return {
     x: box.x + getInset('left'),
@@ -30,18 +30,18 @@ export function insetSides(
   };
 }
 
-function getSideStart({ x, y, width, height }: DrawingBox, side: BoxSide): ScreenPoint {
+function getSideStart({ x, y, width, height }: DrawingRect, side: BoxSide): ScreenPoint {
   return {
     x: side === 'right' || side === 'bottom' ? x + width : x,
     y: side === 'bottom' || side === 'left' ? y + height : y,
   };
 }
 
-export function formatSide(box: DrawingBox, side: BoxSide): string {
+export function formatSide(box: DrawingRect, side: BoxSide): string {
   return formatLine(getSideStart(box, side), getSideStart(box, rotateSide(side, 1)));
 }
 
-export function formatBox(box: DrawingBox): string {
+export function formatBox(box: DrawingRect): string {
   return formatPolygon(BOX_SIDES.map((side) => getSideStart(box, side)));
 }
 

@@ -1,10 +1,7 @@
 import type { ScreenPoint, ScreenSize } from '../../drawing';
 import type { SheetRectangle } from '../../optimizer';
+import type { DrawingRect, SheetSize } from '../../types';
 import { getSheetPanels, type RunSheet, type SheetPanel } from '../sheets';
-import type { SheetSize } from '../types';
-
-/** In points from the drawing's top left corner. */
-export interface DrawingBox extends ScreenPoint, ScreenSize {}
 
 export interface SheetView {
   /** Of the whole sheet, in points. */
@@ -15,7 +12,7 @@ export interface SheetView {
 
 export interface SheetProjection extends ScreenSize {
   isUpright: boolean;
-  projectRectangle(rectangle: SheetRectangle): DrawingBox;
+  projectRectangle(rectangle: SheetRectangle): DrawingRect;
 }
 
 export function createSheetProjection(

@@ -8,11 +8,10 @@ import {
   getBandedEdgeKeys,
   getEdgeName,
   getEdgeStrip,
-  type DrawingRect,
 } from '@core/cutList';
 import type { ScreenPoint } from '@core/drawing';
 import { colors, SVG_FONT_FAMILY, typography } from '@core/theme';
-import { EDGE_KEYS, type Part, type Unit } from '@core/types';
+import { EDGE_KEYS, type DrawingRect, type Part, type Unit } from '@core/types';
 import { formatLengthValue, formatSize } from '@core/units';
 
 import { DRAWING_INSETS, getGrooveRect, getPanelRect } from './partDrawingLayout';

@@ -1,5 +1,5 @@
-import { getEdgeStrip, isLengthEdge, type DrawingRect } from '@core/cutList';
-import type { Groove, Part } from '@core/types';
+import { getEdgeStrip, isLengthEdge } from '@core/cutList';
+import type { DrawingRect, Groove, Part } from '@core/types';
 
 /** The top and the right hold a dimension line beyond the edge's label. */
 export const DRAWING_INSETS = { left: 30, top: 54, right: 60, bottom: 26 };

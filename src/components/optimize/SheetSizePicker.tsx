@@ -11,9 +11,9 @@ import {
   getDefaultRunSettings,
   getSheetPresets,
   isSameSheetSize,
-  type SheetSize,
 } from '@core/sheetLayout';
 import { spacing } from '@core/theme';
+import type { SheetSize } from '@core/types';
 
 const SIDE_FIELDS = [
   { key: 'sheetLengthMm', label: 'Sheet length', hint: 'Along the grain' },

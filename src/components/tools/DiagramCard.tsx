@@ -5,7 +5,7 @@ import { SvgXml } from 'react-native-svg';
 import { Card, Notice, Text } from '@/components/ui';
 import { useWindowLayout } from '@/hooks/useWindowLayout';
 import { drawDiagram, layOutDiagram, type Diagram } from '@core/calculators';
-import { clampNumber } from '@core/drawing';
+import { clampNumber } from '@core/geometry';
 import { spacing } from '@core/theme';
 import type { Unit } from '@core/types';
 

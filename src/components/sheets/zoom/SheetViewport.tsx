@@ -5,14 +5,9 @@ import Animated from 'react-native-reanimated';
 
 import { IconButton, Toolbar } from '@/components/ui';
 import type { ScreenSize } from '@core/drawing';
-import {
-  findPanelAt,
-  fitSheet,
-  type DrawingBox,
-  type RunSheet,
-  type SheetPanel,
-} from '@core/sheetLayout';
+import { findPanelAt, fitSheet, type RunSheet, type SheetPanel } from '@core/sheetLayout';
 import { spacing } from '@core/theme';
+import type { DrawingRect } from '@core/types';
 
 import { SheetDrawing } from '../SheetDrawing';
 import { describeSheetPicture } from '../SheetPicture';
@@ -45,7 +40,7 @@ interface SheetViewportProps {
 }
 
 /** The region of the zoomed drawing around the viewport's centre. */
-function getCrop({ zoom, x, y }: SheetCamera, { viewport, sheet }: CameraBounds): DrawingBox {
+function getCrop({ zoom, x, y }: SheetCamera, { viewport, sheet }: CameraBounds): DrawingRect {
   const width = viewport.width * CROP_SCALE;
   const height = viewport.height * CROP_SCALE;
   return {

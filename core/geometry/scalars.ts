@@ -1,0 +1,11 @@
+export function sumValues(values: readonly number[]): number {
+  return values.reduce((sum, value) => sum + value, 0);
+}
+
+export function clampNumber(value: number, min: number, max: number): number {
+  return Math.min(Math.max(value, min), max);
+}
+
+export function interpolateNumber(from: number, to: number, fraction: number): number {
+  return from + (to - from) * fraction;
+}
