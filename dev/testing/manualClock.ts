@@ -7,7 +7,9 @@ export interface ManualClock extends Clock {
   setTime(time: Date): void;
 }
 
-export function createManualClock(startTime = new Date('2026-03-10T09:00:00Z')): ManualClock {
+export const START_TIME = new Date('2026-03-10T09:00:00Z');
+
+export function createManualClock(startTime = START_TIME): ManualClock {
   const timers = new Set<{ dueMs: number; callback: () => void }>();
   let originMs = startTime.getTime();
   let elapsedMs = 0;

@@ -19,7 +19,6 @@ import {
 
 afterEach(() => {
   jest.clearAllMocks();
-  jest.useRealTimers();
 });
 
 describe('ModalSheet', () => {
@@ -46,7 +45,6 @@ describe('ModalSheet', () => {
   });
 
   it('replaces autoFocus with a delayed focus on Android only', () => {
-    jest.useFakeTimers();
     render(sheet);
     const { props, instance } = screen.UNSAFE_getByType(TextInput);
     act(() => jest.runOnlyPendingTimers());

@@ -17,6 +17,8 @@ import { createTestServices } from '../../../dev/testing/createTestServices';
 import { createFakeGlContext } from '../../../dev/testing/fakeGlContext';
 import { launchStores } from '../../../dev/testing/launchStores';
 
+jest.unmock('react-native-svg');
+
 const Stack = createNativeStackNavigator();
 const params = { widthMm: 609.6, heightMm: 762, depthMm: 558.8 };
 const design = createSampleDesign([createSampleItem('base-cabinet', { params })]);
@@ -26,7 +28,6 @@ async function renderViewport(props = {}) {
   const stores = await launchStores(services);
   const ref = createRef();
   const navigation = createNavigationContainerRef();
-  jest.useFakeTimers();
   render(
     <GestureHandlerRootView>
       <StoresProvider services={services} stores={stores}>
@@ -68,7 +69,6 @@ function setAppState(state) {
 beforeAll(() => {
   globalThis.self = globalThis;
 });
-afterEach(() => jest.useRealTimers());
 
 describe('GL context', () => {
   it('presents its frames with endFrameEXP', async () => {
