@@ -1,5 +1,5 @@
 import { createNavigationContainerRef } from '@react-navigation/native';
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
 
 import { App } from '@/App';
 
@@ -43,6 +43,19 @@ export async function renderSignedInApp({
   return { ...(await renderApp(device)), projectIds };
 }
 
+/** `renderSignedInApp`, and then opens `routeName` for the first of `options.projects`. */
+export async function renderProjectScreen(routeName, options) {
+  const app = await renderSignedInApp(options);
+  const [projectId] = app.projectIds;
+  await app.navigate(routeName, { projectId });
+  return {
+    ...app,
+    projectId,
+    draftActions: app.account.drafts.getState().getDraftActions(projectId),
+    getSavedContent: () => app.account.projects.getState().projectsById[projectId].content,
+  };
+}
+
 /** Lets pending promises settle, and renders their state changes. */
 export function flushUpdates() {
   return act(async () => {});
@@ -53,14 +66,33 @@ export async function pressButton(name) {
   await flushUpdates();
 }
 
+export function pressControl(label, scope = screen) {
+  fireEvent.press(scope.getByLabelText(label));
+  return flushUpdates();
+}
+
+export function pressByRole(role, name, scope = screen) {
+  fireEvent.press(scope.getByRole(role, { name }));
+  return flushUpdates();
+}
+
+export function chooseOption(groupLabel, label) {
+  return pressControl(label, within(screen.getByLabelText(groupLabel)));
+}
+
 export function getTextInput(label) {
   return screen.getAllByLabelText(label).find((element) => element.type === 'TextInput');
 }
 
-/** Types into a field and leaves it. */
-export async function enterValue(label, text) {
+/** Types into a field and stays in it. */
+export function typeText(label, text) {
   fireEvent(getTextInput(label), 'focus');
   fireEvent.changeText(getTextInput(label), text);
+}
+
+/** Types into a field and leaves it. */
+export async function enterValue(label, text) {
+  typeText(label, text);
   fireEvent(getTextInput(label), 'blur');
   await flushUpdates();
 }

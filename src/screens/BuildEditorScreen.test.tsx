@@ -1,21 +1,27 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
-import { chooseOption, pressControl } from '@/components/editor/testing/editorSteps';
 import { getPlanTemplate } from '@core/catalog';
 import { createPlanProject } from '@core/project';
 import { createCabinet, createScene } from '@core/sceneEditor/testing/sampleScenes';
 
-import { enterValue, getTextInput, renderSignedInApp } from '../../dev/testing/renderApp';
+import {
+  chooseOption,
+  enterValue,
+  getTextInput,
+  pressControl,
+  renderProjectScreen,
+  renderSignedInApp,
+  typeText,
+} from '../../dev/testing/renderApp';
 
 const CABINETS = [createCabinet('Sink'), createCabinet('Hob', { x: 2000, z: 800 })];
 
 async function openRoom(items = CABINETS, otherProjects = []) {
-  const app = await renderSignedInApp({ projects: [createScene(items), ...otherProjects] });
-  const [projectId] = app.projectIds;
-  await app.navigate('BuildEditor', { projectId });
-  const { getContent } = app.account.drafts.getState().getDraftActions(projectId);
-  return { ...app, getItems: () => getContent().items };
+  const app = await renderProjectScreen('BuildEditor', {
+    projects: [createScene(items), ...otherProjects],
+  });
+  return { ...app, getItems: () => app.draftActions.getContent().items };
 }
 
 async function openRoomWithSelection() {
@@ -74,8 +80,7 @@ it('adds a saved plan with its name and sizes', async () => {
 it('adds a piece with a size that is still being typed', async () => {
   const room = await openRoom([]);
   await pressControl('Create piece');
-  fireEvent(getTextInput('Width'), 'focus');
-  fireEvent.changeText(getTextInput('Width'), '845');
+  typeText('Width', '845');
   await pressControl('Add piece');
   expect(room.getItems()[0].customBox).toEqual({ w: 845, h: 600, d: 18 });
 });

@@ -1,11 +1,16 @@
-import { act, fireEvent, getDefaultNormalizer, screen } from '@testing-library/react-native';
+import { act, getDefaultNormalizer, screen } from '@testing-library/react-native';
 
 import { ALL_EDGES } from '@core/construction';
 import { createSampleProject } from '@core/cutList/testing/sampleProjects';
 import { createSampleBox, createSampleItem } from '@core/drawing/testing/sampleDesigns';
 
 import { createTestServices } from '../../dev/testing/createTestServices';
-import { flushUpdates, pressButton, renderSignedInApp } from '../../dev/testing/renderApp';
+import {
+  pressButton,
+  pressByRole,
+  renderProjectScreen,
+  renderSignedInApp,
+} from '../../dev/testing/renderApp';
 
 const cabinet = createSampleItem('base-cabinet', {
   finishId: 'oak',
@@ -15,16 +20,8 @@ const cabinet = createSampleItem('base-cabinet', {
 const cabinetProject = createSampleProject([cabinet]);
 
 /** Opens the cut list of a saved project, with no editor beneath it. */
-async function openSavedProject(content = cabinetProject, options = {}) {
-  const app = await renderSignedInApp({ projects: [content], ...options });
-  const [projectId] = app.projectIds;
-  await app.navigate('CutList', { projectId });
-  return {
-    ...app,
-    projectId,
-    draftActions: app.account.drafts.getState().getDraftActions(projectId),
-    getSavedContent: () => app.account.projects.getState().projectsById[projectId].content,
-  };
+function openSavedProject(content = cabinetProject, options = {}) {
+  return renderProjectScreen('CutList', { projects: [content], ...options });
 }
 
 /** For content that cannot be saved. */
@@ -33,11 +30,6 @@ async function openDraft(items) {
   const { createDraft } = app.account.drafts.getState();
   const projectId = await act(async () => createDraft(createSampleProject(items)));
   await app.navigate('CutList', { projectId });
-}
-
-async function pressControl(role, name) {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await flushUpdates();
 }
 
 function getHeadings() {
@@ -62,7 +54,7 @@ describe('the list', () => {
     await openSavedProject(
       createSampleProject([cabinet, { ...cabinet, id: 'b', name: 'Baño <A&B>' }]),
     );
-    await pressControl('radio', 'By cabinet');
+    await pressByRole('radio', 'By cabinet');
     expect(getHeadings().sort()).toEqual(['A · Base cabinet', 'B · Baño <A&B>', 'Cut list']);
   });
 
@@ -71,7 +63,7 @@ describe('the list', () => {
     ['Edge band', '2788 mm'],
   ])('shows its totals under %s', async (tab, expectedText) => {
     await openSavedProject();
-    await pressControl('tab', tab);
+    await pressByRole('tab', tab);
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
 
@@ -98,7 +90,7 @@ describe('options', () => {
   ])('the %s "%s" changes the sizes', async (role, name, expectedLabel) => {
     await openSavedProject(createSampleProject([cabinet, shelf]));
     await pressButton('Cut list options');
-    await pressControl(role, name);
+    await pressByRole(role, name);
     await pressButton('Close');
     expect(screen.getByLabelText(expectedLabel)).toBeOnTheScreen();
   });
@@ -154,9 +146,9 @@ describe('Export CSV', () => {
     ['failsToSave', "Couldn't save the file. Check the free space and try again."],
     ['failsToShare', "Couldn't open sharing. CSV saved to your files."],
     ['cancelsDirectoryPicker', 'No copy was saved to your files, because no folder was chosen.'],
-  ])('explains the outcome when the device %s', async (behaviour, expectedMessage) => {
+  ])('explains the outcome when the device %s', async (failureFlag, expectedMessage) => {
     const app = await openSavedProject();
-    app.services.files[behaviour] = true;
+    app.services.files[failureFlag] = true;
     await pressButton('Export CSV');
     expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
   });
@@ -166,7 +158,7 @@ describe('a part', () => {
   async function bandRearEdgeOfSide() {
     const app = await openSavedProject();
     await pressButton(/^A1 Side/);
-    await pressControl('switch', 'L2 · Rear edge');
+    await pressByRole('switch', 'L2 · Rear edge');
     return app;
   }
 
@@ -192,7 +184,7 @@ describe('a part', () => {
 
   test('is saved without an editor', async () => {
     const app = await bandRearEdgeOfSide();
-    await pressControl('switch', 'Lock grain');
+    await pressByRole('switch', 'Lock grain');
     await pressButton('Save');
     expect(app.getSavedContent().items[0].partOverrides.side).toEqual({
       edges: { l1: true, l2: true, w1: false, w2: false },

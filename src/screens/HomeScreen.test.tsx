@@ -9,13 +9,15 @@ import {
 } from '@/components/home/testing/homeSteps';
 import { formatProjectDate } from '@/components/project';
 import {
-  createContent,
+  deferResponses,
   dropRequest,
-  getDraftActions,
-  holdResponses,
   interceptRequests,
   respondWithError,
   restoreNetwork,
+} from '@/stores/testing/networkSteps';
+import {
+  createContent,
+  getDraftActions,
   saveItem,
   syncDevices,
 } from '@/stores/testing/projectSteps';
@@ -56,7 +58,7 @@ describe('Home without projects', () => {
 
   it('shows skeletons until the first sync ends', async () => {
     const device = await signUpDevice();
-    const releaseResponses = holdResponses(device, /GET .*projects/);
+    const releaseResponses = deferResponses(device, /GET .*projects/);
     await renderApp(await restartDevice(device));
     expect(screen.getAllByLabelText('Loading')).toHaveLength(4);
     await act(async () => releaseResponses());

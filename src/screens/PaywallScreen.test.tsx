@@ -1,8 +1,13 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { pressControl } from '@/components/editor/testing/editorSteps';
 import { unconnectedBilling } from '@/services/billing/unconnectedBilling';
-import { dropRequest, getAccess, interceptPath, recordUsage } from '@/stores/testing/accessSteps';
+import { getAccess, recordUsage } from '@/stores/testing/accessSteps';
+import {
+  deferResponses,
+  dropRequest,
+  interceptRequests,
+  restoreNetwork,
+} from '@/stores/testing/networkSteps';
 
 import { SLOW_STORE_DELAY_MS } from '../../dev/fakeBilling';
 import { createTestServices } from '../../dev/testing/createTestServices';
@@ -12,7 +17,13 @@ import {
   signUpDevice,
   TEST_CREDENTIALS,
 } from '../../dev/testing/launchStores';
-import { enterValue, pressButton, renderApp, renderSignedInApp } from '../../dev/testing/renderApp';
+import {
+  enterValue,
+  pressButton,
+  pressControl,
+  renderApp,
+  renderSignedInApp,
+} from '../../dev/testing/renderApp';
 
 const PURCHASE_LABEL = 'Start 14-day free trial';
 
@@ -53,7 +64,7 @@ describe('a Pro plan', () => {
     const services = createTestServices();
     services.server.createAccount(TEST_CREDENTIALS);
     services.server.grantPro(TEST_CREDENTIALS.email);
-    interceptPath({ services }, '/entitlement', dropRequest);
+    interceptRequests({ services }, /entitlement/, dropRequest);
     const app = await pressProPlan(await renderApp(await signInDevice(services)));
     expect(app.getRouteName()).toBe('PlanEditor');
   });
@@ -76,13 +87,11 @@ describe('offers', () => {
   it('are withheld until the first sync has checked a stale entitlement', async () => {
     const device = await signUpDevice();
     device.services.server.grantPro(TEST_CREDENTIALS.email);
-    let releaseRequest;
-    const release = new Promise((resolve) => (releaseRequest = resolve));
-    interceptPath(device, '/entitlement', (forward) => release.then(forward));
+    const releaseResponses = deferResponses(device, /entitlement/);
     const app = await renderApp(await restartDevice(device));
     await app.navigate('Paywall');
     expect(screen.queryByLabelText(PURCHASE_LABEL)).toBeNull();
-    await act(async () => releaseRequest());
+    await act(async () => releaseResponses());
     expect(app.getRouteName()).toBe('Home');
   });
 });
@@ -141,10 +150,10 @@ describe('checkout', () => {
 
   it('offers Retry and no second purchase when the receipt does not reach the server', async () => {
     const app = await openPaywall();
-    const endIntercept = interceptPath(app, '/entitlement', dropRequest);
+    interceptRequests(app, /entitlement/, dropRequest);
     await pressButton(PURCHASE_LABEL);
     expect(screen.queryByLabelText(PURCHASE_LABEL)).toBeNull();
-    endIntercept();
+    restoreNetwork(app);
     await pressButton('Retry');
     expect(getAccess(app).status).toBe('trial');
   });

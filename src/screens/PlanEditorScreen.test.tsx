@@ -1,14 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import {
-  chooseOption,
-  openEditor,
-  pressControl,
-  startSliderDrag,
-} from '@/components/editor/testing/editorSteps';
+import { openEditor, startSliderDrag } from '@/components/editor/testing/editorSteps';
 import { getProjectCutList } from '@/hooks/useCutList';
 
-import { enterValue, getTextInput } from '../../dev/testing/renderApp';
+import { chooseOption, enterValue, getTextInput, pressControl } from '../../dev/testing/renderApp';
 
 describe('typed lengths', () => {
   async function readCutListLengths(partLabels) {

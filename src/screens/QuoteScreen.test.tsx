@@ -7,9 +7,9 @@ import { createQuotedCabinet } from '@core/quote/testing/sampleQuotes';
 
 import {
   enterValue,
-  flushUpdates,
   getTextInput,
-  renderSignedInApp,
+  pressControl,
+  renderProjectScreen,
 } from '../../dev/testing/renderApp';
 
 const OAK_SHEET_LABEL = 'Oak melamine · 18 mm, per sheet';
@@ -20,21 +20,8 @@ const staleCountCabinet = createQuotedCabinet({
 const unquotedCabinet = { ...quotedCabinet, quote: undefined };
 
 /** Opens `routeName` for the first of `projects`. */
-async function openProject(projects = [quotedCabinet], routeName = 'Quote') {
-  const app = await renderSignedInApp({ projects });
-  const [projectId] = app.projectIds;
-  await app.navigate(routeName, { projectId });
-  return {
-    ...app,
-    draftActions: app.account.drafts.getState().getDraftActions(projectId),
-    getSavedContent: () => app.account.projects.getState().projectsById[projectId].content,
-  };
-}
-
-/** A query by role and name is slow on a screen with this many controls. */
-async function pressLabel(label) {
-  fireEvent.press(screen.getByLabelText(label));
-  await flushUpdates();
+function openProject(projects = [quotedCabinet], routeName = 'Quote') {
+  return renderProjectScreen(routeName, { projects });
 }
 
 describe('a new quote', () => {
@@ -46,7 +33,7 @@ describe('a new quote', () => {
 
   it("starts from the last quote's prices", async () => {
     const app = await openProject([unquotedCabinet, quotedCabinet]);
-    await pressLabel('Save');
+    await pressControl('Save');
     expect(app.getSavedContent().quote.unitPricesMinor).toEqual(
       quotedCabinet.quote.unitPricesMinor,
     );
@@ -54,7 +41,7 @@ describe('a new quote', () => {
 
   it('closes without a question while it is unedited', async () => {
     const app = await openProject([unquotedCabinet]);
-    await pressLabel('Back');
+    await pressControl('Back');
     expect(app.getRouteName()).toBe('Home');
   });
 });
@@ -63,7 +50,7 @@ describe('editing', () => {
   it('saves a price that is still being typed', async () => {
     const app = await openProject();
     fireEvent.changeText(getTextInput(OAK_SHEET_LABEL), '€162,50');
-    await pressLabel('Save');
+    await pressControl('Save');
     // 456.88 + 125.64 markup + 110.68 tax
     expect(screen.getByText('€693.20')).toBeOnTheScreen();
     expect(getClientTotal(app.getSavedContent()).amountMinor).toBe(69_320);
@@ -72,7 +59,7 @@ describe('editing', () => {
   it('keeps an ambiguous price in its field and does not save it', async () => {
     const app = await openProject();
     await enterValue(OAK_SHEET_LABEL, '1,200');
-    await pressLabel('Save');
+    await pressControl('Save');
     expect(getTextInput(OAK_SHEET_LABEL).props).toMatchObject({
       value: '1,200',
       'aria-invalid': true,
@@ -84,32 +71,32 @@ describe('editing', () => {
     await openProject();
     fireEvent.press(screen.getByText('Add a line'));
     await enterValue('Name', 'Lighting');
-    await pressLabel('Add');
+    await pressControl('Add');
     await enterValue('Lighting', '100');
     expect(screen.getByText('€693.20')).toBeOnTheScreen();
   });
 
   it('removes an extra line', async () => {
     const app = await openProject();
-    await pressLabel('Change Delivery');
-    await pressLabel('Remove');
+    await pressControl('Change Delivery');
+    await pressControl('Remove');
     expect(app.draftActions.getContent().quote.extraLines).toEqual([]);
   });
 
   it('keeps the figures when the currency changes', async () => {
     await openProject();
-    await pressLabel('Currency, EUR');
+    await pressControl('Currency, EUR');
     await enterValue('Search currencies', 'kuwait');
     fireEvent.press(screen.getByText(/Kuwaiti/));
-    await pressLabel('Keep the figures');
+    await pressControl('Keep the figures');
     expect(getTextInput(OAK_SHEET_LABEL).props.value).toBe('62.500');
   });
 
   it('reports a sheet count that a design change made stale', async () => {
     const app = await openProject();
-    await pressLabel('Change Oak melamine · 18 mm');
+    await pressControl('Change Oak melamine · 18 mm');
     await enterValue('Sheets to charge', '0.5');
-    await pressLabel('Done');
+    await pressControl('Done');
     const [item] = quotedCabinet.items;
     const items = [{ ...item, params: { ...item.params, widthMm: 500 } }];
     await act(async () => app.draftActions.edit((content) => ({ ...content, items })));
@@ -118,32 +105,32 @@ describe('editing', () => {
 
   it('returns to the estimate of a stale sheet count', async () => {
     await openProject([staleCountCabinet]);
-    await pressLabel('Change Oak melamine · 18 mm');
-    await pressLabel('Use estimate');
+    await pressControl('Change Oak melamine · 18 mm');
+    await pressControl('Use estimate');
     expect(screen.getByText('€541.47')).toBeOnTheScreen();
   });
 
   it("takes a sheet count from the project's layout", async () => {
     const app = await openProject([staleCountCabinet], 'OptimizeProject');
-    await pressLabel('Run');
-    await app.navigate('Quote', { projectId: app.projectIds[0] });
-    await pressLabel('Change Oak melamine · 18 mm');
-    await pressLabel('Charge 1');
+    await pressControl('Run');
+    await app.navigate('Quote', { projectId: app.projectId });
+    await pressControl('Change Oak melamine · 18 mm');
+    await pressControl('Charge 1');
     expect(screen.getByText('€541.47')).toBeOnTheScreen();
   });
 
   it('asks before leaving unsaved prices', async () => {
     await openProject();
     await enterValue(OAK_SHEET_LABEL, '70');
-    await pressLabel('Back');
+    await pressControl('Back');
     expect(screen.getByText('Save your changes?')).toBeOnTheScreen();
   });
 
   it('keeps typed text in the draft on the way back to the cut list', async () => {
     const app = await openProject([quotedCabinet], 'CutList');
-    await pressLabel('Quote');
+    await pressControl('Quote');
     fireEvent.changeText(getTextInput('Hours of work'), '8');
-    await pressLabel('Back');
+    await pressControl('Back');
     expect(app.getRouteName()).toBe('CutList');
     expect(app.draftActions.getContent().quote.labourHours).toBe(8);
   });
@@ -152,9 +139,9 @@ describe('editing', () => {
 describe('the PDF', () => {
   it('is shared with the total and a client name that is still being typed', async () => {
     const { services } = await openProject();
-    await pressLabel('Quote PDF');
+    await pressControl('Quote PDF');
     fireEvent.changeText(getTextInput('Client'), 'Ana Ruiz');
-    await pressLabel('Save and share');
+    await pressControl('Save and share');
     await screen.findByText('PDF saved to your files.');
     expect(services.files.sharedFileNames).toEqual(['Base cabinet quote.pdf']);
     expect(services.files.saved.get('Base cabinet quote.pdf').html).toMatch(/Ana Ruiz.*€541\.47/s);
@@ -163,7 +150,7 @@ describe('the PDF', () => {
   it('is refused while a price is missing', async () => {
     await openProject();
     fireEvent.changeText(getTextInput(OAK_SHEET_LABEL), '');
-    await pressLabel('Quote PDF');
+    await pressControl('Quote PDF');
     expect(screen.getByText('No total to send yet')).toBeOnTheScreen();
     expect(screen.queryByText('Save and share')).toBeNull();
   });

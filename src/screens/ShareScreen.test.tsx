@@ -1,10 +1,10 @@
-import { notifyManager } from '@tanstack/react-query';
 import { act, screen } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 import { Share } from 'react-native';
 
 import { phoneLinkSharing } from '@/services/linkSharing/phoneLinkSharing';
-import { dropRequest, getDraftActions, interceptRequests } from '@/stores/testing/projectSteps';
+import { dropRequest, interceptRequests } from '@/stores/testing/networkSteps';
+import { getDraftActions } from '@/stores/testing/projectSteps';
 import { getPlanTemplate } from '@core/catalog';
 import { createBuildProject, createPlanProject } from '@core/project';
 
@@ -12,12 +12,12 @@ import { enterValue, pressButton, renderSignedInApp } from '../../dev/testing/re
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn() }));
 
-// The default scheduler is a timer, which fires after `act` has ended.
-notifyManager.setScheduler((callback) => void Promise.resolve().then(callback));
-
 const CABINET = createPlanProject(getPlanTemplate('base-cabinet'), { itemId: 'a', unit: 'mm' });
 
-const paintNavy = (content) => ({ ...content, items: [{ ...content.items[0], finishId: 'navy' }] });
+const setNavyFinish = (content) => ({
+  ...content,
+  items: [{ ...content.items[0], finishId: 'navy' }],
+});
 const findHeading = (name) => screen.findByRole('heading', { name });
 const getButton = (name) => screen.getByRole('button', { name });
 
@@ -34,7 +34,7 @@ async function renderProject({ content = CABINET, isSaved = true } = {}) {
     projectId,
     getLink,
     openShareScreen: () => app.navigate('Share', { projectId }),
-    editProject: () => act(() => draftActions.edit(paintNavy)),
+    editProject: () => act(() => draftActions.edit(setNavyFinish)),
     saveProject: () => act(() => draftActions.save()),
     async getSharedDesign() {
       const params = { path: { token: (await getLink()).token } };

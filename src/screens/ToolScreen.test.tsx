@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { toolDefinitions } from '@core/calculators';
 import { createSampleCutList, createSampleProject } from '@core/cutList/testing/sampleProjects';
@@ -9,7 +9,9 @@ import {
   flushUpdates,
   getTextInput,
   pressButton,
+  pressByRole,
   renderSignedInApp,
+  typeText,
 } from '../../dev/testing/renderApp';
 
 async function openTool(toolId, options) {
@@ -26,20 +28,10 @@ async function openToolsTab(options) {
 
 async function openPart(templateId, role, options) {
   const content = createSampleProject([createSampleItem(templateId)]);
-  const part = createSampleCutList(content).parts.find((each) => each.role === role);
+  const part = createSampleCutList(content).parts.find((candidate) => candidate.role === role);
   const app = await renderSignedInApp({ projects: [content], ...options });
   await app.navigate('PartDetail', { projectId: app.projectIds[0], partId: part.id });
   return app;
-}
-
-/** Types into a field and stays in it. */
-function typeText(label, text) {
-  fireEvent(getTextInput(label), 'focus');
-  fireEvent.changeText(getTextInput(label), text);
-}
-
-function selectOption(name) {
-  fireEvent.press(screen.getByRole('radio', { name }));
 }
 
 describe('the Tools tab', () => {
@@ -84,7 +76,7 @@ describe('a tool', () => {
     expect(screen.queryByLabelText(/^Diagram.*\d/)).toBeNull();
   });
 
-  test('withdraws its verdict while a field is empty', async () => {
+  test('clears its caption while a field is empty', async () => {
     await openTool('squareness');
     expect(screen.getByText('Square')).toBeOnTheScreen();
     typeText('Diagonal A', '');
@@ -100,9 +92,9 @@ describe('a tool', () => {
 
   test('recovers when the unparsable field is hidden', async () => {
     await openTool('drawerFronts');
-    selectOption('Graduated');
+    await pressByRole('radio', 'Graduated');
     typeText('Step', 'x');
-    selectOption('Equal');
+    await pressByRole('radio', 'Equal');
     expect(screen.getByLabelText('Front height: 177')).toBeOnTheScreen();
   });
 
@@ -115,14 +107,14 @@ describe('a tool', () => {
 
   test('switches untouched defaults to round inches', async () => {
     await openTool('shelfSpacing');
-    selectOption('in');
+    await pressByRole('radio', 'in');
     expect(getTextInput('Shelf thickness')).toHaveDisplayValue('3/4');
   });
 
   test('keeps a typed length when the unit changes', async () => {
     await openTool('shelfSpacing', { unit: 'in' });
     await enterValue('Opening height', '30 1/2');
-    selectOption('mm');
+    await pressByRole('radio', 'mm');
     expect(getTextInput('Opening height')).toHaveDisplayValue('774.7');
   });
 
@@ -144,7 +136,7 @@ describe('a tool', () => {
 
   test("fills in a brand's hinge figures", async () => {
     await openTool('hingeDrilling');
-    selectOption('Hettich');
+    await pressByRole('radio', 'Hettich');
     expect(getTextInput('Screw spacing')).toHaveDisplayValue('52');
     expect(screen.getByLabelText('Edge to centre: 21.5')).toBeOnTheScreen();
   });
@@ -172,7 +164,7 @@ describe('a part of the cut list', () => {
   test('offers the doors that hang on a divider separately', async () => {
     await openPart('four-door-wardrobe', 'door');
     await pressButton(/Hinge drilling/);
-    selectOption('Doors 2, 3');
+    await pressByRole('radio', 'Doors 2, 3');
     expect(getTextInput('Overlay')).toHaveDisplayValue('7.5');
   });
 

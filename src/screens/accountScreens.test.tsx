@@ -1,13 +1,11 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { dropRequest, interceptRequests, restoreNetwork } from '@/stores/testing/networkSteps';
 import {
   addItem,
   createContent,
-  dropRequest,
   getDraftActions,
   getItemIdsByName,
-  interceptRequests,
-  restoreNetwork,
   saveItem,
   syncDevices,
 } from '@/stores/testing/projectSteps';

@@ -1,20 +1,17 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import {
-  chooseOption,
-  openEditor,
-  pressControl,
-  startSliderDrag,
-} from '@/components/editor/testing/editorSteps';
+import { openEditor, startSliderDrag } from '@/components/editor/testing/editorSteps';
 import { NEEDS_PRO_MESSAGE } from '@/hooks/useReadOnlyMessage';
 import { getAccess, grantPro, HOUR_MS, recordUsage } from '@/stores/testing/accessSteps';
 import { createScene } from '@core/sceneEditor/testing/sampleScenes';
 import { createSizedPlanProject } from '@core/sheetLayout/testing/sampleRuns';
 
 import {
+  chooseOption,
   enterValue,
   getTextInput,
   pressButton,
+  pressControl,
   renderSignedInApp,
 } from '../../dev/testing/renderApp';
 

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { useKeepAwake } from 'expo-keep-awake';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
@@ -9,10 +9,11 @@ import { createPanelProject, createSizedPlanProject } from '@core/sheetLayout/te
 import { restartDevice } from '../../dev/testing/launchStores';
 import {
   enterValue,
-  flushUpdates,
   getTextInput,
   pressButton,
+  pressByRole,
   renderApp,
+  renderProjectScreen,
   renderSignedInApp,
 } from '../../dev/testing/renderApp';
 
@@ -23,11 +24,8 @@ const SINGLE_PANEL = createPanelProject([{ lengthMm: 700, widthMm: 300 }]);
 /** They share one sheet only when they are turned across the grain. */
 const THREE_PANELS = createPanelProject(Array(3).fill({ lengthMm: 1190, widthMm: 800 }));
 
-async function openOptimize(content, unit = 'mm') {
-  const app = await renderSignedInApp({ projects: [content], unit });
-  const [projectId] = app.projectIds;
-  await app.navigate('OptimizeProject', { projectId });
-  return { ...app, projectId };
+function openOptimize(content, unit = 'mm') {
+  return renderProjectScreen('OptimizeProject', { projects: [content], unit });
 }
 
 async function runOptimizer(content) {
@@ -42,22 +40,13 @@ async function restartOnRoute(app, routeName) {
   await restartedApp.navigate(routeName, { projectId: app.projectId });
 }
 
-function getDraftActions({ account, projectId }) {
-  return account.drafts.getState().getDraftActions(projectId);
-}
-
 function changeFinish(app) {
   const items = CABINET.items.map((item) => ({ ...item, finishId: 'navy' }));
-  return act(async () => getDraftActions(app).edit((content) => ({ ...content, items })));
+  return act(async () => app.draftActions.edit((content) => ({ ...content, items })));
 }
 
 function getStoredRun({ account, projectId }) {
   return unpackRun(account.getPersistedStore(defineLastRun(projectId)).getState().value);
-}
-
-function pressControl(role, name) {
-  fireEvent.press(screen.getAllByRole(role, { name }).at(-1));
-  return flushUpdates();
 }
 
 describe('Optimize', () => {
@@ -79,7 +68,7 @@ describe('Optimize', () => {
 
   it('rotates parts when grain is off', async () => {
     await openOptimize(THREE_PANELS);
-    await pressControl('switch', 'Follow the grain');
+    await pressByRole('switch', 'Follow the grain');
     await pressButton('Run');
     expect(screen.getByLabelText('Sheet: 1')).toBeOnTheScreen();
   });
@@ -89,14 +78,14 @@ describe('Optimize', () => {
     app.services.clock.advanceTime(1000);
     await act(() => app.account.projectActions.addProject(CABINET));
     await app.navigate('Tabs', { screen: 'Optimize' });
-    await pressControl('radio', /Kitchen/);
+    await pressByRole('radio', /Kitchen/);
     await pressButton('Run');
     expect(screen.getByText(/^Kitchen · 2440/)).toBeOnTheScreen();
   });
 
   it.each(['1000*600', '0'])('keeps the sheet length %s and does not run', async (text) => {
     const app = await openOptimize(SINGLE_PANEL);
-    await pressControl('radio', /Custom size/);
+    await pressByRole('radio', /Custom size/);
     await enterValue('Sheet length', text);
     await pressButton('Run');
     expect(getTextInput('Sheet length').props).toMatchObject({ value: text, 'aria-invalid': true });
@@ -123,7 +112,11 @@ describe('Optimize', () => {
   it("uses a board's own sheet size for that board only", async () => {
     const app = await openOptimize(CABINET);
     await pressButton(/MDF · 6 mm/);
-    await pressControl('radio', /2800 × 2070/);
+    await pressByRole(
+      'radio',
+      /2800 × 2070/,
+      within(screen.getAllByLabelText('Sheet size').at(-1)),
+    );
     await pressButton('Done');
     await pressButton('Run');
     const { boards } = getStoredRun(app);
@@ -181,7 +174,7 @@ describe('Sheet layout', () => {
     const app = await runOptimizer(createSizedPlanProject('bookcase', { depthMm: 301 }));
     const { sheetCount } = getStoredRun(app);
     await pressButton(/^Apply: 8 mm less depth/);
-    expect(getDraftActions(app).getContent().items[0].params.depthMm).toBe(293);
+    expect(app.draftActions.getContent().items[0].params.depthMm).toBe(293);
     expect(getStoredRun(app).sheetCount).toBe(sheetCount - 1);
     expect(screen.getByText('Export PDF')).toBeOnTheScreen();
   });

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { shareAsync } from 'expo-sharing';
 
 import { phoneFiles } from '@/services/files/phoneFiles';
@@ -7,7 +7,7 @@ import { createSampleProject } from '@core/cutList/testing/sampleProjects';
 import { createSampleItem } from '@core/drawing/testing/sampleDesigns';
 
 import { createTestServices } from '../../../dev/testing/createTestServices';
-import { flushUpdates, pressButton, renderSignedInApp } from '../../../dev/testing/renderApp';
+import { pressButton, pressByRole, renderProjectScreen } from '../../../dev/testing/renderApp';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
@@ -18,8 +18,7 @@ jest.mock('expo-sharing', () => jest.requireActual('@/services/files/testing/fak
 
 async function openCutList(services = createTestServices()) {
   const projects = [createSampleProject([createSampleItem('base-cabinet')])];
-  const app = await renderSignedInApp({ services, projects });
-  await app.navigate('CutList', { projectId: app.projectIds[0] });
+  await renderProjectScreen('CutList', { services, projects });
   return services;
 }
 
@@ -27,11 +26,6 @@ async function openExportSheet() {
   await pressButton('Optimize');
   await pressButton('Run');
   await pressButton('Export PDF');
-}
-
-async function chooseOption(name) {
-  fireEvent.press(screen.getByRole('radio', { name }));
-  await flushUpdates();
 }
 
 test('acceptance 10: the CSV and the PDF are saved to device files and then shared', async () => {
@@ -55,7 +49,7 @@ test('exports labels on Letter paper in the US', async () => {
   await openCutList(services);
   await openExportSheet();
 
-  await chooseOption(/Part labels/);
+  await pressByRole('radio', /Part labels/);
   await pressButton('Save and share');
 
   expect(services.files.saved.get('Kitchen labels.pdf').page.widthPt).toBe(612);
@@ -65,7 +59,7 @@ test('remembers the chosen paper size', async () => {
   await openCutList();
   await openExportSheet();
 
-  await chooseOption('Letter');
+  await pressByRole('radio', 'Letter');
   await pressButton('Close');
   await pressButton('Export PDF');
 

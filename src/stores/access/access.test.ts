@@ -7,14 +7,13 @@ import {
   signUpDevice,
   TEST_CREDENTIALS,
 } from '../../../dev/testing/launchStores';
+import { getAccess, grantPro, HOUR_MS, recordUsage } from '../testing/accessSteps';
 import {
   dropRequest,
-  getAccess,
-  grantPro,
-  HOUR_MS,
-  interceptPath,
-  recordUsage,
-} from '../testing/accessSteps';
+  dropResponse,
+  interceptRequests,
+  restoreNetwork,
+} from '../testing/networkSteps';
 import { syncDevices } from '../testing/projectSteps';
 
 let phone;
@@ -42,9 +41,9 @@ describe('usage', () => {
   });
 
   test('an event that is retried after a lost response counts once', async () => {
-    const endIntercept = interceptPath(phone, '/usage', (forward) => forward().then(dropRequest));
+    interceptRequests(phone, /usage/, dropResponse);
     await recordUsage(phone, 'paramEdit');
-    endIntercept();
+    restoreNetwork(phone);
     await syncDevices(phone);
     expect(getRemainingEditCount(phone)).toBe(19);
   });
@@ -67,7 +66,7 @@ describe('usage', () => {
 describe('entitlement', () => {
   test('is free after a sign-up, without an answer from the server', async () => {
     const services = createTestServices();
-    interceptPath({ services }, '/entitlement', dropRequest);
+    interceptRequests({ services }, /entitlement/, dropRequest);
     expect(getAccess(await signUpDevice(services)).status).toBe('free');
   });
 
@@ -107,9 +106,9 @@ describe('entitlement', () => {
 
 describe('receipts', () => {
   test('one that did not reach the server is sent after a restart', async () => {
-    const endIntercept = interceptPath(phone, '/entitlement', dropRequest);
+    interceptRequests(phone, /entitlement/, dropRequest);
     await expect(getAccess(phone).redeemPurchase(await createPurchase())).rejects.toThrow();
-    endIntercept();
+    restoreNetwork(phone);
     const restartedPhone = await restartDevice(phone);
     await syncDevices(restartedPhone);
     expect(getAccess(restartedPhone).status).toBe('trial');

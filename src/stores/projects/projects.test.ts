@@ -6,20 +6,22 @@ import { createPlanProject } from '@core/project';
 import { getProjectDataKey } from './projectData';
 import { addDevice, restartDevice, signUpDevice } from '../../../dev/testing/launchStores';
 import {
+  dropRequest,
+  dropResponse,
+  interceptRequests,
+  respondWithError,
+  restoreNetwork,
+} from '../testing/networkSteps';
+import {
   addItem,
   addSyncedProject,
   createContent,
-  dropRequest,
-  dropResponse,
   getDraftActions,
   getItemIds,
   getItemIdsByName,
   getProject,
   getProjects,
   getToastMessage,
-  interceptRequests,
-  respondWithError,
-  restoreNetwork,
   saveItem,
   syncDevices,
 } from '../testing/projectSteps';

@@ -9,21 +9,23 @@ import {
   TEST_CREDENTIALS,
 } from '../../../dev/testing/launchStores';
 import {
+  deferResponses,
+  dropRequest,
+  dropResponse,
+  interceptRequests,
+  respondWithError,
+  restoreNetwork,
+} from '../testing/networkSteps';
+import {
   addItem,
   addSyncedProject,
   createContent,
-  dropRequest,
-  dropResponse,
   flushPromises,
   getDraftActions,
   getItemIdsByName,
   getProject,
   getProjects,
   getToastMessage,
-  holdResponses,
-  interceptRequests,
-  respondWithError,
-  restoreNetwork,
   saveItem,
   syncDevices,
 } from '../testing/projectSteps';
@@ -105,7 +107,7 @@ describe('push responses', () => {
   });
 
   test('200 for an older revision leaves the newer save dirty', async () => {
-    const releaseResponses = holdResponses(phone, /^PUT/);
+    const releaseResponses = deferResponses(phone, /^PUT/);
     await saveItem(phone, id, 'b');
     await flushPromises();
     await saveItem(phone, id, 'c');
@@ -274,7 +276,7 @@ describe('scheduling', () => {
 
   test('one request is in flight at a time', async () => {
     phone.services.network.requests = [];
-    const releaseResponses = holdResponses(phone, /./);
+    const releaseResponses = deferResponses(phone, /./);
     await saveItem(phone, id, 'b');
     const { pushProject, syncNow } = phone.account.projectActions;
     const calls = Promise.all([pushProject(id), syncNow()]);

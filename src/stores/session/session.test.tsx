@@ -18,19 +18,21 @@ import {
 } from '../../../dev/testing/launchStores';
 import { StoresProvider } from '../StoresProvider';
 import {
+  deferResponses,
+  dropRequest,
+  interceptRequests,
+  respondWithError,
+  restoreNetwork,
+} from '../testing/networkSteps';
+import {
   addItem,
   addSyncedProject,
   createContent,
-  dropRequest,
   flushPromises,
   getDraftActions,
   getItemIdsByName,
   getProjects,
   getToastMessage,
-  holdResponses,
-  interceptRequests,
-  respondWithError,
-  restoreNetwork,
   saveItem,
   syncDevices,
 } from '../testing/projectSteps';
@@ -45,8 +47,6 @@ beforeEach(async () => {
   phone = await signUpDevice();
   id = await addSyncedProject(phone);
 });
-
-afterEach(() => jest.useRealTimers());
 
 const getSession = () => phone.stores.session.getState();
 const getPreferences = (device) => device.account.preferences.getState();
@@ -79,7 +79,6 @@ describe('signing in', () => {
   });
 
   test('aborts the request after 10 s', async () => {
-    jest.useFakeTimers();
     const neverRespond = jest.fn(() => new Promise(() => {}));
     const onError = jest.fn();
     interceptRequests(phone, /login/, neverRespond);
@@ -206,7 +205,7 @@ describe('a second account on the device', () => {
   });
 
   test('receives nothing from a run that the first had started', async () => {
-    const releaseResponses = holdResponses(phone, /^PUT/);
+    const releaseResponses = deferResponses(phone, /^PUT/);
     const firstRun = syncDevices(phone);
     const other = await switchAccount('signUp', OTHER_CREDENTIALS);
     releaseResponses();
@@ -278,7 +277,7 @@ describe('preferences', () => {
   });
 
   test('an older response does not undo a new default unit', async () => {
-    const releaseResponses = holdResponses(phone, /^GET .*account/);
+    const releaseResponses = deferResponses(phone, /^GET .*account/);
     const run = syncDevices(phone);
     await flushPromises();
     getPreferences(phone).setDefaultUnit('cm');

@@ -15,15 +15,3 @@ export function grantPro({ services, account }, durationMs) {
   services.server.grantPro(TEST_CREDENTIALS.email, { expiresAt });
   return account.syncEngine.requestSync();
 }
-
-/** Passes the requests for `path` to `intercept`. Returns the function that ends this. */
-export function interceptPath({ services: { network } }, path, intercept) {
-  const previousIntercept = network.intercept;
-  network.intercept = (request, forward) =>
-    request.url.endsWith(path) ? intercept(forward) : forward();
-  return () => void (network.intercept = previousIntercept);
-}
-
-export function dropRequest() {
-  return Promise.reject(new Error('request dropped'));
-}

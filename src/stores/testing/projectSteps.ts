@@ -1,5 +1,4 @@
 import { createBuildProject, createCustomBoxItem } from '@core/project';
-import { API_ERRORS } from '@core/sync';
 
 /** A Build project whose items have the given ids. */
 export function createContent(name = 'Kitchen', itemIds = ['a']) {
@@ -46,40 +45,4 @@ export async function saveItem(device, projectId, itemId) {
 /** Lets every promise chain that waits for no timer run to its end. */
 export function flushPromises() {
   return new Promise((resolve) => setImmediate(resolve));
-}
-
-/** Passes the requests whose "METHOD url" matches `pattern` to `handle`, and forwards the rest. */
-export function interceptRequests(device, pattern, handle) {
-  device.services.network.intercept = (request, forward) =>
-    pattern.test(`${request.method} ${request.url}`) ? handle(forward, request) : forward();
-}
-
-export function restoreNetwork(device) {
-  device.services.network.intercept = (_request, forward) => forward();
-}
-
-export function respondWithError(code) {
-  const { status, message } = API_ERRORS[code];
-  return async () => new Response(JSON.stringify({ code, message }), { status });
-}
-
-export async function dropRequest() {
-  throw new Error('request dropped');
-}
-
-export async function dropResponse(forward) {
-  await forward();
-  throw new Error('response dropped');
-}
-
-/** Holds back the responses to matching requests until the returned function is called. */
-export function holdResponses(device, pattern) {
-  let release;
-  const released = new Promise((resolve) => (release = resolve));
-  interceptRequests(device, pattern, async (forward) => {
-    const response = await forward();
-    await released;
-    return response;
-  });
-  return release;
 }

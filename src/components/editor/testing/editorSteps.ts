@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
@@ -6,7 +6,7 @@ import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { getPlanTemplate } from '@core/catalog';
 import { createPlanProject } from '@core/project';
 
-import { flushUpdates, renderSignedInApp } from '../../../../dev/testing/renderApp';
+import { renderSignedInApp } from '../../../../dev/testing/renderApp';
 
 const SLIDER_THUMB_SIZE = 28;
 
@@ -32,15 +32,6 @@ export async function openEditor(
     getParams: () => getContent().items[0].params,
     getSavedContent: () => app.account.projects.getState().projectsById[projectId]?.content,
   };
-}
-
-export async function pressControl(label, scope = screen) {
-  fireEvent.press(scope.getByLabelText(label));
-  await flushUpdates();
-}
-
-export function chooseOption(groupLabel, label) {
-  return pressControl(label, within(screen.getByLabelText(groupLabel)));
 }
 
 /** `fireGestureHandler` always ends its gesture, so this emits the native events one by one. */

@@ -6,12 +6,8 @@ import {
   pressMenuButtons,
   renderProject,
 } from '@/components/home/testing/homeSteps';
-import {
-  getProject,
-  getProjects,
-  interceptRequests,
-  syncDevices,
-} from '@/stores/testing/projectSteps';
+import { interceptRequests } from '@/stores/testing/networkSteps';
+import { getProject, getProjects, syncDevices } from '@/stores/testing/projectSteps';
 import { serializeProjectFile } from '@core/projectFile';
 import { createSampleQuote } from '@core/quote/testing/sampleQuotes';
 

@@ -1,10 +1,16 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter, Dimensions, Platform } from 'react-native';
 
-import { chooseOption, openEditor, pressControl } from '@/components/editor/testing/editorSteps';
+import { openEditor } from '@/components/editor/testing/editorSteps';
 import { getPlanTemplate } from '@core/catalog';
 
-import { enterValue, getTextInput, renderSignedInApp } from '../../dev/testing/renderApp';
+import {
+  chooseOption,
+  enterValue,
+  getTextInput,
+  pressControl,
+  renderSignedInApp,
+} from '../../dev/testing/renderApp';
 
 afterEach(() => jest.restoreAllMocks());
 
