@@ -1,7 +1,9 @@
 import { useStore } from 'zustand';
 
 import { MissingProject } from '@/components/app/MissingProject';
+import { FitProblemNotice } from '@/components/cutList/FitProblemNotice';
 import { SaveChangesButton } from '@/components/editor/draft/SaveChangesButton';
+import { ApprovalNotice } from '@/components/optimize/ApprovalNotice';
 import { LoadingCards } from '@/components/optimize/LoadingCards';
 import { MissingRun, OUT_OF_DATE_TEXT } from '@/components/sheets/MissingRun';
 import { CurrentRunActions, OutOfDateActions, SearchActions } from '@/components/sheets/RunActions';
@@ -58,6 +60,8 @@ export function SheetLayoutScreen({ navigation, route }: RootScreenProps<'SheetL
       {run && (
         <SheetList run={run} status={status} width={width} onOpenSheet={openSheet}>
           {status === 'outOfDate' && <Notice tone="warning" {...OUT_OF_DATE_TEXT} />}
+          <FitProblemNotice content={content} />
+          <ApprovalNotice projectId={projectId} />
           {canResize && <SuggestionList projectId={projectId} content={content} run={run} />}
         </SheetList>
       )}

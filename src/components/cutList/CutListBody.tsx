@@ -4,6 +4,7 @@ import { useLengthDisplay } from '@/hooks/useLengthDisplay';
 
 import { CutListNotices, isCutListComplete } from './CutListNotices';
 import { EdgeBandList } from './EdgeBandList';
+import { FitProblemNotice } from './FitProblemNotice';
 import { HardwareList } from './HardwareList';
 import { PartList } from './PartList';
 
@@ -24,7 +25,12 @@ interface CutListBodyProps {
 export function CutListBody({ project, tab, onOpenPart }: CutListBodyProps) {
   const { unit } = useLengthDisplay();
   const { cutList } = project;
-  const notices = <CutListNotices project={project} />;
+  const notices = (
+    <>
+      <CutListNotices project={project} />
+      <FitProblemNotice content={project.content} />
+    </>
+  );
 
   if (tab === 'parts' && cutList.parts.length > 0) {
     return <PartList cutList={cutList} notices={notices} onOpenPart={onOpenPart} />;

@@ -6,6 +6,7 @@ import { ActionBar, ScrollContent, SectionHeader } from '@/components/ui';
 import { useCutList } from '@/hooks/useCutList';
 import { useRunSettings } from '@/hooks/useRunSettings';
 
+import { ApprovalNotice } from './ApprovalNotice';
 import { BoardSheetSizes } from './BoardSheetSizes';
 import { LastRunRow } from './LastRunRow';
 import { LoadingCards } from './LoadingCards';
@@ -29,6 +30,7 @@ export function OptimizeForm({ projectId, children }: OptimizeFormProps) {
       <ScrollContent>
         {children}
         {!isCutListComplete(project) && <CutListNotices project={project} />}
+        <ApprovalNotice projectId={projectId} />
         <LastRunRow projectId={projectId} />
         <SectionHeader title="Sheet size" />
         <SheetSizePicker

@@ -1,7 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
 import { FactRow } from '@/components/cutList/FactRow';
-import { Card, IconTile, ListGroup, SectionHeader, SwitchRow } from '@/components/ui';
+import { Card, IconTile, ListGroup, ListRow, SectionHeader, SwitchRow } from '@/components/ui';
+import { useOpenShareScreen } from '@/hooks/useOpenShareScreen';
 import { useWindowLayout } from '@/hooks/useWindowLayout';
 import { MAX_MARKUP_PCT, MAX_TAX_PCT } from '@core/project';
 import { colors } from '@core/theme';
@@ -15,6 +16,7 @@ import type { QuoteEditor } from './useQuoteEditor';
 export function QuoteSummary({ editor }: { editor: QuoteEditor }) {
   const { quote, lines, totals, isReadOnly, editQuote, formatAmount } = editor;
   const { isNarrow } = useWindowLayout();
+  const openShareScreen = useOpenShareScreen(editor.projectId);
   const lineKinds = [...new Set(lines.map((line) => line.kind))];
   return (
     <>
@@ -53,6 +55,9 @@ export function QuoteSummary({ editor }: { editor: QuoteEditor }) {
           disabled={isReadOnly}
           onChange={(showsTotalOnLink) => editQuote((latest) => ({ ...latest, showsTotalOnLink }))}
         />
+      </ListGroup>
+      <ListGroup>
+        <ListRow icon="share-outline" title="Share with client" onPress={openShareScreen} />
       </ListGroup>
       <SectionHeader title="Your figures" detail="Only you see these" />
       <Card>
