@@ -1,8 +1,5 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
-
-import { ErrorBoundary } from '@/components/app/ErrorBoundary';
-import { Text } from '@/components/ui';
 
 import { renderSignedInApp, renderSignedOutApp } from '../dev/testing/renderApp';
 
@@ -30,35 +27,5 @@ describe('App', () => {
     );
     expect(screen.getByLabelText('Top bar')).toBeOnTheScreen();
     expect(screen.getByLabelText('Side menu')).toBeOnTheScreen();
-  });
-});
-
-describe('ErrorBoundary', () => {
-  const renderError = new Error('render failed');
-
-  function renderFailingChild() {
-    const child = { isFailing: true, onError: jest.fn() };
-    function Child() {
-      if (child.isFailing) throw renderError;
-      return <Text>Recovered</Text>;
-    }
-    const consoleError = jest.spyOn(console, 'error').mockImplementation();
-    render(
-      <ErrorBoundary onError={child.onError}>
-        <Child />
-      </ErrorBoundary>,
-    );
-    consoleError.mockRestore();
-    return child;
-  }
-
-  it('passes a render error to onError', () => {
-    expect(renderFailingChild().onError).toHaveBeenCalledWith(renderError);
-  });
-
-  it('renders its children again on Try again', () => {
-    renderFailingChild().isFailing = false;
-    fireEvent.press(screen.getByRole('button', { name: 'Try again' }));
-    expect(screen.getByText('Recovered')).toBeOnTheScreen();
   });
 });

@@ -1,5 +1,5 @@
-import { createCutList, type CutList } from '@core/cutList';
-import { findContentErrors, generateDesign, type ContentError } from '@core/project';
+import { createCutList, isCuttable, type CutList } from '@core/cutList';
+import { findContentErrors, generateDesign, needsNewerApp, type ContentError } from '@core/project';
 import type { Design, ProjectContent } from '@core/types';
 
 import { useCommittedDraft } from './useCommittedDraft';
@@ -29,6 +29,11 @@ export function getProjectCutList(content: ProjectContent): ProjectCutList {
     cache.set(content, entry);
   }
   return entry;
+}
+
+/** False when a part may be missing or cannot be cut. `CutListNotices` then says why. */
+export function isCutListComplete({ content, cutList, contentErrors }: DraftCutList): boolean {
+  return !needsNewerApp(content) && contentErrors.length === 0 && cutList.parts.every(isCuttable);
 }
 
 /** The project's draft with its cut list, or null if the project is gone. */

@@ -1,10 +1,9 @@
 import { useMemo } from 'react';
 
-import { isCutListComplete } from '@/components/cutList/CutListNotices';
 import { defineLastRun, type StoredRun } from '@/stores/runs/storedValues';
 import { isRunCurrent, unpackRun, type OptimizeRun } from '@core/sheetLayout';
 
-import { useCutList } from './useCutList';
+import { isCutListComplete, useCutList } from './useCutList';
 import { usePersistedValue } from './usePersistedValue';
 
 /** Several mounted screens show the same run. */

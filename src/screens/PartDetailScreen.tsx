@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { MissingProject } from '@/components/app/MissingProject';
 import { MissingPart } from '@/components/cutList/MissingPart';
 import { PartControls } from '@/components/cutList/PartControls';
-import { PartFacts } from '@/components/cutList/PartFacts';
 import { PartOverview } from '@/components/cutList/PartOverview';
+import { PartProperties } from '@/components/cutList/PartProperties';
 import { SaveChangesButton } from '@/components/editor/draft/SaveChangesButton';
 import { useHasEditor } from '@/components/editor/draft/useHasEditor';
 import { PartToolList } from '@/components/tools/PartToolList';
@@ -26,7 +26,7 @@ export function PartDetailScreen({ navigation, route }: RootScreenProps<'PartDet
   const part = project.cutList.parts.find(({ id }) => id === partId);
   if (!part) return <MissingPart projectId={projectId} />;
 
-  const facts = <PartFacts part={part} unit={unit} />;
+  const properties = <PartProperties part={part} unit={unit} />;
   const columnStyle = [styles.column, isTablet && styles.tabletColumn];
   return (
     <Screen>
@@ -41,12 +41,12 @@ export function PartDetailScreen({ navigation, route }: RootScreenProps<'PartDet
       <ScrollContent width="content" contentContainerStyle={isTablet && styles.tabletContent}>
         <View style={columnStyle}>
           <PartOverview part={part} unit={unit} />
-          {isTablet && facts}
+          {isTablet && properties}
         </View>
         <View style={columnStyle}>
           <PartToolList projectId={projectId} content={project.content} part={part} />
           <PartControls projectId={projectId} project={project} part={part} unit={unit} />
-          {!isTablet && facts}
+          {!isTablet && properties}
         </View>
       </ScrollContent>
     </Screen>

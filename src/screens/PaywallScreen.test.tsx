@@ -78,13 +78,13 @@ describe('offers', () => {
     expect(screen.getByText('Save 33%')).toBeOnTheScreen();
   });
 
-  it('promise no second trial', async () => {
+  it('include no second trial', async () => {
     await openPaywall('expired');
     expect(screen.getByLabelText('Purchase Pro')).toBeEnabled();
     expect(screen.queryByText(/days free/)).toBeNull();
   });
 
-  it('are withheld until the first sync has checked a stale entitlement', async () => {
+  it('are hidden until the first sync has checked a stale entitlement', async () => {
     const device = await signUpDevice();
     device.services.server.grantPro(TEST_CREDENTIALS.email);
     const releaseResponses = deferResponses(device, /entitlement/);

@@ -178,7 +178,7 @@ describe('project states', () => {
     expect(editor.getContent().items[0].generatorVersion).toBe(99);
   });
 
-  it('says that a project was deleted while it was open', async () => {
+  it('shows MissingProject when the open project is deleted', async () => {
     const editor = await openEditor('base-cabinet', { isSaved: true });
     await act(() => editor.account.projectActions.deleteProject(editor.projectId));
     expect(screen.getByText('This project is gone')).toBeOnTheScreen();

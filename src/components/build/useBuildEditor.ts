@@ -1,11 +1,10 @@
 import { useMemo, useState } from 'react';
-import { Keyboard } from 'react-native';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
 import type { ItemTab } from '@/components/editor/controls/ItemControls';
 import { useValidateFields } from '@/components/editor/draft/useValidateFields';
-import { useCommitFields } from '@/components/ui';
+import { useFinishTyping } from '@/components/ui';
 import type { SceneViewportHandle } from '@/components/viewport';
 import { useDraftActions } from '@/hooks/useDraft';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
@@ -26,7 +25,7 @@ export function useBuildEditor(
   viewport: SceneViewportHandle | null,
 ) {
   const { edit } = useDraftActions(projectId);
-  const commitFields = useCommitFields();
+  const finishTyping = useFinishTyping();
   const validateFields = useValidateFields();
   const navigation = useRootNavigation();
   const machine = useToolMachine(projectId, viewport);
@@ -44,11 +43,6 @@ export function useBuildEditor(
     })),
   );
   const overlappingIds = useMemo(() => findOverlappingIds(content), [content]);
-
-  function finishTyping() {
-    commitFields();
-    Keyboard.dismiss();
-  }
 
   return {
     ...machine,

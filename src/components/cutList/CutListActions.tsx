@@ -4,13 +4,12 @@ import { View } from 'react-native';
 import { ActionBar, Button, Notice } from '@/components/ui';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import type { DraftCutList } from '@/hooks/useCutList';
+import { isCutListComplete } from '@/hooks/useCutList';
 import { useExport } from '@/hooks/useExport';
 import { useLengthDisplay } from '@/hooks/useLengthDisplay';
 import { useWindowLayout } from '@/hooks/useWindowLayout';
 import { useServices } from '@/stores/StoresProvider';
 import { createCutListCsv } from '@core/reports';
-
-import { isCutListComplete } from './CutListNotices';
 
 interface CutListActionsProps {
   project: DraftCutList;

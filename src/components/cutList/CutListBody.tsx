@@ -1,8 +1,9 @@
 import { EmptyState, ScrollContent, type Option } from '@/components/ui';
 import type { DraftCutList } from '@/hooks/useCutList';
+import { isCutListComplete } from '@/hooks/useCutList';
 import { useLengthDisplay } from '@/hooks/useLengthDisplay';
 
-import { CutListNotices, isCutListComplete } from './CutListNotices';
+import { CutListNotices } from './CutListNotices';
 import { EdgeBandList } from './EdgeBandList';
 import { FitProblemNotice } from './FitProblemNotice';
 import { HardwareList } from './HardwareList';

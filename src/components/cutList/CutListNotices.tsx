@@ -2,12 +2,7 @@ import { Notice } from '@/components/ui';
 import type { DraftCutList } from '@/hooks/useCutList';
 import { useLengthDisplay } from '@/hooks/useLengthDisplay';
 import { describeUncuttablePart, isCuttable } from '@core/cutList';
-import { describeContentError, needsNewerApp } from '@core/project';
-
-/** False when a part may be missing or cannot be cut. `CutListNotices` then says why. */
-export function isCutListComplete({ content, cutList, contentErrors }: DraftCutList): boolean {
-  return !needsNewerApp(content) && contentErrors.length === 0 && cutList.parts.every(isCuttable);
-}
+import { describeContentError } from '@core/project';
 
 export function CutListNotices({ project }: { project: DraftCutList }) {
   const { unit } = useLengthDisplay();

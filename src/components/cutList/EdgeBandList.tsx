@@ -1,6 +1,13 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { EmptyState, LIMITED_FONT_SCALE, ListGroup, ListRow, Text } from '@/components/ui';
+import {
+  EmptyState,
+  LIMITED_FONT_SCALE,
+  ListGroup,
+  ListRow,
+  PropertyRow,
+  Text,
+} from '@/components/ui';
 import {
   describeBandAllowance,
   describeEdgeBand,
@@ -8,19 +15,11 @@ import {
   formatOrderLength,
   type CutList,
 } from '@core/cutList';
-import { colors, finishes, radii, sizes, spacing } from '@core/theme';
-import type { FinishId, Unit } from '@core/types';
+import { spacing } from '@core/theme';
+import type { Unit } from '@core/types';
 import { formatLength } from '@core/units';
 
-import { FactRow } from './FactRow';
-
-export function BandRoll({ finishId }: { finishId: FinishId }) {
-  return (
-    <View style={[styles.ring, styles.roll, { backgroundColor: finishes[finishId].color }]}>
-      <View style={[styles.ring, styles.rollCore]} />
-    </View>
-  );
-}
+import { BandRoll } from './BandRoll';
 
 export function EdgeBandList({ cutList, unit }: { cutList: CutList; unit: Unit }) {
   const { edgeBands } = cutList;
@@ -53,8 +52,8 @@ export function EdgeBandList({ cutList, unit }: { cutList: CutList; unit: Unit }
               </Text>
             }
           />
-          <FactRow label="Net length" value={formatLength(netLengthMm, unit)} />
-          <FactRow label="To order" value={formatLength(orderLengthMm, unit)} />
+          <PropertyRow label="Net length" value={formatLength(netLengthMm, unit)} />
+          <PropertyRow label="To order" value={formatLength(orderLengthMm, unit)} />
         </ListGroup>
       ))}
       <Text variant="caption" color="textMuted" style={styles.footnote}>
@@ -65,8 +64,5 @@ export function EdgeBandList({ cutList, unit }: { cutList: CutList; unit: Unit }
 }
 
 const styles = StyleSheet.create({
-  ring: { borderWidth: 1, borderColor: colors.grabber, borderRadius: radii.round },
-  roll: { width: sizes.touchTarget, height: sizes.touchTarget, padding: spacing.md },
-  rollCore: { flex: 1, backgroundColor: colors.card },
   footnote: { paddingHorizontal: spacing.xs },
 });

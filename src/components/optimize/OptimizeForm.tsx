@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 
-import { CutListNotices, isCutListComplete } from '@/components/cutList/CutListNotices';
+import { CutListNotices } from '@/components/cutList/CutListNotices';
 import { AllowanceRow } from '@/components/paywall/AllowanceRow';
 import { ActionBar, ScrollContent, SectionHeader } from '@/components/ui';
-import { useCutList } from '@/hooks/useCutList';
+import { isCutListComplete, useCutList } from '@/hooks/useCutList';
 import { useRunSettings } from '@/hooks/useRunSettings';
 
 import { ApprovalNotice } from './ApprovalNotice';

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 
-import { isCutListComplete } from '@/components/cutList/CutListNotices';
 import { useValidateFields } from '@/components/editor/draft/useValidateFields';
 import { Button } from '@/components/ui';
 import type { DraftCutList } from '@/hooks/useCutList';
+import { isCutListComplete } from '@/hooks/useCutList';
 import { useCutProgress } from '@/hooks/useCutProgress';
 import { useLastRun } from '@/hooks/useLastRun';
 import { useRunSettings } from '@/hooks/useRunSettings';

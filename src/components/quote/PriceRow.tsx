@@ -1,4 +1,4 @@
-import { BandRoll } from '@/components/cutList/EdgeBandList';
+import { BandRoll } from '@/components/cutList/BandRoll';
 import { HARDWARE_ICONS } from '@/components/cutList/HardwareList';
 import { BoardSwatch } from '@/components/optimize/BoardSwatch';
 import { IconTile } from '@/components/ui';

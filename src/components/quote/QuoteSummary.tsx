@@ -1,7 +1,14 @@
 import { StyleSheet, View } from 'react-native';
 
-import { FactRow } from '@/components/cutList/FactRow';
-import { Card, IconTile, ListGroup, ListRow, SectionHeader, SwitchRow } from '@/components/ui';
+import {
+  Card,
+  IconTile,
+  ListGroup,
+  ListRow,
+  PropertyRow,
+  SectionHeader,
+  SwitchRow,
+} from '@/components/ui';
 import { useOpenShareScreen } from '@/hooks/useOpenShareScreen';
 import { useWindowLayout } from '@/hooks/useWindowLayout';
 import { MAX_MARKUP_PCT, MAX_TAX_PCT } from '@core/project';
@@ -62,7 +69,7 @@ export function QuoteSummary({ editor }: { editor: QuoteEditor }) {
       <SectionHeader title="Your figures" detail="Only you see these" />
       <Card>
         {lineKinds.map((kind) => (
-          <FactRow
+          <PropertyRow
             key={kind}
             label={SECTION_TITLES[kind]}
             value={describeSubtotal(editor, kind) ?? ''}
@@ -71,8 +78,8 @@ export function QuoteSummary({ editor }: { editor: QuoteEditor }) {
         {totals && (
           <>
             <View style={styles.divider} />
-            <FactRow label="All costs" value={formatAmount(totals.costMinor)} />
-            <FactRow label="Markup" value={formatAmount(totals.markupMinor)} />
+            <PropertyRow label="All costs" value={formatAmount(totals.costMinor)} />
+            <PropertyRow label="Markup" value={formatAmount(totals.markupMinor)} />
           </>
         )}
       </Card>

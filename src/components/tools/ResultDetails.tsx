@@ -1,7 +1,6 @@
 import { Fragment } from 'react';
 
-import { FactRow } from '@/components/cutList/FactRow';
-import { ListGroup, Notice, SectionHeader } from '@/components/ui';
+import { ListGroup, Notice, PropertyRow, SectionHeader } from '@/components/ui';
 import type { ToolResult } from '@core/calculators';
 import type { Unit } from '@core/types';
 
@@ -18,7 +17,7 @@ export function ResultDetails({ result, unit }: { result: ToolResult; unit: Unit
           <SectionHeader title={title} />
           <ListGroup padded>
             {rows.map((row) => (
-              <FactRow key={row.label} {...row} />
+              <PropertyRow key={row.label} {...row} />
             ))}
           </ListGroup>
         </Fragment>

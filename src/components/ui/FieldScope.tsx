@@ -1,4 +1,5 @@
 import { createContext, use, useCallback, useEffect, useState, type ReactNode } from 'react';
+import { Keyboard } from 'react-native';
 
 /** Commits one field's typed text. Returns false when the text is invalid. */
 type CommitField = () => boolean;
@@ -31,4 +32,13 @@ export function useCommitFields(): () => boolean {
     () => [...fields].map((commitField) => commitField()).every(Boolean),
     [fields],
   );
+}
+
+/** Returns a function that commits all typed text and hides the keyboard. */
+export function useFinishTyping(): () => void {
+  const commitFields = useCommitFields();
+  return useCallback(() => {
+    commitFields();
+    Keyboard.dismiss();
+  }, [commitFields]);
 }

@@ -2,6 +2,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { colors, radii, shadows, sizes, spacing } from '@core/theme';
 
+import { CountBadge } from './CountBadge';
 import type { SingleChoiceProps } from './option';
 import { LIMITED_FONT_SCALE, Text } from './Text';
 import { Touchable } from './Touchable';
@@ -53,11 +54,12 @@ export function SegmentedControl<Value>({
                 {option.label}
               </Text>
               {option.badgeCount ? (
-                <View style={styles.badge}>
-                  <Text variant="micro" color="onAccent" align="center" numeric>
-                    {option.badgeCount}
-                  </Text>
-                </View>
+                <CountBadge
+                  count={option.badgeCount}
+                  color="warning"
+                  size={sizes.iconSmall}
+                  style={styles.badge}
+                />
               ) : null}
             </View>
           </Touchable>
@@ -82,16 +84,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.xs,
     borderRadius: radii.control - SEGMENT_INSET,
   },
-  badge: {
-    position: 'absolute',
-    top: -spacing.xs,
-    right: 0,
-    minWidth: sizes.iconSmall,
-    minHeight: sizes.iconSmall,
-    justifyContent: 'center',
-    paddingHorizontal: spacing.xs,
-    borderRadius: radii.round,
-    backgroundColor: colors.warning,
-  },
+  badge: { top: -spacing.xs },
   selected: { backgroundColor: colors.card, boxShadow: shadows.control },
 });

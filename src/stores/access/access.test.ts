@@ -27,7 +27,7 @@ const getRemainingEditCount = (device) => getAccess(device).remainingCounts.para
 const createPurchase = () => createTestServices().billing.purchase('pro_annual');
 
 describe('usage', () => {
-  test('an offline event survives a restart', async () => {
+  test('an offline event persists across a restart', async () => {
     phone.services.connectivity.setOnline(false);
     await recordUsage(phone, 'paramEdit');
     expect(getRemainingEditCount(await restartDevice(phone))).toBe(19);
@@ -105,7 +105,7 @@ describe('entitlement', () => {
 });
 
 describe('receipts', () => {
-  test('one that did not reach the server is sent after a restart', async () => {
+  test('a receipt that did not reach the server is sent after a restart', async () => {
     interceptRequests(phone, /entitlement/, dropRequest);
     await expect(getAccess(phone).redeemPurchase(await createPurchase())).rejects.toThrow();
     restoreNetwork(phone);
@@ -114,13 +114,13 @@ describe('receipts', () => {
     expect(getAccess(restartedPhone).status).toBe('trial');
   });
 
-  test('a forged one is refused and not kept', async () => {
+  test('a forged receipt is refused and not kept', async () => {
     const redemption = getAccess(phone).redeemPurchase({ receipt: 'forged' });
     await expect(redemption).rejects.toMatchObject({ code: 'invalid_receipt' });
     expect(getAccess(phone)).toMatchObject({ status: 'free', hasUnsentReceipt: false });
   });
 
-  test("another account's is refused and not kept", async () => {
+  test("another account's receipt is refused and not kept", async () => {
     const { api, server } = phone.services;
     const body = await createPurchase();
     const { token } = server.createAccount({ email: 'other@example.com' });

@@ -208,7 +208,7 @@ describe('saving', () => {
 });
 
 describe('after a restart', () => {
-  test('unsaved edits are still there', async () => {
+  test('unsaved edits are restored', async () => {
     actions.edit(addItem('b'));
     phone = await restartDevice(phone);
     expect(getView()).toMatchObject({
@@ -224,20 +224,20 @@ describe('after a restart', () => {
     expect(readHook(useUnsavedDrafts)).toMatchObject([{ id: newId, isSaved: false }]);
   });
 
-  test('an untouched new draft is gone', async () => {
+  test('an unedited new draft is not restored', async () => {
     const newId = createDraft();
     phone = await restartDevice(phone);
     expect(getView(newId)).toBeNull();
   });
 
-  test('discarded edits are gone', async () => {
+  test('discarded edits are not restored', async () => {
     actions.edit(addItem('b'));
     actions.discard();
     phone = await restartDevice(phone);
     expect(getShownItemIds()).toEqual(['a']);
   });
 
-  test('a draft that outlived its own save has no unsaved changes', async () => {
+  test('a stored draft that its save could not remove has no unsaved changes', async () => {
     actions.edit(addItem('b'));
     await flushPromises();
     phone.services.storage.failingWrites = /drafts\//;
@@ -254,7 +254,7 @@ describe('when the saved project changes', () => {
     tablet = await addDevice(phone);
   });
 
-  test('a draft without unsaved changes follows', async () => {
+  test('a draft without unsaved changes adopts the new revision', async () => {
     await saveItem(phone, id, 'b');
     await syncDevices(phone, tablet);
     await saveItem(tablet, id, 'c');
@@ -283,7 +283,7 @@ describe('when the saved project changes', () => {
     expect(getView()).toMatchObject({ content: createContent(), hasUnsavedChanges: true });
   });
 
-  test('an edited draft takes over a rename without a conflict', async () => {
+  test('an edited draft adopts a rename without a conflict', async () => {
     actions.edit(addItem('b'));
     await tablet.account.projectActions.renameProject(id, 'Pantry');
     await syncDevices(tablet, phone);
@@ -292,7 +292,7 @@ describe('when the saved project changes', () => {
     expect(getItemIdsByName(phone)).toEqual({ Pantry: ['a', 'b'] });
   });
 
-  test('an edited draft outlives a deletion on another device', async () => {
+  test('an edited draft is kept after a deletion on another device', async () => {
     actions.edit(addItem('b'));
     await tablet.account.projectActions.deleteProject(id);
     await syncDevices(tablet, phone);

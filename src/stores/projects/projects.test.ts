@@ -189,7 +189,7 @@ describe("a newer app's project", () => {
     expect(getItemIdsByName(phone)).toEqual({ Kitchen: [] });
   });
 
-  test('stays whole through attempts to change it', async () => {
+  test('is stored unchanged after a save and a rename', async () => {
     const newerRow = await pullNewerRow({ lighting: 'warm' });
     await saveItem(phone, id, 'b');
     await expect(actions.renameProject(id, 'Pantry')).rejects.toThrow('Update the app');
@@ -274,7 +274,7 @@ describe('persisted values', () => {
     expect(getToastMessage(phone)).toContain(WRITE_ERROR);
   });
 
-  test("a project's value lasts as long as the project", async () => {
+  test("a project's value is removed only after the project is deleted", async () => {
     const key = getProjectDataKey(id, 'run');
     await appendValue('layout', key);
     expect(await readAfterRestart(key)).toEqual(['layout']);

@@ -38,7 +38,7 @@ import {
 } from '../testing/projectSteps';
 
 const OTHER_CREDENTIALS = { email: 'other@example.com', password: 'another-password' };
-const UNREACHABLE = "Can't reach the server, try again";
+const UNREACHABLE_MESSAGE = "Can't reach the server, try again";
 
 let phone;
 let id;
@@ -75,7 +75,7 @@ describe('signing in', () => {
 
   test('rejects when the server is unreachable', async () => {
     interceptRequests(phone, /login/, dropRequest);
-    await expect(getSession().signIn(TEST_CREDENTIALS)).rejects.toThrow(UNREACHABLE);
+    await expect(getSession().signIn(TEST_CREDENTIALS)).rejects.toThrow(UNREACHABLE_MESSAGE);
   });
 
   test('aborts the request after 10 s', async () => {
@@ -87,7 +87,7 @@ describe('signing in', () => {
     await jest.advanceTimersByTimeAsync(9_999);
     expect(onError).not.toHaveBeenCalled();
     await jest.advanceTimersByTimeAsync(1);
-    expect(onError).toHaveBeenCalledWith(expect.objectContaining({ message: UNREACHABLE }));
+    expect(onError).toHaveBeenCalledWith(expect.objectContaining({ message: UNREACHABLE_MESSAGE }));
     expect(neverRespond.mock.calls[0][1].signal.aborted).toBe(true);
   });
 
@@ -171,7 +171,7 @@ describe('signing out', () => {
     });
   });
 
-  test('an offline sign-out lasts over a restart', async () => {
+  test('an offline sign-out persists across a restart', async () => {
     phone.services.connectivity.setOnline(false);
     await getSession().signOut();
     expect((await launchStores(phone.services)).session.getState().status).toBe('signedOut');
@@ -221,7 +221,7 @@ describe('a second account on the device', () => {
     expect(phone.services.network.requests).not.toContain('GET /health');
   });
 
-  test("the first account's changes sync when it returns", async () => {
+  test("the first account's changes sync when it signs in again", async () => {
     await switchAccount('signUp', OTHER_CREDENTIALS);
     restoreNetwork(phone);
     await syncDevices(await switchAccount('signIn', TEST_CREDENTIALS));
@@ -287,13 +287,13 @@ describe('preferences', () => {
     expect(getPreferences(phone).defaultUnit).toBe('cm');
   });
 
-  test('setUnit lasts over a sync and leaves the default unit', async () => {
+  test('setUnit persists across a sync and leaves the default unit', async () => {
     getPreferences(phone).setUnit('in');
     await syncDevices(phone);
     expect(getPreferences(phone)).toMatchObject({ unit: 'in', defaultUnit: 'mm' });
   });
 
-  test('fine precision lasts over a restart', async () => {
+  test('fine precision persists across a restart', async () => {
     getPreferences(phone).setFinePrecision(true);
     await flushPromises();
     phone = await restartDevice(phone);

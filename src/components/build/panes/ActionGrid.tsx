@@ -1,7 +1,7 @@
 import chunk from 'lodash/chunk';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { Button, useCommitFields, type ButtonProps } from '@/components/ui';
+import { Button, useFinishTyping, type ButtonProps } from '@/components/ui';
 import { useWindowLayout } from '@/hooks/useWindowLayout';
 import { radii, spacing } from '@core/theme';
 
@@ -16,7 +16,7 @@ interface ActionGridProps {
 /** Equally wide buttons. Each first commits what is being typed. */
 export function ActionGrid({ actions, columnCount, disabled }: ActionGridProps) {
   const { isCompact } = useWindowLayout();
-  const commitFields = useCommitFields();
+  const finishTyping = useFinishTyping();
   return chunk(actions, isCompact ? COMPACT_COLUMN_COUNT : columnCount).map(
     (rowActions, rowIndex) => (
       <View key={rowIndex} style={styles.row}>
@@ -28,8 +28,7 @@ export function ActionGrid({ actions, columnCount, disabled }: ActionGridProps) 
             size="small"
             disabled={disabled}
             onPress={() => {
-              commitFields();
-              Keyboard.dismiss();
+              finishTyping();
               onPress();
             }}
             style={styles.button}

@@ -2,7 +2,7 @@ import { useCallback, useMemo, type Ref } from 'react';
 import { Keyboard } from 'react-native';
 import { useStore } from 'zustand';
 
-import { useCommitFields } from '@/components/ui';
+import { useFinishTyping } from '@/components/ui';
 import { SceneViewport, type SceneViewportHandle } from '@/components/viewport';
 import { usePreviewValue } from '@/hooks/useCommittedDraft';
 import type { ScreenInsets, ScreenPoint, ViewName } from '@core/drawing';
@@ -27,7 +27,7 @@ interface BuildViewportProps extends EditorProps {
 export function BuildViewport({ ref, editor, insets, viewName, onViewChange }: BuildViewportProps) {
   const { projectId, toolStore, sendEvent, isReadOnly } = editor;
   const content = usePreviewValue(projectId, (preview) => preview) ?? editor.content;
-  const commitFields = useCommitFields();
+  const finishTyping = useFinishTyping();
   const state = useStore(toolStore);
   const { pointer, selectedId, tool } = state;
 
@@ -42,11 +42,10 @@ export function BuildViewport({ ref, editor, insets, viewName, onViewChange }: B
       if (event.type !== 'tap' && event.type !== 'holdStart') return sendEvent(event);
       // Typed text belongs to the current selection, and a tap that ends typing keeps it.
       const endsTyping = event.type === 'tap' && Keyboard.isVisible();
-      commitFields();
-      Keyboard.dismiss();
+      finishTyping();
       if (!endsTyping) sendEvent(event);
     },
-    [commitFields, sendEvent],
+    [finishTyping, sendEvent],
   );
   const handleTap = useCallback(
     (_pick: unknown, point: ScreenPoint) => sendPointerEvent({ type: 'tap', point }),

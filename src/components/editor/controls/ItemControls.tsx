@@ -1,6 +1,4 @@
-import { Keyboard } from 'react-native';
-
-import { SegmentedControl, useCommitFields } from '@/components/ui';
+import { SegmentedControl, useFinishTyping } from '@/components/ui';
 
 import { CheckList } from './CheckList';
 import { ConstructionControls } from './ConstructionControls';
@@ -19,11 +17,10 @@ interface ItemTabsProps {
 }
 
 export function ItemTabs({ tab, checkCount, onChange }: ItemTabsProps) {
-  const commitFields = useCommitFields();
+  const finishTyping = useFinishTyping();
 
   function changeTab(newTab: ItemTab) {
-    commitFields();
-    Keyboard.dismiss();
+    finishTyping();
     onChange(newTab);
   }
 

@@ -1,8 +1,8 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
-import { Text, Toolbar, ToolbarButton } from '@/components/ui';
+import { CountBadge, Toolbar, ToolbarButton } from '@/components/ui';
 import { useWindowLayout } from '@/hooks/useWindowLayout';
-import { colors, radii, spacing } from '@core/theme';
+import { spacing } from '@core/theme';
 
 import type { PlanView } from './usePlanView';
 
@@ -46,13 +46,7 @@ export function PlanToolbar({ view, onFit }: { view: PlanView; onFit: () => void
           checked={view.mode === 'pieces'}
           onPress={() => view.toggleMode('pieces')}
         />
-        {hiddenCount > 0 && (
-          <View aria-hidden style={styles.count}>
-            <Text variant="micro" color="onAccent" align="center" numeric>
-              {hiddenCount}
-            </Text>
-          </View>
-        )}
+        {hiddenCount > 0 && <CountBadge count={hiddenCount} color="accent" size={spacing.lg} />}
       </View>
       <ToolbarButton
         icon="hammer-outline"
@@ -75,18 +69,3 @@ export function PlanToolbar({ view, onFit }: { view: PlanView; onFit: () => void
     </Toolbar>
   );
 }
-
-const styles = StyleSheet.create({
-  count: {
-    position: 'absolute',
-    top: 0,
-    right: 0,
-    minWidth: spacing.lg,
-    minHeight: spacing.lg,
-    justifyContent: 'center',
-    paddingHorizontal: spacing.xs,
-    borderRadius: radii.round,
-    backgroundColor: colors.accent,
-    pointerEvents: 'none',
-  },
-});

@@ -1,8 +1,7 @@
 import xor from 'lodash/xor';
 import { useMemo, useState } from 'react';
-import { Keyboard } from 'react-native';
 
-import { useCommitFields } from '@/components/ui';
+import { useFinishTyping } from '@/components/ui';
 import { useBackButton } from '@/hooks/useBackButton';
 import type { ProjectCutList } from '@/hooks/useCutList';
 import { useWindowLayout } from '@/hooks/useWindowLayout';
@@ -14,7 +13,7 @@ export type PlanMode = 'edit' | 'pieces' | 'assembly' | 'camera';
 
 /** How the plan is being looked at. None of this is saved, and none of it changes the design. */
 export function usePlanView({ design, cutList }: ProjectCutList) {
-  const commitFields = useCommitFields();
+  const finishTyping = useFinishTyping();
   const { isNarrow } = useWindowLayout();
   const [mode, setMode] = useState<PlanMode>('edit');
   const [toggles, setToggles] = useState({
@@ -34,8 +33,7 @@ export function usePlanView({ design, cutList }: ProjectCutList) {
 
   /** Also ends typing, because the selection can replace the fields. */
   function selectPanel(panelId: string | null) {
-    commitFields();
-    Keyboard.dismiss();
+    finishTyping();
     setSelectedPanelId(panelId);
   }
 

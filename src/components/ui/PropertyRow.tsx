@@ -1,10 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Text } from '@/components/ui';
 import { spacing } from '@core/theme';
 
+import { Text } from './Text';
+
 /** A label and its value, for a padded `ListGroup`. A long value moves under its label. */
-export function FactRow({ label, value }: { label: string; value: string }) {
+export function PropertyRow({ label, value }: { label: string; value: string }) {
   return (
     <View accessible role="group" aria-label={`${label}: ${value}`} style={styles.row}>
       <Text color="textSecondary">{label}</Text>

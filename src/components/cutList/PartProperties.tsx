@@ -1,4 +1,4 @@
-import { ListGroup } from '@/components/ui';
+import { ListGroup, PropertyRow } from '@/components/ui';
 import {
   CUT_PRECISION,
   describeBoard,
@@ -10,23 +10,21 @@ import {
 import type { Unit } from '@core/types';
 import { formatSize } from '@core/units';
 
-import { FactRow } from './FactRow';
-
-export function PartFacts({ part, unit }: { part: CutPart; unit: Unit }) {
+export function PartProperties({ part, unit }: { part: CutPart; unit: Unit }) {
   const grooveTexts = part.grooves.map((groove) => describeGroove(groove, unit));
   const positionText = describeMountingOffsets(part, unit);
   return (
     <ListGroup padded>
-      <FactRow
+      <PropertyRow
         label="Finished size"
         value={formatSize([part.lengthMm, part.widthMm], unit, CUT_PRECISION)}
       />
-      <FactRow label="Board" value={describeBoard(part, unit)} />
+      <PropertyRow label="Board" value={describeBoard(part, unit)} />
       {grooveTexts.map((text) => (
-        <FactRow key={text} label="Groove" value={text} />
+        <PropertyRow key={text} label="Groove" value={text} />
       ))}
-      {positionText && <FactRow label="Position" value={positionText} />}
-      <FactRow label="Cabinet" value={describeItem(part)} />
+      {positionText && <PropertyRow label="Position" value={positionText} />}
+      <PropertyRow label="Cabinet" value={describeItem(part)} />
     </ListGroup>
   );
 }
