@@ -1,3 +1,5 @@
+import { StyleSheet } from 'react-native';
+
 import {
   IconButton,
   Notice,
@@ -9,7 +11,7 @@ import {
 } from '@/components/ui';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
 import { toolDefinitions, type PartPresets, type ToolId, type ToolInputs } from '@core/calculators';
-import { tones } from '@core/theme';
+import { sizes, tones } from '@core/theme';
 
 import { DiagramCard } from './DiagramCard';
 import { ResultDetails } from './ResultDetails';
@@ -33,7 +35,13 @@ export function ToolView<Id extends ToolId>({ toolId, subtitle, presets }: ToolV
   const statColor = error ? 'textMuted' : tones[result?.advice?.tone ?? 'accent'].foreground;
   const diagram = result ? (
     <DiagramCard diagram={result.diagram} unit={unit} errorMessage={error?.message}>
-      <SegmentedControl label="Units" options={UNIT_OPTIONS} value={unit} onChange={form.setUnit} />
+      <SegmentedControl
+        label="Units"
+        options={UNIT_OPTIONS}
+        value={unit}
+        onChange={form.setUnit}
+        style={styles.unitPicker}
+      />
     </DiagramCard>
   ) : (
     error && <Notice tone="danger" message={error.message} />
@@ -64,3 +72,8 @@ export function ToolView<Id extends ToolId>({ toolId, subtitle, presets }: ToolV
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  // Without a width, Yoga stretches the control over the whole row, because its segments grow.
+  unitPicker: { width: UNIT_OPTIONS.length * sizes.button },
+});
