@@ -38,6 +38,11 @@ function getHeadings() {
 }
 
 describe('the list', () => {
+  test('names the items of a room that overlap', async () => {
+    await openDraft([cabinet, { ...cabinet, id: 'copy', name: 'Copy' }]);
+    expect(screen.getByText(/Copy overlaps another item or a wall/)).toBeOnTheScreen();
+  });
+
   test('has a section per board', async () => {
     await openSavedProject();
     expect(getHeadings()).toEqual(['Cut list', 'Oak melamine · 18 mm', 'White MDF · 6 mm']);

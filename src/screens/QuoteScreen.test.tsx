@@ -147,6 +147,25 @@ describe('the PDF', () => {
     expect(services.files.saved.get('Base cabinet quote.pdf').html).toMatch(/Ana Ruiz.*€541\.47/s);
   });
 
+  it('saves its details when nothing else is unsaved', async () => {
+    const app = await openProject();
+    await pressControl('Quote PDF');
+    await enterValue('Client', 'Ana Ruiz');
+    await pressControl('Save and share');
+    await screen.findByText('PDF saved to your files.');
+    expect(app.getSavedContent().quote.clientName).toBe('Ana Ruiz');
+  });
+
+  it('leaves an unsaved price unsaved', async () => {
+    const app = await openProject();
+    await enterValue(OAK_SHEET_LABEL, '99');
+    await pressControl('Quote PDF');
+    await enterValue('Client', 'Ana Ruiz');
+    await pressControl('Save and share');
+    await screen.findByText('PDF saved to your files.');
+    expect(app.getSavedContent().quote).toEqual(quotedCabinet.quote);
+  });
+
   it('is refused while a price is missing', async () => {
     await openProject();
     fireEvent.changeText(getTextInput(OAK_SHEET_LABEL), '');

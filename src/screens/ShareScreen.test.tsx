@@ -7,8 +7,14 @@ import { dropRequest, interceptRequests } from '@/stores/testing/networkSteps';
 import { getDraftActions } from '@/stores/testing/projectSteps';
 import { getPlanTemplate } from '@core/catalog';
 import { createBuildProject, createPlanProject } from '@core/project';
+import { createQuotedCabinet } from '@core/quote/testing/sampleQuotes';
 
-import { enterValue, pressButton, renderSignedInApp } from '../../dev/testing/renderApp';
+import {
+  enterValue,
+  pressButton,
+  pressByRole,
+  renderSignedInApp,
+} from '../../dev/testing/renderApp';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn() }));
 
@@ -205,5 +211,34 @@ describe('phoneLinkSharing', () => {
   it('copies the link to the clipboard', async () => {
     await phoneLinkSharing.copyLink(url);
     expect(setStringAsync).toHaveBeenCalledWith(url);
+  });
+});
+
+describe('with the quote and Optimize', () => {
+  test('the quote opens the Share screen', async () => {
+    const app = await renderProject();
+    await app.navigate('Quote', { projectId: app.projectId });
+    await pressByRole('tab', "Client's price");
+    await pressButton('Share with client');
+    expect(app.getRouteName()).toBe('Share');
+  });
+
+  test('the total of unsaved changes shows before the link gets it', async () => {
+    const app = await openShareScreen({ content: createQuotedCabinet() });
+    await act(() =>
+      getDraftActions(app, app.projectId).edit((content) => ({
+        ...content,
+        quote: { ...content.quote, showsTotalOnLink: false },
+      })),
+    );
+    expect(screen.getByText('Once you save, the link shows no total')).toBeOnTheScreen();
+  });
+
+  test('Optimize warns only after an approved design is edited', async () => {
+    const app = await openApprovedProject();
+    await app.navigate('OptimizeProject', { projectId: app.projectId });
+    expect(screen.queryByText(/hasn't approved this version/)).toBeNull();
+    await app.editProject();
+    expect(screen.getByText(/hasn't approved this version/)).toBeOnTheScreen();
   });
 });

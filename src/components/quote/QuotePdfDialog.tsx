@@ -1,9 +1,10 @@
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 import type { View } from 'react-native';
 
 import { ExportFooter, PaperSizeControl, usePaperSize } from '@/components/export';
 import { ModalSheet, useCommitFields } from '@/components/ui';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { useCommittedDraft } from '@/hooks/useCommittedDraft';
 import { useDraftActions } from '@/hooks/useDraft';
 import { useExport } from '@/hooks/useExport';
 import { useLengthDisplay } from '@/hooks/useLengthDisplay';
@@ -24,7 +25,9 @@ interface QuotePdfDialogProps {
 export function QuotePdfDialog({ editor, price, onClose }: QuotePdfDialogProps) {
   const { content, quote } = editor;
   const { clock, locale, scheduler } = useServices();
-  const { getContent } = useDraftActions(editor.projectId);
+  const { getContent, save } = useDraftActions(editor.projectId);
+  const draft = useCommittedDraft(editor.projectId);
+  const [savedContent] = useState(draft?.isSaved && !draft.hasUnsavedChanges ? getContent() : null);
   const display = useLengthDisplay();
   const paperSize = usePaperSize();
   const commitFields = useCommitFields();
@@ -33,6 +36,8 @@ export function QuotePdfDialog({ editor, price, onClose }: QuotePdfDialogProps) 
 
   const pdfExport = useAsyncAction(async () => {
     if (!commitFields()) return;
+    // If these details are the only change, leaving them unsaved would make an approval look old.
+    if (savedContent && getContent() !== savedContent) await save();
     // Lets the spinner render before a large document blocks the thread.
     await scheduler.yieldToEventLoop();
     const projectName = content.name;

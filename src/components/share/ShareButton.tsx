@@ -1,15 +1,7 @@
-import { useValidateFields } from '@/components/editor/draft/useValidateFields';
 import { IconButton } from '@/components/ui';
-import { useRootNavigation } from '@/hooks/useRootNavigation';
+import { useOpenShareScreen } from '@/hooks/useOpenShareScreen';
 
-/** Opens the Share screen without saving, since a save can reset a client's approval. */
 export function ShareButton({ projectId }: { projectId: string }) {
-  const navigation = useRootNavigation();
-  const validateFields = useValidateFields();
-
-  function openShareScreen() {
-    if (validateFields()) navigation.navigate('Share', { projectId });
-  }
-
+  const openShareScreen = useOpenShareScreen(projectId);
   return <IconButton icon="share-outline" label="Share with client" onPress={openShareScreen} />;
 }
