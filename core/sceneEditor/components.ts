@@ -18,6 +18,7 @@ import {
 import { appendJoinedPieces, setBoxRegion } from './fittedPieces';
 import { appendItems, type AddContext } from './itemEdits';
 import { findAnchor, placeItem } from './placement';
+import { spansRun } from './runs';
 
 const MODULE_MM = defineFigure(600, 24);
 const CARCASS_HEIGHT_MM = defineFigure(720, 28.5);
@@ -109,24 +110,40 @@ function fitItemToRegion(item: SceneItem, region: Region, cabinet: SceneItem): S
   return setBoxRegion({ ...item, ...board }, region, rotationY);
 }
 
+/** The pieces like `item` that fit `cabinet`, if any. */
+function createFittedPieces(
+  { content, createId }: AddContext,
+  preset: ComponentPreset,
+  item: SceneItem,
+  cabinet: SceneItem,
+): SceneItem[] {
+  if (!preset.fit || !item.customBox) return [];
+  const system = content.settings.construction.measurementSystem;
+  return preset
+    .fit({ content, cabinet, defaultBox: item.customBox, system })
+    .map((region) => fitItemToRegion({ ...item, id: createId() }, region, cabinet));
+}
+
 /**
- * Fits the component to the selected cabinet, or else to the newest one that can take it. With no
- * such cabinet it has its default size.
+ * Fits the component to the selected cabinet, or else to the newest one that can take it. A worktop
+ * or a plinth is also fitted to each other run that lacks one at the same height. With no such
+ * cabinet the component has its default size.
  */
 export function addComponent(context: AddContext, preset: ComponentPreset): ProjectContent {
-  const { content, selectedId, unit, createId } = context;
+  const { selectedId, unit, createId } = context;
+  let { content } = context;
   const item = createComponentItem(preset, createId(), unit);
   const cabinets = content.items.filter(({ templateId }) => templateId !== null).reverse();
   const selectedCabinets = cabinets.filter(({ id }) => id === selectedId);
 
-  if (preset.fit && item.customBox) {
-    const system = content.settings.construction.measurementSystem;
-    for (const cabinet of [...selectedCabinets, ...cabinets]) {
-      const pieces = preset
-        .fit({ content, cabinet, defaultBox: item.customBox, system })
-        .map((region) => fitItemToRegion({ ...item, id: createId() }, region, cabinet));
-      if (pieces.length > 0) return appendJoinedPieces(content, pieces);
-    }
+  let firstPiece: SceneItem | undefined;
+  for (const cabinet of [...selectedCabinets, ...cabinets]) {
+    const pieces = createFittedPieces({ ...context, content }, preset, item, cabinet);
+    firstPiece ??= pieces[0];
+    if (!firstPiece || pieces[0]?.position.y !== firstPiece.position.y) continue;
+    content = appendJoinedPieces(content, pieces);
+    if (!spansRun(item)) break;
   }
+  if (firstPiece) return content;
   return appendItems(content, [placeItem(content, item, findAnchor(content, selectedId))]);
 }

@@ -26,7 +26,7 @@ export function createExampleKitchen(createId: () => string, unit: Unit = 'mm'):
   addPlans('kitchen-drawer-base');
 
   const { endPanel, worktop, plinth } = componentPresets;
-  for (const preset of [endPanel, worktop, worktop, plinth, plinth]) {
+  for (const preset of [endPanel, worktop, plinth]) {
     content = addComponent(getContext(), preset);
   }
   return content;

@@ -43,7 +43,7 @@ test('an L-shaped kitchen of nine cabinets', async ({ page, signIn, saveScreensh
   await selectTool(page, 'Rotate');
   await tapButton(page, 'Put against the left wall');
   await saveWithText('rotate', 'Angle');
-  await addItems('Kitchen drawer base', 'End panel', 'Worktop', 'Worktop', 'Plinth', 'Plinth');
+  await addItems('Kitchen drawer base', 'End panel', 'Worktop', 'Plinth');
   await tapButton(page, 'Deselect');
   await page.getByRole('button', { name: /Hold an item/ }).click();
   await tapButton(page, 'Save');
