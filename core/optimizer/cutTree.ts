@@ -143,15 +143,10 @@ export function replaceNode({ node, parent }: NodePath, replacement: CutNode): C
 /** Returns the root of a tree without `path.node`, or null when that node is the root. */
 export function removeNode({ node, parent }: NodePath): CutNode | null {
   if (!parent) return null;
-  const siblings = omitNode(parent.node.children, node);
+  // Equal panels share one node, so only one occurrence is removed.
+  const siblings = parent.node.children.slice();
+  siblings.splice(siblings.indexOf(node), 1);
   return replaceNode(parent, joinNodes(parent.node.axis, siblings));
-}
-
-/** Omits one occurrence only: sheets of one pattern share nodes, so a node can be its own sibling. */
-export function omitNode(nodes: readonly CutNode[], node: CutNode): CutNode[] {
-  const remainingNodes = nodes.slice();
-  remainingNodes.splice(nodes.indexOf(node), 1);
-  return remainingNodes;
 }
 
 /** Appends one entry per panel to `panels`, and returns that array. */

@@ -20,9 +20,9 @@ import { createStripPattern } from './stripPattern';
 const MAX_TYPE_COUNT = 40;
 const MIN_PANELS_PER_TYPE = 5;
 
-const FIRST_TRIALS_PER_TYPE = 60;
+const FIRST_TRIALS_PER_TYPE = 80;
 /** For the panels that remain after each rounding. */
-const LATER_TRIALS_PER_TYPE = 4;
+const LATER_TRIALS_PER_TYPE = 12;
 const TRIALS_PER_BATCH = 8;
 const BATCHES_PER_POOL_SCAN = 12;
 const MUTATION_PROBABILITY = 0.8;

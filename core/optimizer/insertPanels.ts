@@ -7,9 +7,7 @@ import type { Orientation, PanelType, Size } from './problem';
 import { pickRandomItem } from './random';
 import type { Random } from './random';
 
-const ORDER_NOISE = 0.4;
-/** How much estimated waste counts beside the free rectangle's area. Each call draws one. */
-const WASTE_WEIGHTS = [0.15, 0.15, 9];
+const ORDER_NOISE = 0.45;
 
 export interface InsertionOptions {
   /** Heavier panels are inserted first. */
@@ -18,6 +16,8 @@ export interface InsertionOptions {
   maxUnplacedWeight: number;
   /** The probability of ignoring a position that is better than the best so far. */
   skipProbability: number;
+  /** How much estimated waste counts beside the free rectangle's area. Each call draws one. */
+  wasteWeights: readonly number[];
 }
 
 interface Position {
@@ -31,8 +31,8 @@ interface Position {
  * that stay unplaced, or Infinity when it stopped early and the packing must be discarded.
  */
 export function insertPanels(packing: Packing, options: InsertionOptions, random: Random): number {
-  const { getWeight, maxUnplacedWeight, skipProbability } = options;
-  const wasteWeight = pickRandomItem(WASTE_WEIGHTS, random) / packing.rules.problem.usableArea;
+  const { getWeight, maxUnplacedWeight, skipProbability, wasteWeights } = options;
+  const wasteWeight = pickRandomItem(wasteWeights, random) / packing.rules.problem.usableArea;
   const queue = packing.unplacedPanels
     .map((panelType) => ({
       panelType,

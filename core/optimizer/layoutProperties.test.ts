@@ -50,6 +50,23 @@ test.each([
   await fc.assert(property, { ...PROPERTY_OPTIONS, numRuns: 20 });
 });
 
+test.each([
+  [false, 6],
+  [true, 3],
+])(
+  'with simpleCuts %s, orders of many equal panels are valid within %i stages',
+  async (simpleCuts, stageLimit) => {
+    const property = fc.asyncProperty(inputArbitrary, fc.integer(), async (baseInput, seed) => {
+      const parts = baseInput.parts.slice(0, 6).map((part) => ({ ...part, qty: 20 * part.qty }));
+      const input = { ...baseInput, parts };
+      const layout = await optimizeLayout({ ...input, seed, simpleCuts, iterationLimit: 3000 });
+      expect(findLayoutViolations(input, layout)).toEqual([]);
+      expect(layout.sheets.filter((sheet) => sheet.stageCount > stageLimit)).toEqual([]);
+    });
+    await fc.assert(property, { ...PROPERTY_OPTIONS, numRuns: 6 });
+  },
+);
+
 test('the lower bound of a grid that tiles whole sheets is that sheet count', () => {
   const count = fc.integer({ min: 1, max: 6 });
   const property = fc.property(

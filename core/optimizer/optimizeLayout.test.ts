@@ -57,6 +57,17 @@ describe('sheet count', () => {
     expect(savedSheetCount).toBeGreaterThan(0);
   });
 
+  test("reaches the optimum of Chvátal's cutting-stock example", async () => {
+    const parts = [
+      createPart(450, 500, { qty: 97 }),
+      createPart(360, 500, { qty: 610 }),
+      createPart(310, 500, { qty: 395 }),
+      createPart(140, 500, { qty: 211 }),
+    ];
+    const sheet = { sheetLengthMm: 1000, sheetWidthMm: 500, kerfMm: 0 };
+    expect((await optimizeParts(parts, { ...sheet, iterationLimit: 4000 })).sheetCount).toBe(453);
+  });
+
   test('bounds panels that cannot share a sheet at one sheet each', () => {
     expect(getSheetLowerBound(createInput([createPart(1300, 700, { qty: 5 })]))).toBe(5);
   });

@@ -10,17 +10,22 @@ import type { Random } from './random';
 
 const MAX_REMOVAL_COUNT = 3;
 /** The probability that the first removal makes room for a panel that was already unplaced. */
-const FIRST_TARGETED_PROBABILITY = 0.35;
+const FIRST_TARGETED_PROBABILITY = 0.15;
 /** The probability that a later removal makes room for a panel that an earlier one removed. */
-const LATER_TARGETED_PROBABILITY = 0.7;
-const SAME_SHEET_PROBABILITY = 0.2;
-const WHOLE_SHEET_PROBABILITY = 0.35;
-const WHOLE_GROUP_PROBABILITY = 0.45;
+const LATER_TARGETED_PROBABILITY = 0.55;
+const WHOLE_GROUP_PROBABILITY = 0.55;
 /** In mean panel areas. A larger subtree is slow to reinsert, and rarely fits again. */
-const MAX_SUBTREE_SIZE = 10;
+const MAX_SUBTREE_SIZE = 8;
 /** A targeted removal looks at this many sheets. */
-const SHEET_SAMPLE_SIZE = 11;
-const AREA_NOISE = 0.25;
+const SHEET_SAMPLE_SIZE = 14;
+const AREA_NOISE = 0.2;
+
+export interface RemovalOptions {
+  /** A random removal takes from the emptiest of this many sheets. */
+  tournamentSize: number;
+  /** The probability that it takes all panels of that sheet. */
+  wholeSheetProbability: number;
+}
 
 interface Removal {
   sheet: PackedSheet;
@@ -31,7 +36,7 @@ interface Removal {
  * The ruin step: moves the panels of a few subtrees to `unplacedPanels`. Most removals make room
  * for a panel that has just been removed elsewhere, which lets panels move in chains.
  */
-export function removeSubtrees(packing: Packing, random: Random): void {
+export function removeSubtrees(packing: Packing, options: RemovalOptions, random: Random): void {
   const removalCount = Math.ceil(random() * MAX_REMOVAL_COUNT);
   const removedPanels: PanelType[] = [];
   let previousSheet: PackedSheet | null = null;
@@ -44,7 +49,7 @@ export function removeSubtrees(packing: Packing, random: Random): void {
       const panelType = pickRandomItem(targets, random);
       removal = findTargetedRemoval(packing, panelType, previousSheet, random);
     }
-    removal ??= pickRandomRemoval(packing, previousSheet, random);
+    removal ??= pickRandomRemoval(packing, options, random);
 
     listPanels(removal.path.node, removedPanels);
     const root = removeNode(removal.path);
@@ -96,19 +101,16 @@ function findTargetedRemoval(
 
 function pickRandomRemoval(
   { sheets, rules }: Packing,
-  previousSheet: PackedSheet | null,
+  { tournamentSize, wholeSheetProbability }: RemovalOptions,
   random: Random,
 ): Removal {
-  const sheet =
-    previousSheet && random() < SAME_SHEET_PROBABILITY
-      ? previousSheet
-      : pickEmptierSheet(sheets, random);
+  const sheet = pickEmptierSheet(sheets, tournamentSize, random);
   const maxPanelArea = MAX_SUBTREE_SIZE * rules.problem.meanPanelArea;
 
   let node = sheet.root;
   let parent: GroupPath | null = null;
   while (node.axis !== null) {
-    const stopProbability = parent ? WHOLE_GROUP_PROBABILITY : WHOLE_SHEET_PROBABILITY;
+    const stopProbability = parent ? WHOLE_GROUP_PROBABILITY : wholeSheetProbability;
     if (node.panelArea <= maxPanelArea && random() < stopProbability) break;
     parent = { node, parent };
     node = pickRandomItem(node.children, random);
@@ -116,8 +118,15 @@ function pickRandomRemoval(
   return { sheet, path: { node, parent } };
 }
 
-function pickEmptierSheet(sheets: readonly PackedSheet[], random: Random): PackedSheet {
-  const first = pickRandomItem(sheets, random);
-  const second = pickRandomItem(sheets, random);
-  return first.root.panelArea <= second.root.panelArea ? first : second;
+function pickEmptierSheet(
+  sheets: readonly PackedSheet[],
+  tournamentSize: number,
+  random: Random,
+): PackedSheet {
+  let emptiestSheet = pickRandomItem(sheets, random);
+  for (let count = 1; count < tournamentSize; count++) {
+    const sheet = pickRandomItem(sheets, random);
+    if (sheet.root.panelArea < emptiestSheet.root.panelArea) emptiestSheet = sheet;
+  }
+  return emptiestSheet;
 }

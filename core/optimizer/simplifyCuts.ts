@@ -15,11 +15,13 @@ const START_TEMPERATURE = 0.6;
 const FULL_TEMPERATURE_PANEL_COUNT = 40;
 /** More than any saving in cuts can outweigh. */
 const COST_PER_SHEET = 1e6;
+const REMOVAL_OPTIONS = { tournamentSize: 1, wholeSheetProbability: 0.2 };
 
 const INSERTION_OPTIONS: InsertionOptions = {
   getWeight: (panelType) => panelType.area,
   maxUnplacedWeight: 0,
   skipProbability: 0.2,
+  wasteWeights: [0.2, 8, 8],
 };
 
 /** Anneals the best solution's sawing cost. It never adds a sheet. */
@@ -39,7 +41,7 @@ export function* simplifyCuts(search: Search): Steps {
   for (let iteration = 0; iteration < iterationLimit; iteration++) {
     yield;
     const candidate = copyPacking(packing);
-    removeSubtrees(candidate, random);
+    removeSubtrees(candidate, REMOVAL_OPTIONS, random);
     if (insertPanels(candidate, INSERTION_OPTIONS, random) > 0) continue;
 
     const cost = getCost(candidate);
