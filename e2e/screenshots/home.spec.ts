@@ -136,7 +136,14 @@ test('a quoted project that another device deletes', async ({ page, signIn, save
   await openCard(page, 'Hall chest');
   await page.context().setOffline(true);
   await expect(page.getByText(/You're offline/)).toBeVisible();
-  await callApi('DELETE', `/projects/${projectRows[0].id}`, { token });
+  const [{ id, version, revisionId }] = projectRows;
+  const body = {
+    version: version + 1,
+    updatedAt: new Date(),
+    revisionId: randomUUID(),
+    ancestorIds: [revisionId],
+  };
+  await callApi('DELETE', `/projects/${id}`, { token, body });
   await page.context().setOffline(false);
   await expect(page.getByText('This project is gone')).toBeVisible();
   await saveScreenshot('project-deleted');

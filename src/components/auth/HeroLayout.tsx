@@ -3,7 +3,14 @@ import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Logo } from '@/components/app/Logo';
-import { Entrance, IconButton, LIMITED_FONT_SCALE, Text, useScrollToFocus } from '@/components/ui';
+import {
+  Entrance,
+  IconButton,
+  LIMITED_FONT_SCALE,
+  MaxFontScaleContext,
+  Text,
+  useScrollToFocus,
+} from '@/components/ui';
 import { useWindowLayout } from '@/hooks/useWindowLayout';
 import { colors, radii, shadows, sizes, spacing } from '@core/theme';
 
@@ -116,7 +123,11 @@ export function HeroLayout({
           </View>
         )}
         {headerButton && (
-          <View style={[styles.headerButton, { right: right + gutter }]}>{headerButton}</View>
+          <View style={[styles.headerButton, { right: right + gutter }]}>
+            <MaxFontScaleContext value={isNarrow ? 1 : LIMITED_FONT_SCALE}>
+              {headerButton}
+            </MaxFontScaleContext>
+          </View>
         )}
       </ScrollView>
       {footer && pinsFooter && (
@@ -131,7 +142,12 @@ export function HeroLayout({
 const styles = StyleSheet.create({
   screen: { flex: 1 },
   content: { flexGrow: 1, justifyContent: 'center' },
-  hero: { alignItems: 'center', justifyContent: 'center', padding: spacing.md },
+  hero: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    minHeight: sizes.touchTarget + 2 * spacing.md,
+    padding: spacing.md,
+  },
   tallHero: { paddingVertical: spacing.xl },
   pictureHero: { paddingTop: spacing.xl },
   heroBesideBack: { alignItems: 'flex-start', paddingLeft: spacing.lg + sizes.button },

@@ -12,6 +12,12 @@ describe('Text', () => {
     expect(screen.toJSON().children).toEqual([expectedText]);
   });
 
+  it('puts a no-break space in a length that is one of several children', () => {
+    const size = '22 31/32';
+    render(<Text>Cut {size}</Text>);
+    expect(screen.toJSON().children).toEqual(['Cut ', '22\u00A031/32']);
+  });
+
   it('limits the font scale of a button in a header', () => {
     render(
       <ScreenHeader title="Quote">

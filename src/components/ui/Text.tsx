@@ -1,4 +1,4 @@
-import { createContext, use } from 'react';
+import { createContext, use, type ReactNode } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 
 import { colors, typography, type ColorName, type TextVariant } from '@core/theme';
@@ -25,8 +25,10 @@ const NO_BREAK_SPACE = '\u00A0';
 const SPACE_IN_LENGTH_PATTERN = /(\d) (?=\d+\/\d|(?:mm|cm|m|in|ft)\b)/g;
 
 /** A length that wraps, such as "22" above "31/32", is misread at the saw. */
-function preventLengthWrapping(text: string): string {
-  return text.replace(SPACE_IN_LENGTH_PATTERN, `$1${NO_BREAK_SPACE}`);
+function preventLengthWrapping(node: ReactNode): ReactNode {
+  if (Array.isArray(node)) return node.map(preventLengthWrapping);
+  if (typeof node !== 'string') return node;
+  return node.replace(SPACE_IN_LENGTH_PATTERN, `$1${NO_BREAK_SPACE}`);
 }
 
 export function Text({
@@ -50,7 +52,7 @@ export function Text({
         style,
       ]}
     >
-      {typeof children === 'string' ? preventLengthWrapping(children) : children}
+      {preventLengthWrapping(children)}
     </NativeText>
   );
 }
