@@ -38,10 +38,11 @@ export function FieldRow({
   const { fontScale, isCompact } = useWindowLayout();
   const hasInlineAccessory =
     Boolean(accessory) && !stacksAccessory && fontScale < STACKED_FONT_SCALE && !isCompact;
+  const labelStyle = isCompact ? styles.wrappingLabel : styles.label;
   return (
     <View style={styles.field}>
       <View style={[styles.row, isCompact && styles.wrappingRow]}>
-        <View style={hasInlineAccessory ? { width: LABEL_COLUMN_WIDTH * fontScale } : styles.label}>
+        <View style={hasInlineAccessory ? { width: LABEL_COLUMN_WIDTH * fontScale } : labelStyle}>
           <Text variant="bodyStrong" aria-hidden>
             {label}
           </Text>
@@ -66,5 +67,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   wrappingRow: { flexWrap: 'wrap' },
   label: { flexGrow: 1, flexShrink: 1 },
+  // Yoga gives a row's only child that grows and shrinks a basis of 0, so the row would not wrap.
+  wrappingLabel: { flexGrow: 1, maxWidth: '100%' },
   accessory: { flex: 1 },
 });

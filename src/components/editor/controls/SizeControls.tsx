@@ -48,7 +48,7 @@ export function SizeControls(itemIds: ItemIds) {
         />
       )}
       <FieldRow label="Overall" hint="With any fronts and legs">
-        <Text variant="label" color="textSecondary" numeric>
+        <Text variant="label" color="textSecondary" numeric style={styles.overallSize}>
           {formatSize([size.x, size.y, size.z], unit)}
         </Text>
       </FieldRow>
@@ -57,5 +57,6 @@ export function SizeControls(itemIds: ItemIds) {
 }
 
 const styles = StyleSheet.create({
+  overallSize: { flexShrink: 1 },
   unitPicker: { width: UNIT_OPTIONS.length * sizes.button },
 });
