@@ -138,6 +138,24 @@ describe('refitRun', () => {
   });
 });
 
+describe.each([
+  ['left', 100],
+  ['right', 0],
+])('a filler at the %s end of a run from wall to wall', (_side, startMm) => {
+  const run = setRoom(createRun([], startMm), { ...ROOM, widthMm: 1900 });
+  const filledRun = addEntries(run, ['filler', 'worktop', 'plinth']);
+
+  it.each([
+    [650, 50],
+    [500, 200],
+  ])('absorbs a cabinet width of %d', (widthMm, expectedWidthMm) => {
+    const content = setParams(filledRun, 'B', { widthMm });
+    expect(findByName(content, 'Filler').customBox.w).toBe(expectedWidthMm);
+    expect(listSpans(content, 'worktop')).toEqual([[0, 1900]]);
+    expect(findFitProblems(content)).toEqual([]);
+  });
+});
+
 describe('findFitProblems', () => {
   const describeProblems = (content) => findFitProblems(content).map(describeFitProblem);
 

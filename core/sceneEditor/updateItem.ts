@@ -1,4 +1,5 @@
 import { isShorter } from '../construction';
+import { getIntervalSize } from '../geometry';
 import { MAX_ITEM_COUNT } from '../project';
 import type { ProjectContent, SceneItem } from '../types';
 import { createPieceId, moveBoxEnds } from './fittedPieces';
@@ -37,26 +38,43 @@ function splitPlinth(content: ProjectContent, plinth: SceneItem, run: readonly R
   );
 }
 
+/** A filler of `run` that is still at least as wide as it is thick after `item` has grown. */
+function findAbsorbingFiller(run: readonly RunMember[], item: SceneItem, growthMm: number) {
+  return run.find(
+    (member) =>
+      member.item !== item &&
+      member.item.componentKind === 'filler' &&
+      !isShorter(getIntervalSize(member.region.x) - growthMm, getIntervalSize(member.region.z)),
+  );
+}
+
 function reflowRun(content: ProjectContent, item: SceneItem, resized: SceneItem, growthMm: number) {
   const frameDeg = item.rotationY;
   const region = getItemRegion(content, item, frameDeg);
   const run = findRun(content, item);
   const runRegion = { ...region, x: getRunInterval(run, 'x') };
   const gaps = measureGaps(runRegion, 'x', getSurroundings(content, item, frameDeg));
-  const growsLeft = areLengthsEqual(gaps.afterMm, 0) && !areLengthsEqual(gaps.beforeMm, 0);
+  const isLeftFixed = areLengthsEqual(gaps.beforeMm, 0);
+  const isRightFixed = areLengthsEqual(gaps.afterMm, 0);
+  const filler = isLeftFixed && isRightFixed ? findAbsorbingFiller(run, item, growthMm) : undefined;
+  const growsLeft = filler ? filler.region.x.start < region.x.start : isRightFixed && !isLeftFixed;
 
+  /** Everything moves from the item's growing end up to the filler's far end, if there is one. */
   function getOffsetMm(x: number): number {
-    if (growsLeft) return isShorter(region.x.start, x) ? 0 : -growthMm;
-    return isShorter(x, region.x.end) ? 0 : growthMm;
+    const { start = -Infinity, end = Infinity } = filler?.region.x ?? {};
+    if (growsLeft) return isShorter(start, x) && !isShorter(region.x.start, x) ? -growthMm : 0;
+    return isShorter(x, end) && !isShorter(x, region.x.end) ? growthMm : 0;
   }
 
-  const members = run.map((member) =>
-    translateItem(
+  const members = run.map((member) => {
+    const { start, end } = member.region.x;
+    if (member === filler) return moveBoxEnds(member.item, getOffsetMm(start), getOffsetMm(end));
+    return translateItem(
       member.item === item ? resized : member.item,
-      { x: getOffsetMm(member.region.x.start) },
+      { x: getOffsetMm(start) },
       frameDeg,
-    ),
-  );
+    );
+  });
   const spanningItems = content.items.flatMap((other) => {
     if (!spansRun(other) || other.rotationY !== frameDeg) return [];
     const span = getItemRegion(content, other, frameDeg);
@@ -79,8 +97,8 @@ function reflowRun(content: ProjectContent, item: SceneItem, resized: SceneItem,
 
 /**
  * Applies `update` to one item. When its width changes, its run stays closed: the neighbours on its
- * right move, or those on its left if only the run's right end is against something. Worktops and
- * plinths follow every change.
+ * right move, or those on its left if only the run's right end is against something. If both ends are, a
+ * filler absorbs the difference. Worktops and plinths follow every change.
  */
 export function updateItem(
   content: ProjectContent,
