@@ -9,6 +9,13 @@ import {
   usesRunningServers,
 } from './environment';
 
+/** Without a GPU, only WebGL should go through the emulated one. */
+const SOFTWARE_RENDERING_FLAGS = [
+  '--enable-unsafe-swiftshader',
+  '--disable-gpu-compositing',
+  '--disable-gpu-rasterization',
+];
+
 const servers = [
   {
     command: 'npx tsx dev/index.ts',
@@ -43,6 +50,6 @@ export const baseConfig = defineConfig({
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
     contextOptions: { reducedMotion: 'reduce' },
-    launchOptions: { executablePath: findChromium(), args: ['--enable-unsafe-swiftshader'] },
+    launchOptions: { executablePath: findChromium(), args: SOFTWARE_RENDERING_FLAGS },
   },
 });
