@@ -30,3 +30,7 @@ export async function countUsage(
   );
   return { userId, month, ...getFirstRow(result) };
 }
+
+export async function deleteUsageBefore(db: Queryable, month: string): Promise<void> {
+  await db.query('DELETE FROM usage_events WHERE month < $1', [month]);
+}

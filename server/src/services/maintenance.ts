@@ -1,8 +1,10 @@
+import { getUsageMonth } from '../../../core/access';
 import { addMs, DAY_MS } from '../clock';
 import { deleteExpiredResetCodes } from '../db/passwordResets';
 import { findOwnersToPurge, replaceWithTombstones } from '../db/projects';
 import { deleteExpiredHitCounts } from '../db/rateLimits';
 import { deleteExpiredSessions } from '../db/sessions';
+import { deleteUsageBefore } from '../db/usage';
 import { runWithUserLock } from '../db/users';
 import type { Dependencies } from '../dependencies';
 
@@ -15,6 +17,7 @@ export async function runMaintenance(dependencies: Dependencies): Promise<void> 
   await deleteExpiredSessions(pool, clock.getNow());
   await deleteExpiredResetCodes(pool, clock.getNow());
   await deleteExpiredHitCounts(pool, clock.getNow());
+  await deleteUsageBefore(pool, getUsageMonth(clock.getNow()));
 }
 
 async function purgeDeletedProjects({ pool, clock }: Dependencies) {
