@@ -1,8 +1,10 @@
 import * as z from 'zod';
 
+export const USAGE_KINDS = ['paramEdit', 'optimizeRun'] as const;
+
 export const usageEventSchema = z.object({
   id: z.string(),
-  kind: z.enum(['paramEdit', 'optimizeRun']),
+  kind: z.enum(USAGE_KINDS),
   month: z.string(),
 });
 export type UsageEvent = z.infer<typeof usageEventSchema>;

@@ -1,3 +1,4 @@
+import { getUsageMonth } from '@core/access';
 import { uuidSchema } from '@core/sync';
 
 import { parseStandInReceipt } from './standInCredentials';
@@ -43,7 +44,7 @@ export function createEntitlementHandlers({ accounts, getNow }: ServerState) {
       const { user, usageEvents } = getAccount();
       for (const event of body.events) usageEvents.set(uuidSchema.parse(event.id), event);
 
-      const month = getNow().toISOString().slice(0, 'YYYY-MM'.length);
+      const month = getUsageMonth(getNow());
       const events = [...usageEvents.values()].filter((event) => event.month === month);
       return {
         userId: user.id,

@@ -81,9 +81,21 @@ describe('production build', () => {
     expect(sources.filter((path) => !/^\.\.\/(src|\.\.\/core)\//.test(path))).toEqual([]);
   });
 
-  it('refuses stand-in ID tokens and receipts', async () => {
+  // In a checkout, the app's node_modules would hide a missing dependency.
+  it("imports only the server's own dependencies", async () => {
+    const { dependencies } = JSON.parse(await readFile('package.json', 'utf8'));
+    const bundle = await readFile('dist/index.js', 'utf8');
+    const packageNames = bundle.match(/(?<= from ")(?!node:)[^"]+(?=";$)/gm);
+    expect(Object.keys(dependencies)).toEqual(expect.arrayContaining(packageNames));
+  });
+
+  it('refuses a stand-in ID token', async () => {
     const maker = await signUp(server);
     expect((await maker.post('/auth/platform', createCredential())).status).toBe(400);
+  });
+
+  it('refuses a stand-in receipt', async () => {
+    const maker = await signUp(server);
     expect((await maker.post('/entitlement', { receipt: createReceipt() })).status).toBe(503);
   });
 

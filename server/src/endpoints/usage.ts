@@ -1,5 +1,6 @@
 import * as z from 'zod';
 
+import { USAGE_KINDS } from '../../../core/access';
 import { uuidSchema } from '../../../core/sync';
 import type { Endpoints } from './endpoint';
 
@@ -11,7 +12,7 @@ const monthSchema = z
   .describe('YYYY-MM, in UTC.');
 
 const usageEventSchema = z
-  .object({ id: uuidSchema, kind: z.enum(['paramEdit', 'optimizeRun']), month: monthSchema })
+  .object({ id: uuidSchema, kind: z.enum(USAGE_KINDS), month: monthSchema })
   .meta({ id: 'UsageEvent' });
 export type UsageEvent = z.infer<typeof usageEventSchema>;
 

@@ -1,3 +1,4 @@
+import { getUsageMonth } from '../../../core/access';
 import { countUsage, insertUsageEvents } from '../db/usage';
 import type { Dependencies } from '../dependencies';
 import type { UsageCounter, UsageEvent } from '../endpoints/usage';
@@ -9,6 +10,5 @@ export async function recordUsage(
   events: UsageEvent[],
 ): Promise<UsageCounter> {
   await insertUsageEvents(pool, userId, events);
-  const utcMonth = clock.getNow().toISOString().slice(0, 'YYYY-MM'.length);
-  return countUsage(pool, userId, utcMonth);
+  return countUsage(pool, userId, getUsageMonth(clock.getNow()));
 }

@@ -1,7 +1,5 @@
 import type { ProjectContent } from '../../../core/types';
 
-export type Oracle = ReturnType<typeof createOracle>;
-
 /**
  * Judges a run by content alone, without the revisions that the protocol relies on. Every edit
  * adds an item with a new id and every rename sets a new one-word name, so a project's content

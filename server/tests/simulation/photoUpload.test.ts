@@ -6,15 +6,14 @@ import { addSyncedProject, getProject, syncDevices } from '@/stores/testing/proj
 
 import { createTestServices } from '../../../dev/testing/createTestServices';
 import { signUpDevice } from '../../../dev/testing/launchStores';
+import { createImage } from '../support/fixtures';
 import { setUpTestServer } from '../support/setUpTestServer';
 
 const server = await setUpTestServer();
 
 test("the photoSource of a photo that the app's queue uploaded serves that photo", async () => {
   const size = { width: 64, height: 48 };
-  const jpeg = await sharp({ create: { ...size, channels: 3, background: 'tan' } })
-    .jpeg()
-    .toBuffer();
+  const jpeg = await createImage(size.width, size.height).jpeg().toBuffer();
   const services = { ...createTestServices(), api: createApi({ baseUrl: server.baseUrl }) };
   services.photoFiles.readFile = async () => new Blob([jpeg], { type: 'image/jpeg' });
   const phone = await signUpDevice(services);

@@ -1,7 +1,5 @@
 import { createHash } from 'node:crypto';
 
-export type Random = ReturnType<typeof createRandom>;
-
 /** A repeatable sequence: each value is the hash of `seed` and a counter. */
 export function createRandom(seed: number) {
   let drawCount = 0;

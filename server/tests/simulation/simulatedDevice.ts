@@ -7,7 +7,7 @@ import { getAccount, launchStores } from '../../../dev/testing/launchStores';
 import { createManualClock } from '../../../dev/testing/manualClock';
 import { createMemoryStorage, createMemoryTokenStorage } from '../../../dev/testing/memoryStorage';
 
-/** A request that has left the app, and whose fate the simulation has yet to decide. */
+/** A request that the app has sent, and that the simulation has not yet delivered or failed. */
 interface PendingRequest {
   request: Request;
   resolve(response: Response): void;

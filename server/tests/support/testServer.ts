@@ -14,7 +14,7 @@ import { runMaintenance } from '../../src/services/maintenance';
 export const START_TIME = '2030-06-15T12:00:00.000Z';
 
 /** Stands still until a test moves it. */
-export function createTestClock() {
+function createTestClock() {
   let now = new Date(START_TIME);
   return {
     getNow: () => now,

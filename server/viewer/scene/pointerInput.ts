@@ -1,4 +1,4 @@
-import { interpolatePoint, type ScreenPoint } from '../../../core/drawing';
+import { getScreenDistance, interpolatePoint, type ScreenPoint } from '../../../core/drawing';
 import type { SceneController } from '../../../core/scene';
 
 const MAX_TAP_DISTANCE = 8;
@@ -7,10 +7,6 @@ const WHEEL_PIXELS_PER_DOUBLING = 400;
 
 function getPoint({ offsetX, offsetY }: MouseEvent): ScreenPoint {
   return { x: offsetX, y: offsetY };
-}
-
-function getDistance(from: ScreenPoint, to: ScreenPoint): number {
-  return Math.hypot(to.x - from.x, to.y - from.y);
 }
 
 /** One pointer orbits, or pans with Shift. Two pointers pinch and pan, and the wheel zooms. */
@@ -24,7 +20,8 @@ export function listenToPointers(
   let tapStart: ScreenPoint | null = null;
 
   function applyPinch(fixed: ScreenPoint, from: ScreenPoint, to: ScreenPoint) {
-    const factor = Math.max(getDistance(fixed, to), 1) / Math.max(getDistance(fixed, from), 1);
+    const factor =
+      Math.max(getScreenDistance(fixed, to), 1) / Math.max(getScreenDistance(fixed, from), 1);
     controller.panBy((to.x - from.x) / 2, (to.y - from.y) / 2);
     controller.zoomBy(factor, interpolatePoint(fixed, to, 0.5));
   }
@@ -39,7 +36,7 @@ export function listenToPointers(
   canvas.addEventListener('pointermove', (event) => {
     const from = pointsByPointerId.get(event.pointerId);
     const to = getPoint(event);
-    if (!from || (tapStart && getDistance(tapStart, to) <= MAX_TAP_DISTANCE)) return;
+    if (!from || (tapStart && getScreenDistance(tapStart, to) <= MAX_TAP_DISTANCE)) return;
     tapStart = null;
     pointsByPointerId.set(event.pointerId, to);
 
