@@ -184,7 +184,7 @@ describe('totals', () => {
     expect(getCutList(cabinet).edgeBands.map((total) => total.netLengthMm)).toEqual([3130, 2628]);
   });
 
-  test('each band is named, and its order length adds 40 an edge', () => {
+  test('each band has an order length of 40 more an edge', () => {
     const cutList = getCutList(cabinet);
     const totals = sumEdgeBands(
       [findPart(cutList, 'Door'), findPart(cutList, 'Side')],

@@ -101,7 +101,7 @@ export function describeItem({
   return `${itemCode} · ${itemName}`;
 }
 
-/** null when it adds nothing: the list has one item, or the part bears its item's name. */
+/** null when it adds nothing: the list has one item, or the part's label is its item's name. */
 export function getDistinctItemName(cutList: CutList, part: CutPart): string | null {
   return cutList.items.length > 1 && part.itemName !== part.label ? part.itemName : null;
 }

@@ -1,7 +1,7 @@
 import type { Quad } from './projectedBox';
 import { encloseScreenPoints, type ScreenSize } from './screenGeometry';
 
-/** A bitmap, one cell a point, of what nearer faces cover. It finds the faces that nobody sees. */
+/** A bitmap, one cell a point, of what nearer faces cover. It finds fully occluded faces. */
 export class CoverageMask {
   private readonly rows: Uint8Array[];
   private readonly spanStarts: Float32Array;

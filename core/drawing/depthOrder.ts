@@ -6,7 +6,7 @@ import { getScreenNormal, type ScreenPoint } from './screenGeometry';
 
 /** Outlines that overlap by less than this many points only touch. */
 const TOUCH_TOLERANCE = 0.02;
-/** Bounds the time spent on many items in one spot, which have no exact order anyway. */
+/** Bounds the time spent on many coincident items, which have no exact order. */
 const MAX_PAIR_COUNT = 20_000;
 
 /** The strip of the screen in which a box lies, measured along a unit normal. */
@@ -64,7 +64,7 @@ function getHalfExtent({ box: { size }, axes }: ProjectedBox, direction: Vec3): 
 
 /**
  * Whether the eye is on `a`'s side of the plane between two boxes. Boxes that intersect, such as a
- * back in its groove, are parted along the axis on which they intersect least.
+ * back in its groove, are separated along the axis on which they intersect least.
  */
 function isInFront(a: ProjectedBox, b: ProjectedBox, projection: Projection): boolean {
   const offset = subtractVectors(b.box.center, a.box.center);

@@ -33,7 +33,7 @@ export interface DimensionLine {
 
 export interface DimensionOptions {
   display: LengthDisplay;
-  /** The area that no control covers. A label that sticks out of it is moved back in. */
+  /** The area that no control covers. A label that overflows it is moved inside. */
   viewRect: ScreenRect;
   /** Moves the height line to the rear, where doors and drawers do not cross it. */
   hasOpenFronts: boolean;
@@ -110,13 +110,14 @@ function findOutlineEdge(
   side: ScreenPoint,
   projection: Projection,
 ): OutlineEdge | null {
-  const project = (point: Vec3) => projectPoint(projection, transformToScene(point, transform));
+  const projectCorner = (point: Vec3) =>
+    projectPoint(projection, transformToScene(point, transform));
   const corners = getCorners(bounds);
-  const screenCorners = corners.map(project);
+  const screenCorners = corners.map(projectCorner);
 
   for (const corner of corners.filter((each) => each[axis] === bounds.position[axis])) {
-    const start = project(corner);
-    const end = project({ ...corner, [axis]: corner[axis] + bounds.size[axis] });
+    const start = projectCorner(corner);
+    const end = projectCorner({ ...corner, [axis]: corner[axis] + bounds.size[axis] });
     const length = getScreenDistance(start, end);
     if (length <= bounds.size[axis] * projection.pointsPerMm * MIN_FORESHORTENING) continue;
 
@@ -144,7 +145,7 @@ function shiftIntoRange(center: number, halfSize: number, min: number, max: numb
   return center - clampNumber(overflow, -2 * halfSize, 2 * halfSize);
 }
 
-/** Centres the label on its line, or beside it when the line is short or the spot is taken. */
+/** Centres the label on its line, or beside it when the line is short or the centre is occupied. */
 function getLabelRect(
   label: string,
   line: OutlineEdge,

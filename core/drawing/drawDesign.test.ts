@@ -151,7 +151,7 @@ describe('drawDesign', () => {
     expect(drawDesign(createSampleDesign([]), { dimensions: MILLIMETRES })).not.toContain('<path');
   });
 
-  it('draws 500 items in one spot as one block', () => {
+  it('draws 500 items at one position as one block', () => {
     const items = createCabinetGrid(500).map((item) => ({ ...item, position: ORIGIN }));
     expect(parseFaces(drawDesign(createSampleDesign(items)))).toHaveLength(3);
   });

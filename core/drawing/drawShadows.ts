@@ -16,16 +16,16 @@ const MAX_OUTLINE_COUNT = 60;
 /** The item's footprint, grown by `spreadMm` and with rounded corners. */
 function formatFootprint(item: DesignItem, spreadMm: number, projection: Projection): string {
   const { x: width, z: depth } = item.model.overallBounds.size;
-  const format = (x: number, z: number) =>
+  const formatCorner = (x: number, z: number) =>
     formatPoint(projectPoint(projection, transformToScene({ x, y: -item.position.y, z }, item)));
   const near = -spreadMm;
   const farX = width + spreadMm;
   const farZ = depth + spreadMm;
   return (
-    `M${format(near, 0)}Q${format(near, near)} ${format(0, near)}` +
-    `L${format(width, near)}Q${format(farX, near)} ${format(farX, 0)}` +
-    `L${format(farX, depth)}Q${format(farX, farZ)} ${format(width, farZ)}` +
-    `L${format(0, farZ)}Q${format(near, farZ)} ${format(near, depth)}Z`
+    `M${formatCorner(near, 0)}Q${formatCorner(near, near)} ${formatCorner(0, near)}` +
+    `L${formatCorner(width, near)}Q${formatCorner(farX, near)} ${formatCorner(farX, 0)}` +
+    `L${formatCorner(farX, depth)}Q${formatCorner(farX, farZ)} ${formatCorner(width, farZ)}` +
+    `L${formatCorner(0, farZ)}Q${formatCorner(near, farZ)} ${formatCorner(near, depth)}Z`
   );
 }
 

@@ -87,7 +87,7 @@ export class SolidBatch {
     this.mesh.geometry.dispose();
   }
 
-  /** A GL buffer cannot grow, so a full one is freed and replaced by one with room to spare. */
+  /** A GL buffer cannot grow, so a full one is freed and replaced by one of twice the capacity. */
   private reserveBuffer(instanceCount: number): InstancedInterleavedBuffer {
     if (this.buffer && this.buffer.count >= instanceCount) return this.buffer;
     const { geometry } = this.mesh;

@@ -10,7 +10,7 @@ const MIN_NEAR_SHARE = 0.1;
 const DEPTH_MARGIN_MM = 2 * SHADOW_REACH_MM;
 
 /**
- * The near and far planes as offsets from the target toward the eye. They hug `points`, because
+ * The near and far planes as offsets from the target toward the eye. They fit `points`, because
  * Android's depth buffer has 16 bits.
  */
 function getDepthRange(projection: Projection, points: readonly Vec3[]) {

@@ -68,7 +68,7 @@ describe('describeParamError', () => {
       { widthMm: 850, depthMm: 650 },
       'Width must be at least 921 mm to leave room for the door.',
     ],
-  ])('words the first error of %s with %j', (id, params, expected) => {
+  ])('describes the first error of %s with %j', (id, params, expected) => {
     expect(describeParamError(findErrors(id, params)[0], 'mm')).toBe(expected);
   });
 

@@ -60,7 +60,7 @@ describe('runDesignChecks', () => {
     expect(describeChecks(createItem(id, params))).toEqual([expected]);
   });
 
-  it('words a heavy door in pounds for a maker who works in inches', () => {
+  it('describes a heavy door in pounds for a maker who works in inches', () => {
     const params = { widthMm: 1200, heightMm: 2300, thicknessMm: 19 };
     const item = createItem('two-door-wardrobe', params, { frontMaterial: 'mdf' });
     expect(describeChecks(item, 'in')).toEqual([

@@ -18,7 +18,7 @@ export type DesignFix =
   | { kind: 'carcassBoard'; material: Material; thicknessMm: number }
   | { kind: 'frontMaterial'; material: Material };
 
-/** Something that can be built but will disappoint. It never blocks. */
+/** A warning about a valid design, such as a shelf that will sag. It never blocks. */
 export interface DesignCheck {
   code: DesignCheckCode;
   /** The worst case: kilograms for `doorTooHeavy`, otherwise millimetres. */

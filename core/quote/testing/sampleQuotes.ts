@@ -17,7 +17,7 @@ export function createSampleQuote(changes: Partial<Quote> = {}): Quote {
 }
 
 /**
- * The total of `createQuotedCabinet()`, worked by hand:
+ * The total of `createQuotedCabinet()`, calculated independently:
  *
  *   sheets    1 x 62.50 + 1 x 71.00 + 1 x 18.90                                  152.40
  *   band      3.4 x 0.85 = 2.89; 2.8 x 1.37 = 3.836 -> 3.84                        6.73

@@ -70,7 +70,7 @@ export function startDrag(
   const box = getItemBox(content, item);
   const frameDeg = item.rotationY % 90;
   const others = removeItems(content, [item]);
-  // A plinth lies within the cabinets' outline, so it would only offer edges that nobody means.
+  // A plinth lies within the cabinets' outline, so its edges are no snap targets for them.
   const snapTargets = others.items.filter(
     ({ hidden, componentKind }) =>
       !hidden && (componentKind !== 'plinth' || item.componentKind === 'plinth'),

@@ -90,7 +90,7 @@ function placeOnEdges(
 
 export function drawLabel(label: Label): string {
   const { x, y, isVertical } = label;
-  // The baseline is placed by hand: print engines and react-native-svg differ on dominant-baseline.
+  // The baseline is computed here: print engines and react-native-svg differ on dominant-baseline.
   const attributes = {
     x,
     y: y + measureHeight(label) / 2,
@@ -121,7 +121,7 @@ export function fitsCode(code: string, box: DrawingRect, minFontSize: number): b
   return stackLines([createCodeLine(code, minFontSize)], box) !== null;
 }
 
-/** As much of `texts` as fits the panel at `minFontSize` or more. The code is the last to go. */
+/** As much of `texts` as fits the panel at `minFontSize` or more. The code is omitted last. */
 export function drawPanelLabels(texts: PanelTexts, box: DrawingRect, minFontSize: number): string {
   const innerBox = insetBox(box, PANEL_PADDING);
   const createCode = (scale: number) => createCodeLine(texts.code, scale * minFontSize);
