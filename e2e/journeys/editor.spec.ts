@@ -7,8 +7,8 @@ test('inspects and resizes a cabinet by touch', async ({ page, signIn }) => {
   await signIn();
   await openPlan(page, 'Base cabinet');
   const getLabel = (text) => page.getByTestId('dimension-lines').getByText(text, { exact: true });
-  const getLabelDistance = async () =>
-    (await getCenter(getLabel('560'))).y - (await getCenter(getLabel('600'))).y;
+  const heightLine = page.getByTestId('dimension-lines').locator('path').nth(1);
+  const getLineLength = async () => (await heightLine.boundingBox()).height;
   const heightLabel = await getCenter(getLabel('720'));
   const doorPoint = { x: heightLabel.x + 80, y: heightLabel.y };
   const captureDoor = () => page.screenshot({ clip: { ...doorPoint, width: 8, height: 8 } });
@@ -26,11 +26,11 @@ test('inspects and resizes a cabinet by touch', async ({ page, signIn }) => {
   });
 
   await test.step('a pinch zooms in, and Fit restores the framing', async () => {
-    const fittedDistance = await getLabelDistance();
+    const fittedLength = await getLineLength();
     await pinchTouch(page, doorPoint, 80, 160);
-    await expect.poll(getLabelDistance).toBeGreaterThan(1.2 * fittedDistance);
+    await expect.poll(getLineLength).toBeGreaterThan(1.2 * fittedLength);
     await tapButton(page, 'Fit to screen');
-    await expect.poll(getLabelDistance).toBeCloseTo(fittedDistance, 0);
+    await expect.poll(getLineLength).toBeCloseTo(fittedLength, 0);
   });
 
   await test.step('a slider resizes the model before the finger lifts', async () => {

@@ -52,7 +52,9 @@ function LoadFailure({ message, onRetry }: { message: string; onRetry: () => Pro
 }
 
 function CardSkeletons() {
-  const columnCount = useWindowLayout().isTablet ? 3 : 2;
+  const { isTablet, isDesktop } = useWindowLayout();
+  const tabletColumnCount = isDesktop ? 5 : 3;
+  const columnCount = isTablet ? tabletColumnCount : 2;
   return times(SKELETON_ROW_COUNT, (rowIndex) => (
     <View key={rowIndex} style={styles.skeletonRow}>
       {times(columnCount, (columnIndex) => (

@@ -1,13 +1,19 @@
 import { StyleSheet } from 'react-native';
 
-import { colors, radii, sizes } from '@core/theme';
+import { colors, radii, sizes, spacing } from '@core/theme';
 
 import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-interface IconButtonProps {
+/** Six captions must fit one row of a small phone. */
+const MAX_CAPTION_FONT_SCALE = 1.1;
+
+export interface IconButtonProps {
   icon: IconName;
   label: string;
+  /** One word, shown under the icon. */
+  caption?: string;
   onPress: () => void;
   /** `disc` is the white circle of headers; `plain` sits in toolbars, rows and fields. */
   variant?: 'disc' | 'plain';
@@ -19,12 +25,14 @@ interface IconButtonProps {
 export function IconButton({
   icon,
   label,
+  caption,
   onPress,
   variant = 'disc',
   checked,
   disabled,
 }: IconButtonProps) {
   const idleColor = variant === 'disc' ? 'text' : 'textSecondary';
+  const color = checked ? 'accentText' : idleColor;
   return (
     <Touchable
       role={checked === undefined ? 'button' : 'switch'}
@@ -32,9 +40,19 @@ export function IconButton({
       aria-checked={checked}
       disabled={disabled}
       onPress={() => onPress()}
-      style={[styles.button, styles[variant], checked && styles.checked]}
+      style={[
+        styles.button,
+        styles[variant],
+        Boolean(caption) && styles.captioned,
+        checked && styles.checked,
+      ]}
     >
-      <Icon name={icon} color={checked ? 'accentText' : idleColor} />
+      <Icon name={icon} color={color} />
+      {caption ? (
+        <Text variant="micro" color={color} maxFontSizeMultiplier={MAX_CAPTION_FONT_SCALE}>
+          {caption}
+        </Text>
+      ) : null}
     </Touchable>
   );
 }
@@ -48,5 +66,6 @@ const styles = StyleSheet.create({
   },
   disc: { borderRadius: radii.round, backgroundColor: colors.card },
   plain: { borderRadius: radii.tile },
+  captioned: { width: 'auto', minWidth: sizes.touchTarget, paddingHorizontal: spacing.xs },
   checked: { backgroundColor: colors.accentTint },
 });

@@ -1,14 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { colors, radii, shadows, sizes, spacing } from '@core/theme';
+import { colors, radii, shadows, spacing } from '@core/theme';
 
-import { Icon, type IconName } from './Icon';
-import { Text } from './Text';
-import { Touchable } from './Touchable';
-
-/** Six captions must fit one row of a small phone. */
-const MAX_CAPTION_FONT_SCALE = 1.1;
+import { IconButton, type IconButtonProps } from './IconButton';
 
 interface ToolbarProps {
   label: string;
@@ -29,42 +24,14 @@ export function Toolbar({ label, vertical = false, children }: ToolbarProps) {
   );
 }
 
-interface ToolbarButtonProps {
-  icon: IconName;
-  /** One word, shown under the icon. */
+interface ToolbarButtonProps extends Omit<IconButtonProps, 'label' | 'variant'> {
   caption: string;
   /** For screen readers, when `caption` alone is ambiguous. */
   label?: string;
-  onPress: () => void;
-  /** When defined, the button is a toggle and this is its state. */
-  checked?: boolean;
-  disabled?: boolean;
 }
 
-export function ToolbarButton({
-  icon,
-  caption,
-  label = caption,
-  onPress,
-  checked,
-  disabled,
-}: ToolbarButtonProps) {
-  const color = checked ? 'accentText' : 'textSecondary';
-  return (
-    <Touchable
-      role={checked === undefined ? 'button' : 'switch'}
-      aria-label={label}
-      aria-checked={checked}
-      disabled={disabled}
-      onPress={() => onPress()}
-      style={[styles.button, checked && styles.checkedButton]}
-    >
-      <Icon name={icon} color={color} />
-      <Text variant="micro" color={color} maxFontSizeMultiplier={MAX_CAPTION_FONT_SCALE}>
-        {caption}
-      </Text>
-    </Touchable>
-  );
+export function ToolbarButton({ caption, label = caption, ...buttonProps }: ToolbarButtonProps) {
+  return <IconButton {...buttonProps} variant="plain" caption={caption} label={label} />;
 }
 
 const styles = StyleSheet.create({
@@ -75,13 +42,4 @@ const styles = StyleSheet.create({
     boxShadow: shadows.floating,
   },
   horizontal: { flexDirection: 'row' },
-  button: {
-    minWidth: sizes.touchTarget,
-    height: sizes.touchTarget,
-    alignItems: 'center',
-    justifyContent: 'center',
-    paddingHorizontal: spacing.xs,
-    borderRadius: radii.tile,
-  },
-  checkedButton: { backgroundColor: colors.accentTint },
 });
