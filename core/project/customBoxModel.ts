@@ -100,7 +100,9 @@ export function generateCustomBoxModel(
     case 'placeholder':
       return model;
     case 'panel': {
-      const part = createCustomPart(item, bounds, construction.carcassBandMm);
+      const { frontBandMm, carcassBandMm } = construction;
+      const isAmongFronts = item.componentKind === 'endPanel' || item.componentKind === 'filler';
+      const part = createCustomPart(item, bounds, isAmongFronts ? frontBandMm : carcassBandMm);
       return { ...model, parts: [part], fittings: [] };
     }
     case 'worktop': {

@@ -137,6 +137,11 @@ describe('custom boxes', () => {
     expect(generateBoxModel([500, 400, 18], { name: 'Filler' }).parts[0].label).toBe('Filler');
   });
 
+  it('bands an end panel as thickly as the fronts', () => {
+    const [part] = generateBoxModel([18, 870, 578], { componentKind: 'endPanel' }).parts;
+    expect(part.edgeBand.thicknessMm).toBe(2);
+  });
+
   it('lists a worktop by length and cuts no part for it', () => {
     expect(generateBoxModel([620, 38, 3100], { componentKind: 'worktop' })).toMatchObject({
       parts: [],

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
 
 import {
   Icon,
@@ -15,7 +15,6 @@ import {
 } from '@/components/ui';
 import { usePlanGate } from '@/hooks/useAccess';
 import { useDraftActions } from '@/hooks/useDraft';
-import { useToast } from '@/hooks/useToast';
 import { findPlanTemplate } from '@core/catalog';
 import { deleteItem, duplicateItem, type PieceOptions } from '@core/sceneEditor';
 import { spacing } from '@core/theme';
@@ -65,7 +64,6 @@ function PieceOptionControls({ editor: { pieceOptions, sendEvent } }: EditorProp
 function ItemButtons({ editor, item }: ItemProps) {
   const { edit } = useDraftActions(editor.projectId);
   const commitFields = useCommitFields();
-  const showToast = useToast();
   const runWithPlan = usePlanGate();
   const [isRenaming, setIsRenaming] = useState(false);
   const changeItem = (changes: Partial<SceneItem>) =>
@@ -81,7 +79,8 @@ function ItemButtons({ editor, item }: ItemProps) {
   function deleteSelection() {
     editor.showPane('summary');
     edit((content) => deleteItem(content, item.id));
-    showToast(`Deleted “${item.name}”. Undo brings it back.`);
+    // A toast would cover the Undo button.
+    AccessibilityInfo.announceForAccessibility(`Deleted “${item.name}”. Undo brings it back.`);
   }
 
   return (
