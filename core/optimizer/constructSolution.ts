@@ -1,4 +1,9 @@
 import type { CutNode, Solution } from './cutTree';
+import { insertPanels } from './insertPanels';
+import type { InsertionOptions } from './insertPanels';
+import { SIMPLE_CUTS_STAGE_LIMIT } from './limits';
+import { listRoots } from './packing';
+import type { Packing } from './packing';
 import { createDemand, getPatternValue, takeSheets, updatePriorities } from './pattern';
 import type { Problem } from './problem';
 import { createRandom } from './random';
@@ -28,19 +33,34 @@ const QUICK_SEED = 1;
 const PRIORITY_EXPONENT = 0.05;
 /** With fewer, there are too few identical panels to make good strips. */
 const MIN_PANELS_PER_TYPE = 1.5;
+/** In this range, best fit lays out mixed sizes faster than strips do, on about as many sheets. */
+const BEST_FIT_PANEL_COUNT = { min: 20, max: 300 };
+const BEST_FIT_OPTIONS: InsertionOptions = {
+  getWeight: (panelType) => panelType.area,
+  maxUnplacedWeight: 0,
+  skipProbability: 0,
+  wasteWeights: [2],
+};
 
 /** The first solution. It has at most three stages and does not depend on the caller's seed. */
 export function constructQuickSolution(problem: Problem): Steps<Solution> {
-  return constructSolution(problem, QUICK_EFFORT, createRandom(QUICK_SEED));
+  const random = createRandom(QUICK_SEED);
+  const { min, max } = BEST_FIT_PANEL_COUNT;
+  return !hasRepeatedPanels(problem) && problem.panelCount >= min && problem.panelCount <= max
+    ? constructByBestFit(problem, random)
+    : constructByStrips(problem, QUICK_EFFORT, random);
 }
 
 /** Constructs a second solution with more trials for each sheet, and keeps the better one. */
 export function* improveConstruction(search: Search): Steps {
   const { problem, random } = search;
-  const hasRepeatedPanels = problem.panelCount >= MIN_PANELS_PER_TYPE * problem.panelTypes.length;
-  if (hasReachedLowerBound(search) || !hasRepeatedPanels) return;
-  const solution = yield* constructSolution(problem, FULL_EFFORT, random);
+  if (hasReachedLowerBound(search) || !hasRepeatedPanels(problem)) return;
+  const solution = yield* constructByStrips(problem, FULL_EFFORT, random);
   if (compareSolutions(solution, search.bestSolution) < 0) search.bestSolution = solution;
+}
+
+function hasRepeatedPanels({ panelCount, panelTypes }: Problem): boolean {
+  return panelCount >= MIN_PANELS_PER_TYPE * panelTypes.length;
 }
 
 /** Fewer sheets first, then the solution whose free area is concentrated on fewer sheets. */
@@ -49,8 +69,25 @@ function compareSolutions(a: Solution, b: Solution): number {
   return a.length - b.length || sumBy(b, getSquaredArea) - sumBy(a, getSquaredArea);
 }
 
+/** Inserts the panels largest first, and adds a sheet whenever one does not fit. */
+function* constructByBestFit(problem: Problem, random: Random): Steps<Solution> {
+  const rules = { problem, stageLimit: SIMPLE_CUTS_STAGE_LIMIT, getSheetCost: () => 0 };
+  const packing: Packing = {
+    rules,
+    sheetLimit: problem.panelCount,
+    sheets: [],
+    unplacedPanels: [],
+  };
+  for (const panelType of problem.panelTypes) {
+    packing.unplacedPanels = panelType.parts.map(() => panelType);
+    insertPanels(packing, BEST_FIT_OPTIONS, random);
+    yield;
+  }
+  return listRoots(packing);
+}
+
 /** Cuts each sheet to the most valuable of several random patterns. */
-function* constructSolution(
+function* constructByStrips(
   problem: Problem,
   { valueExponent, maxTrialCount, workLimit }: ConstructionEffort,
   random: Random,

@@ -35,7 +35,10 @@ export function* computeLowerBound(problem: Problem, upperBound = Infinity): Ste
   const counts = problem.panelTypes.map((panelType) => panelType.parts.length);
   const mappingsY = mapSizes(problem, 'y');
   for (const mappingX of mapSizes(problem, 'x')) {
+    const weights = mappingX.first.map((size, index) => size * (counts[index] ?? 0));
     for (const mappingY of mappingsY) {
+      // A cheaper test first: rotation can only lower the area.
+      if (sumProducts(weights, mappingY.first) <= lowerBound) continue;
       const area = sumMappedArea(counts, mappingX, mappingY) - SUM_TOLERANCE;
       if (area > lowerBound) lowerBound = Math.ceil(area);
       if (lowerBound >= upperBound) return lowerBound;
@@ -43,6 +46,15 @@ export function* computeLowerBound(problem: Problem, upperBound = Infinity): Ste
     yield;
   }
   return lowerBound;
+}
+
+function sumProducts(a: readonly number[], b: readonly number[]): number {
+  let sum = 0;
+  for (let index = a.length - 1; index >= 0; index--) {
+    const factor = a[index];
+    if (factor) sum += factor * (b[index] ?? 0);
+  }
+  return sum;
 }
 
 function sumMappedArea(
@@ -53,7 +65,6 @@ function sumMappedArea(
   let area = 0;
   for (let index = counts.length - 1; index >= 0; index--) {
     const firstArea = (firstX[index] ?? 0) * (firstY[index] ?? 0);
-    if (firstArea === 0) continue;
     const lastArea = (lastX[index] ?? 0) * (lastY[index] ?? 0);
     area += (counts[index] ?? 0) * (firstArea < lastArea ? firstArea : lastArea);
   }
@@ -76,10 +87,11 @@ function mapSizes(problem: Problem, axis: SheetAxis): MappedSizes[] {
     ...thresholds.map((threshold) => createThresholdFunction(capacity, threshold)),
     ...thresholds.map((threshold) => createStepFunction(capacity, threshold)),
   ];
-  return functions.map((mapSize) => ({
-    first: firstSizes.map(mapSize),
-    last: lastSizes.map(mapSize),
-  }));
+  const hasRotation = sizesByType.some((sizes) => sizes.length > 1);
+  return functions.map((mapSize) => {
+    const first = firstSizes.map(mapSize);
+    return { first, last: hasRotation ? lastSizes.map(mapSize) : first };
+  });
 }
 
 /** An even sample of the small sizes, and of the gaps that the large sizes leave. */
