@@ -214,6 +214,16 @@ describe('totals', () => {
     ]);
   });
 
+  test('worktops of one length and two depths are listed apart', () => {
+    const worktops = [600, 900].map((d) =>
+      createSampleBox(`top-${d}`, { w: 2400, h: 38, d }, { componentKind: 'worktop' }),
+    );
+    expect(getCutList(...worktops).hardware.map((total) => describeHardware(total, 'mm'))).toEqual([
+      'Worktop · 2400 × 600 × 38 mm',
+      'Worktop · 2400 × 900 × 38 mm',
+    ]);
+  });
+
   test('a worktop is hardware, not a part', () => {
     const worktop = createSampleBox(
       'Top',

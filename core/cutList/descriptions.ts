@@ -12,7 +12,7 @@ import {
   type Part,
   type Unit,
 } from '../types';
-import { formatLength, getUnitName } from '../units';
+import { formatLength, formatSize, getUnitName } from '../units';
 import { getBandedEdgeKeys, isLengthEdge } from './edgeBands';
 import { formatFinishedSize, ROUNDED_SIGN } from './formatSizes';
 import type { CutList, CutPart } from './types';
@@ -82,10 +82,11 @@ export function describeGroove(groove: Groove, unit: Unit): string {
 
 /** "Handles", "Side-mount slides · 500 mm". */
 export function describeHardware(
-  { label, lengthMm }: Pick<Hardware, 'label' | 'lengthMm'>,
+  { label, lengthMm, sectionMm }: Pick<Hardware, 'label' | 'lengthMm' | 'sectionMm'>,
   unit: Unit,
 ): string {
-  return lengthMm === undefined ? label : `${label} · ${formatLength(lengthMm, unit)}`;
+  if (lengthMm === undefined) return label;
+  return `${label} · ${formatSize([lengthMm, ...(sectionMm ?? [])], unit)}`;
 }
 
 /** "4 pairs" for slides, and the bare number for everything else. */

@@ -9,13 +9,21 @@ function compareTotals(first: HardwareTotal, second: HardwareTotal): number {
   );
 }
 
-/** One total per label and length, ordered by kind and then by length. */
+/** One total per label and size, ordered by kind and then by length. */
 export function sumHardware(hardware: readonly Hardware[]): HardwareTotal[] {
   const totals = new Map<string, HardwareTotal>();
-  for (const { kind, label, lengthMm, qty } of hardware) {
-    const hardwareKey = lengthMm === undefined ? label : `${label}:${normalizeMm(lengthMm)}`;
+  for (const { kind, label, lengthMm, sectionMm, qty } of hardware) {
+    const sizeMm = lengthMm === undefined ? [] : [lengthMm, ...(sectionMm ?? [])];
+    const hardwareKey = [label, ...sizeMm.map(normalizeMm)].join(':');
     const previousQty = totals.get(hardwareKey)?.qty ?? 0;
-    totals.set(hardwareKey, { hardwareKey, kind, label, lengthMm, qty: previousQty + qty });
+    totals.set(hardwareKey, {
+      hardwareKey,
+      kind,
+      label,
+      lengthMm,
+      sectionMm,
+      qty: previousQty + qty,
+    });
   }
   return [...totals.values()].sort(compareTotals);
 }

@@ -107,10 +107,13 @@ export function generateCustomBoxModel(
     }
     case 'worktop': {
       const lengthMm = Math.max(bounds.size.x, bounds.size.z);
+      const sectionMm: [number, number] = [Math.min(bounds.size.x, bounds.size.z), bounds.size.y];
       return {
         ...model,
         fittings: [{ kind: 'worktop', finishId: item.finishId, ...bounds }],
-        hardware: [{ itemId: item.id, kind: 'worktop', label: 'Worktop', qty: 1, lengthMm }],
+        hardware: [
+          { itemId: item.id, kind: 'worktop', label: 'Worktop', qty: 1, lengthMm, sectionMm },
+        ],
       };
     }
   }

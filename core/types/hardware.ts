@@ -22,4 +22,6 @@ export interface Hardware {
   qty: number;
   /** Set for kinds that are bought by length: slides, hanging rails and worktops. */
   lengthMm?: number;
+  /** A worktop's depth and thickness. */
+  sectionMm?: [number, number];
 }

@@ -1,7 +1,7 @@
 import { EmptyState, ListGroup, ListRow, Text, type IconName } from '@/components/ui';
 import { describeHardwareQty, type HardwareTotal } from '@core/cutList';
 import type { HardwareKind, Unit } from '@core/types';
-import { formatLength } from '@core/units';
+import { formatLength, formatSize } from '@core/units';
 
 export const HARDWARE_ICONS: Record<HardwareKind, IconName> = {
   hinge: 'book-outline',
@@ -16,6 +16,13 @@ export const HARDWARE_ICONS: Record<HardwareKind, IconName> = {
   wallBracket: 'return-up-forward-outline',
   worktop: 'layers-outline',
 };
+
+function describeHardwareSize({ lengthMm, sectionMm }: HardwareTotal, unit: Unit) {
+  if (lengthMm === undefined) return undefined;
+  return sectionMm
+    ? formatSize([lengthMm, ...sectionMm], unit)
+    : `${formatLength(lengthMm, unit)} long`;
+}
 
 export function HardwareList({ hardware, unit }: { hardware: HardwareTotal[]; unit: Unit }) {
   if (hardware.length === 0) {
@@ -34,7 +41,7 @@ export function HardwareList({ hardware, unit }: { hardware: HardwareTotal[]; un
           key={total.hardwareKey}
           icon={HARDWARE_ICONS[total.kind]}
           title={total.label}
-          subtitle={total.lengthMm ? `${formatLength(total.lengthMm, unit)} long` : undefined}
+          subtitle={describeHardwareSize(total, unit)}
           trailing={
             <Text variant="subheading" numeric>
               {describeHardwareQty(total)}
