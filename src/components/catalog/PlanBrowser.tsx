@@ -79,8 +79,7 @@ export function PlanBrowser({ header, onSelect }: PlanBrowserProps) {
         </View>
       </View>
       <CardGrid
-        // The key shows each new result from its top.
-        key={`${category}/${query}`}
+        scrollResetKey={`${category}/${query}`}
         data={searchPlanTemplates(query, category)}
         keyExtractor={(template) => template.id}
         renderCard={(template) => <PlanCard template={template} onPress={onSelect} />}

@@ -1,3 +1,5 @@
+import { memo } from 'react';
+
 import { PictureCard, type BadgeProps } from '@/components/ui';
 import { useLengthDisplay } from '@/hooks/useLengthDisplay';
 import { getDefaultParams, resolveParams, type PlanTemplate } from '@core/catalog';
@@ -13,7 +15,7 @@ interface PlanCardProps {
   onPress: (template: PlanTemplate) => void;
 }
 
-export function PlanCard({ template, onPress }: PlanCardProps) {
+export const PlanCard = memo(function PlanCard({ template, onPress }: PlanCardProps) {
   const { unit } = useLengthDisplay();
   const { widthMm, heightMm, depthMm } = resolveParams(template, getDefaultParams(template, unit));
   return (
@@ -25,4 +27,4 @@ export function PlanCard({ template, onPress }: PlanCardProps) {
       onPress={() => onPress(template)}
     />
   );
-}
+});

@@ -1,6 +1,6 @@
 import memoize from 'lodash/memoize';
 
-import { DesignPicture } from '@/components/drawing';
+import { DeferredDesignPicture } from '@/components/drawing';
 import type { PlanTemplate } from '@core/catalog';
 import { createPlanProject, generateDesign } from '@core/project';
 
@@ -10,5 +10,5 @@ const getDefaultDesign = memoize((template: PlanTemplate) =>
 
 /** A plan at its default size. It fills its parent. */
 export function PlanPicture({ template }: { template: PlanTemplate }) {
-  return <DesignPicture design={getDefaultDesign(template)} fronts="ajar" />;
+  return <DeferredDesignPicture source={template} getDesign={getDefaultDesign} fronts="ajar" />;
 }

@@ -1,1 +1,2 @@
+export { DeferredDesignPicture } from './DeferredDesignPicture';
 export * from './DesignPicture';

@@ -1,7 +1,6 @@
-import { useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { DesignPicture } from '@/components/drawing';
+import { DeferredDesignPicture } from '@/components/drawing';
 import { Icon } from '@/components/ui';
 import { generateDesign } from '@core/project';
 import { spacing } from '@core/theme';
@@ -16,12 +15,7 @@ function getDesign(content: ProjectContent): Design {
   return design;
 }
 
-/**
- * Drawing is the slowest part of a card, so it runs in a deferred render that scrolling and typing
- * can interrupt. Until then, a recycled cell hides its previous project's drawing.
- */
 export function ProjectDrawing({ content }: { content: ProjectContent }) {
-  const drawnContent = useDeferredValue<ProjectContent | null>(content, null);
   if (content.items.length === 0 && !content.settings.room) {
     return (
       <View style={styles.placeholder}>
@@ -29,14 +23,9 @@ export function ProjectDrawing({ content }: { content: ProjectContent }) {
       </View>
     );
   }
-  return (
-    <View style={[StyleSheet.absoluteFill, drawnContent !== content && styles.hidden]}>
-      {drawnContent && <DesignPicture design={getDesign(drawnContent)} />}
-    </View>
-  );
+  return <DeferredDesignPicture source={content} getDesign={getDesign} />;
 }
 
 const styles = StyleSheet.create({
   placeholder: { ...StyleSheet.absoluteFill, alignItems: 'center', justifyContent: 'center' },
-  hidden: { opacity: 0 },
 });

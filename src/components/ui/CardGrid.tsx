@@ -1,6 +1,6 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import clamp from 'lodash/clamp';
-import { useState, type ReactElement } from 'react';
+import { useLayoutEffect, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -18,6 +18,8 @@ interface CardGridProps<Item> extends Pick<
   /** Scrolls with the cards. */
   header?: ReactElement;
   emptyState?: ReactElement;
+  /** A change scrolls to the top. Unlike a `key`, it keeps the cards mounted. */
+  scrollResetKey?: string | null;
 }
 
 /** A virtualized grid: two cards a row on a phone, one with large text, three to five on a tablet. */
@@ -25,11 +27,16 @@ export function CardGrid<Item>({
   renderCard,
   header,
   emptyState,
+  scrollResetKey,
   ...listProps
 }: CardGridProps<Item>) {
   const { width: windowWidth, gutter, isTablet, isCompact } = useWindowLayout();
   const { bottom } = useSafeAreaInsets();
   const [width, setWidth] = useState(windowWidth);
+  const listRef = useRef<FlashListRef<Item>>(null);
+  useLayoutEffect(() => {
+    listRef.current?.scrollToTop({ animated: false });
+  }, [scrollResetKey]);
 
   const gridWidth = Math.min(width - 2 * gutter, sizes.gridWidth);
   const phoneColumnCount = isCompact ? 1 : 2;
@@ -45,6 +52,7 @@ export function CardGrid<Item>({
     >
       <FlashList
         {...listProps}
+        ref={listRef}
         numColumns={columnCount}
         renderItem={({ item }) => <View style={styles.cell}>{renderCard(item)}</View>}
         ListHeaderComponent={header}
