@@ -1,11 +1,12 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, finishes, radii, spacing } from '@core/theme';
 import type { Board } from '@core/types';
 
-export function BoardSwatch({ board }: { board: Board }) {
+export const BoardSwatch = memo(function BoardSwatch({ board }: { board: Board }) {
   return <View style={[styles.swatch, { backgroundColor: finishes[board.finishId].color }]} />;
-}
+});
 
 const styles = StyleSheet.create({
   swatch: {

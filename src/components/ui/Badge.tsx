@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, radii, spacing, tones, typography, type Tone } from '@core/theme';
@@ -11,7 +12,7 @@ export interface BadgeProps {
   icon?: IconName;
 }
 
-export function Badge({ label, tone = 'accent', icon }: BadgeProps) {
+export const Badge = memo(function Badge({ label, tone = 'accent', icon }: BadgeProps) {
   const { foreground, background } = tones[tone];
   return (
     <View style={[styles.badge, { backgroundColor: colors[background] }]}>
@@ -27,7 +28,7 @@ export function Badge({ label, tone = 'accent', icon }: BadgeProps) {
       </Text>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   badge: {

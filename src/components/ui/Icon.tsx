@@ -1,4 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
+import { memo } from 'react';
 
 import { colors, sizes, type ColorName } from '@core/theme';
 
@@ -11,6 +12,6 @@ interface IconProps {
 }
 
 /** Decorative: the control around an icon carries its label. */
-export function Icon({ name, size = sizes.icon, color = 'text' }: IconProps) {
+export const Icon = memo(function Icon({ name, size = sizes.icon, color = 'text' }: IconProps) {
   return <Ionicons name={name} size={size} color={colors[color]} aria-hidden />;
-}
+});

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, sizes, tones, type Tone } from '@core/theme';
@@ -10,7 +11,11 @@ interface IconTileProps {
   size?: number;
 }
 
-export function IconTile({ icon, tone = 'accent', size = sizes.touchTarget }: IconTileProps) {
+export const IconTile = memo(function IconTile({
+  icon,
+  tone = 'accent',
+  size = sizes.touchTarget,
+}: IconTileProps) {
   const { foreground, background } = tones[tone];
   return (
     <View
@@ -27,7 +32,7 @@ export function IconTile({ icon, tone = 'accent', size = sizes.touchTarget }: Ic
       <Icon name={icon} size={size / 2} color={foreground} />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   tile: { alignItems: 'center', justifyContent: 'center' },

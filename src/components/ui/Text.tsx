@@ -1,4 +1,4 @@
-import { createContext, use, type ReactNode } from 'react';
+import { createContext, memo, use, type ReactNode } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 
 import { colors, typography, type ColorName, type TextVariant } from '@core/theme';
@@ -31,7 +31,7 @@ function preventLengthWrapping(node: ReactNode): ReactNode {
   return node.replace(SPACE_IN_LENGTH_PATTERN, `$1${NO_BREAK_SPACE}`);
 }
 
-export function Text({
+export const Text = memo(function Text({
   variant = 'body',
   color = 'text',
   align,
@@ -55,7 +55,7 @@ export function Text({
       {preventLengthWrapping(children)}
     </NativeText>
   );
-}
+});
 
 const styles = StyleSheet.create({
   numeric: { fontVariant: ['tabular-nums'] },

@@ -1,6 +1,6 @@
 import { GLView, type ExpoWebGLRenderingContext } from 'expo-gl';
 import Renderer from 'expo-three/build/Renderer';
-import { useEffect, useState } from 'react';
+import { memo, useEffect, useState } from 'react';
 import { PixelRatio, StyleSheet } from 'react-native';
 
 import { createSceneSurface, type SceneController } from '@core/scene';
@@ -12,7 +12,7 @@ interface SceneCanvasProps {
 }
 
 /** The GL view of a controller. Android replaces the context with its surface, at any time. */
-export function SceneCanvas({ controller, onError }: SceneCanvasProps) {
+export const SceneCanvas = memo(function SceneCanvas({ controller, onError }: SceneCanvasProps) {
   // Wrapped, because a restored context can be the same object as the lost one.
   const [context, setContext] = useState<{ gl: ExpoWebGLRenderingContext } | null>(null);
 
@@ -36,4 +36,4 @@ export function SceneCanvas({ controller, onError }: SceneCanvasProps) {
       onContextCreate={(gl) => setContext({ gl })}
     />
   );
-}
+});

@@ -1,6 +1,5 @@
 import { FinishControls } from '@/components/editor/controls/FinishControls';
 import { ItemControls, ItemTabs } from '@/components/editor/controls/ItemControls';
-import { useDesignChecks } from '@/components/editor/controls/useDesignChecks';
 import { Button } from '@/components/ui';
 import { useDraftActions } from '@/hooks/useDraft';
 import { useToast } from '@/hooks/useToast';
@@ -14,7 +13,6 @@ import type { ItemProps } from '../useBuildEditor';
 function PlanControls({ editor, item }: ItemProps) {
   const { projectId, itemTab } = editor;
   const itemIds = { projectId, itemId: item.id };
-  const checkResult = useDesignChecks(itemIds);
   const { edit } = useDraftActions(projectId);
   const showToast = useToast();
 
@@ -25,8 +23,8 @@ function PlanControls({ editor, item }: ItemProps) {
 
   return (
     <>
-      <ItemTabs tab={itemTab} checkCount={checkResult.checks.length} onChange={editor.setItemTab} />
-      <ItemControls {...itemIds} tab={itemTab} checkResult={checkResult} />
+      <ItemTabs {...itemIds} tab={itemTab} onChange={editor.setItemTab} />
+      <ItemControls {...itemIds} tab={itemTab} />
       {itemTab === 'finish' && (
         <Button
           label="Apply this finish to all"

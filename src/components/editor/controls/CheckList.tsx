@@ -10,11 +10,12 @@ import {
 
 import { InvalidParamsNotice } from './InvalidParamsNotice';
 import { useCommitParamEdit } from './useCommitParamEdit';
-import type { DesignCheckResult } from './useDesignChecks';
+import { useDesignChecks } from './useDesignChecks';
 import { useEditedItem, type ItemIds } from './useEditedItem';
 
 /** The result of `useDesignChecks`, each check with the button that fixes it. */
-export function CheckList({ checks, isStale, ...itemIds }: ItemIds & DesignCheckResult) {
+export function CheckList(itemIds: ItemIds) {
+  const { checks, isStale } = useDesignChecks(itemIds);
   const edited = useEditedItem(itemIds);
   const { unit } = useLengthDisplay();
   const commitParamEdit = useCommitParamEdit(itemIds);

@@ -1,3 +1,5 @@
+import { memo } from 'react';
+
 import { SegmentedControl, useFinishTyping } from '@/components/ui';
 
 import { CheckList } from './CheckList';
@@ -5,18 +7,18 @@ import { ConstructionControls } from './ConstructionControls';
 import { CountControls } from './CountControls';
 import { FinishControls } from './FinishControls';
 import { SizeControls } from './SizeControls';
-import type { DesignCheckResult } from './useDesignChecks';
+import { useDesignChecks } from './useDesignChecks';
 import type { ItemIds } from './useEditedItem';
 
 export type ItemTab = 'size' | 'interior' | 'finish' | 'checks';
 
-interface ItemTabsProps {
+interface ItemTabsProps extends ItemIds {
   tab: ItemTab;
-  checkCount: number;
   onChange: (tab: ItemTab) => void;
 }
 
-export function ItemTabs({ tab, checkCount, onChange }: ItemTabsProps) {
+export function ItemTabs({ tab, onChange, ...itemIds }: ItemTabsProps) {
+  const { checks } = useDesignChecks(itemIds);
   const finishTyping = useFinishTyping();
 
   function changeTab(newTab: ItemTab) {
@@ -32,7 +34,7 @@ export function ItemTabs({ tab, checkCount, onChange }: ItemTabsProps) {
         { value: 'size', label: 'Size' },
         { value: 'interior', label: 'Interior' },
         { value: 'finish', label: 'Finish' },
-        { value: 'checks', label: 'Checks', badgeCount: checkCount },
+        { value: 'checks', label: 'Checks', badgeCount: checks.length },
       ]}
       value={tab}
       onChange={changeTab}
@@ -42,11 +44,10 @@ export function ItemTabs({ tab, checkCount, onChange }: ItemTabsProps) {
 
 interface ItemControlsProps extends ItemIds {
   tab: ItemTab;
-  checkResult: DesignCheckResult;
 }
 
 /** The controls under one of the `ItemTabs`. */
-export function ItemControls({ tab, checkResult, ...itemIds }: ItemControlsProps) {
+export const ItemControls = memo(function ItemControls({ tab, ...itemIds }: ItemControlsProps) {
   switch (tab) {
     case 'size':
       return <SizeControls {...itemIds} />;
@@ -60,6 +61,6 @@ export function ItemControls({ tab, checkResult, ...itemIds }: ItemControlsProps
     case 'finish':
       return <FinishControls {...itemIds} />;
     case 'checks':
-      return <CheckList {...itemIds} {...checkResult} />;
+      return <CheckList {...itemIds} />;
   }
-}
+});

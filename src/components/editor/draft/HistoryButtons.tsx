@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { IconButton, useCommitFields } from '@/components/ui';
@@ -11,7 +12,10 @@ interface HistoryButtonsProps {
   vertical?: boolean;
 }
 
-export function HistoryButtons({ projectId, vertical = false }: HistoryButtonsProps) {
+export const HistoryButtons = memo(function HistoryButtons({
+  projectId,
+  vertical = false,
+}: HistoryButtonsProps) {
   const draft = useCommittedDraft(projectId);
   const { undo, redo } = useDraftActions(projectId);
   const isReadOnly = useReadOnlyMessage(projectId) !== null;
@@ -35,7 +39,7 @@ export function HistoryButtons({ projectId, vertical = false }: HistoryButtonsPr
       <IconButton icon="arrow-redo-outline" label="Redo" disabled={!draft.canRedo} onPress={redo} />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   group: { borderRadius: radii.round, backgroundColor: colors.card, boxShadow: shadows.floating },

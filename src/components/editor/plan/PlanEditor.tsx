@@ -39,10 +39,9 @@ export function PlanEditor({ content, ...itemIds }: ItemIds & { content: Project
 
   const projectCutList = getProjectCutList(content);
   const view = usePlanView(projectCutList);
-  const checkResult = useDesignChecks(itemIds);
+  const { checks } = useDesignChecks(itemIds, tab === 'checks');
 
   const { mode, panels, selectedPanel } = view;
-  const { checks } = checkResult;
   const selectedPanelIds = useMemo(() => {
     if (selectedPanel) return [selectedPanel.id];
     const faultyPartIds = checks.flatMap(({ partIds }) => partIds);
@@ -70,11 +69,11 @@ export function PlanEditor({ content, ...itemIds }: ItemIds & { content: Project
     onOpenPart: (partId) => navigation.navigate('PartDetail', { projectId, partId }),
   }) ?? {
     contentKey: tab,
-    paneHeader: <ItemTabs tab={tab} checkCount={checks.length} onChange={setTab} />,
+    paneHeader: <ItemTabs {...itemIds} tab={tab} onChange={setTab} />,
     children: (
       <>
         <DraftNotices projectId={projectId} />
-        <ItemControls {...itemIds} tab={tab} checkResult={checkResult} />
+        <ItemControls {...itemIds} tab={tab} />
       </>
     ),
   };
