@@ -1,6 +1,5 @@
-import { useValidateFields } from '@/components/editor/draft/useValidateFields';
-
 import { useRootNavigation } from './useRootNavigation';
+import { useValidateFields } from './useValidateFields';
 
 /** The returned function does not save, since a save can reset a client's approval. */
 export function useOpenShareScreen(projectId: string) {

@@ -72,13 +72,13 @@ describe('the list', () => {
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
 
-  test('leads to Optimize', async () => {
+  test('opens OptimizeProject on Optimize', async () => {
     const app = await openSavedProject();
     await pressButton('Optimize');
     expect(app.getRouteName()).toBe('OptimizeProject');
   });
 
-  test('says so when the project is deleted', async () => {
+  test('shows MissingProject when the project is deleted', async () => {
     const app = await openSavedProject();
     await act(() => app.account.projectActions.deleteProject(app.projectId));
     expect(screen.getByText('This project is gone')).toBeOnTheScreen();
@@ -123,7 +123,7 @@ describe('a list that cannot be cut', () => {
     expect(screen.getByRole('button', { name: 'Export CSV' })).toBeDisabled();
   });
 
-  test('names a part that its bands use up and disables the export', async () => {
+  test('names a part that is smaller than its bands and disables the export', async () => {
     const partOverrides = { piece: { edges: ALL_EDGES } };
     const project = createSampleProject([
       createSampleBox('Strip', { w: 700, h: 5, d: 4 }, { partOverrides }),
@@ -197,14 +197,14 @@ describe('a part', () => {
     });
   });
 
-  test('asks before its unsaved change is left behind', async () => {
+  test('asks to save its change on leaving', async () => {
     await bandRearEdgeOfSide();
     await pressButton('Back');
     await pressButton('Back');
     expect(screen.getByText('Save your changes?')).toBeOnTheScreen();
   });
 
-  test('says so when the design no longer has it', async () => {
+  test('shows MissingPart when the design no longer has it', async () => {
     const { draftActions } = await bandRearEdgeOfSide();
     await act(async () => draftActions.edit((content) => ({ ...content, items: [] })));
     expect(screen.getByText('This part is gone')).toBeOnTheScreen();

@@ -6,10 +6,10 @@ import { HomeOverview } from '@/components/home/HomeOverview';
 import { NoProjects } from '@/components/home/NoProjects';
 import { ProjectGrid } from '@/components/home/ProjectGrid';
 import { searchProjects } from '@/components/home/searchProjects';
+import { useShareLinkRefresh } from '@/components/share/useShareLinks';
 import { EmptyState, Screen } from '@/components/ui';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useProjectActions, useProjects } from '@/hooks/useProjects';
-import { useShareLinkRefresh } from '@/hooks/useShareLinks';
 
 export function HomeScreen() {
   useShareLinkRefresh();

@@ -39,7 +39,7 @@ describe('a new quote', () => {
     );
   });
 
-  it('closes without a question while it is unedited', async () => {
+  it('closes without a confirmation dialog while it is unedited', async () => {
     const app = await openProject([unquotedCabinet]);
     await pressControl('Back');
     expect(app.getRouteName()).toBe('Home');
@@ -126,7 +126,7 @@ describe('editing', () => {
     expect(screen.getByText('Save your changes?')).toBeOnTheScreen();
   });
 
-  it('keeps typed text in the draft on the way back to the cut list', async () => {
+  it('keeps typed text in the draft when returning to the cut list', async () => {
     const app = await openProject([quotedCabinet], 'CutList');
     await pressControl('Quote');
     fireEvent.changeText(getTextInput('Hours of work'), '8');

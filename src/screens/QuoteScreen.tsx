@@ -3,9 +3,9 @@ import { useEffect } from 'react';
 import { MissingProject } from '@/components/app/MissingProject';
 import { LeaveGuard } from '@/components/editor/draft/LeaveGuard';
 import { useHasEditor } from '@/components/editor/draft/useHasEditor';
-import { useCommitOnRotation } from '@/components/editor/layout/useCommitOnRotation';
 import { QuoteForm } from '@/components/quote/QuoteForm';
 import { Screen, useCommitFields } from '@/components/ui';
+import { useCommitOnRotation } from '@/hooks/useCommitOnRotation';
 import { useCommittedDraft } from '@/hooks/useCommittedDraft';
 import type { RootScreenProps } from '@/navigation/routes';
 

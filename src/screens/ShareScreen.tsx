@@ -9,12 +9,12 @@ import { LinkOptions } from '@/components/share/LinkOptions';
 import { ShareActionBar } from '@/components/share/ShareActionBar';
 import { ShareSteps } from '@/components/share/ShareSteps';
 import { StatusCard } from '@/components/share/StatusCard';
+import { useShareLinkPolling } from '@/components/share/useShareLinks';
 import { useShareState } from '@/components/share/useShareState';
 import { ListGroup, Notice, Screen, ScreenHeader, ScrollContent, Skeleton } from '@/components/ui';
 import { useCommittedDraft } from '@/hooks/useCommittedDraft';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useLengthDisplay } from '@/hooks/useLengthDisplay';
-import { useShareLinkPolling } from '@/hooks/useShareLinks';
 import type { RootScreenProps } from '@/navigation/routes';
 import { radii, sizes } from '@core/theme';
 

@@ -3,11 +3,11 @@ import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
 import type { ItemTab } from '@/components/editor/controls/ItemControls';
-import { useValidateFields } from '@/components/editor/draft/useValidateFields';
 import { useFinishTyping } from '@/components/ui';
 import type { SceneViewportHandle } from '@/components/viewport';
 import { useDraftActions } from '@/hooks/useDraft';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
+import { useValidateFields } from '@/hooks/useValidateFields';
 import { findOutdatedItems } from '@core/project';
 import { findItem, findOverlappingIds, updateItem } from '@core/sceneEditor';
 import type { ProjectContent, SceneItem } from '@core/types';

@@ -1,12 +1,12 @@
 import { useState } from 'react';
 
-import { useValidateFields } from '@/components/editor/draft/useValidateFields';
 import { Button } from '@/components/ui';
 import type { DraftCutList } from '@/hooks/useCutList';
 import { isCutListComplete } from '@/hooks/useCutList';
 import { useCutProgress } from '@/hooks/useCutProgress';
 import { useLastRun } from '@/hooks/useLastRun';
 import { useRunSettings } from '@/hooks/useRunSettings';
+import { useValidateFields } from '@/hooks/useValidateFields';
 import { findRunProblems, listCutSteps, type RunSettings } from '@core/sheetLayout';
 
 import { RunDialog } from './RunDialog';

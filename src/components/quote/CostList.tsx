@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
-import { useValidateFields } from '@/components/editor/draft/useValidateFields';
 import { IconTile, Notice, SegmentedControl, type Option } from '@/components/ui';
+import { useValidateFields } from '@/hooks/useValidateFields';
 import { MAX_QUOTE_QUANTITY } from '@core/project';
 import { hasPrices, type QuoteLine } from '@core/quote';
 import type { PricedLengthUnit } from '@core/types';

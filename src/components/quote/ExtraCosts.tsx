@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
-import { useValidateFields } from '@/components/editor/draft/useValidateFields';
 import { ListRow } from '@/components/ui';
+import { useValidateFields } from '@/hooks/useValidateFields';
 import { MAX_EXTRA_LINE_COUNT } from '@core/project';
 
 import { CostSection } from './CostSection';

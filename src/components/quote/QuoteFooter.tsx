@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { useValidateFields } from '@/components/editor/draft/useValidateFields';
 import { ActionBar, Button, FieldScope, LIMITED_FONT_SCALE, Text } from '@/components/ui';
+import { useValidateFields } from '@/hooks/useValidateFields';
 import { describeMissingTotal } from '@core/quote';
 
 import { MissingTotalDialog } from './MissingTotalDialog';

@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { DraftNotices } from '@/components/editor/draft/DraftNotices';
-import { useValidateFields } from '@/components/editor/draft/useValidateFields';
 import { ScrollContent, SegmentedControl, useColumnStyle, type Option } from '@/components/ui';
+import { useValidateFields } from '@/hooks/useValidateFields';
 import { useWindowLayout } from '@/hooks/useWindowLayout';
 import { sizes, spacing } from '@core/theme';
 import type { ProjectContent } from '@core/types';

@@ -1,11 +1,11 @@
 import { useState } from 'react';
 
 import { SaveButton } from '@/components/editor/draft/SaveButton';
-import { useValidateFields } from '@/components/editor/draft/useValidateFields';
 import { Button, ScreenHeader, useCommitFields, type ColumnWidth } from '@/components/ui';
 import { useCommittedDraft } from '@/hooks/useCommittedDraft';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
 import { useToast } from '@/hooks/useToast';
+import { useValidateFields } from '@/hooks/useValidateFields';
 import { colors } from '@core/theme';
 
 import { CurrencyDialog } from './CurrencyDialog';
@@ -52,7 +52,6 @@ export function QuoteHeader({ editor, width }: { editor: QuoteEditor; width: Col
             variant={draft?.isSaved && !draft.hasUnsavedChanges ? 'secondary' : 'primary'}
             onBeforeSave={prepareSave}
             onSaved={() => showToast('Quote saved.')}
-            onError={(message) => showToast(message, 'danger')}
           />
         )}
       </ScreenHeader>

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 
-import { useValidateFields } from '@/components/editor/draft/useValidateFields';
 import { FieldScope, Notice } from '@/components/ui';
 import { useLengthDisplay } from '@/hooks/useLengthDisplay';
+import { useValidateFields } from '@/hooks/useValidateFields';
 import { useServices } from '@/stores/StoresProvider';
 import { describeLine, describeQuantity } from '@core/quote';
 

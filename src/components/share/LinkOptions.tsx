@@ -1,12 +1,12 @@
 import { useState } from 'react';
 
 import { ConfirmDialog, ListGroup, ListRow, ModalSheet } from '@/components/ui';
-import { useShareLinkActions } from '@/hooks/useShareLinks';
 import { useToast } from '@/hooks/useToast';
 import { useServices } from '@/stores/StoresProvider';
 import { getShareUrl, type ShareLink } from '@core/share';
 
 import { QrCode } from './QrCode';
+import { useShareLinkActions } from './useShareLinks';
 
 interface LinkOptionsProps {
   link: ShareLink;

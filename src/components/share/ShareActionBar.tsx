@@ -1,11 +1,11 @@
 import { SaveButton } from '@/components/editor/draft/SaveButton';
 import { ActionBar, Button, Notice } from '@/components/ui';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
-import { useShareLinkActions } from '@/hooks/useShareLinks';
 import { useToast } from '@/hooks/useToast';
 import { useServices } from '@/stores/StoresProvider';
 import { getShareUrl } from '@core/share';
 
+import { useShareLinkActions } from './useShareLinks';
 import { useShareState } from './useShareState';
 
 interface ShareActionBarProps {
@@ -41,7 +41,6 @@ export function ShareActionBar({ projectId, projectName, disabled }: ShareAction
           label={liveLink ? 'Save and update link' : 'Save and create link'}
           disabled={disabled}
           onSaved={publishing.run}
-          onError={(message) => showToast(message, 'danger')}
         />
       );
     }

@@ -1,10 +1,10 @@
 import { useStore } from 'zustand';
 
 import { useProject } from '@/hooks/useProjects';
-import { useShareLink } from '@/hooks/useShareLinks';
 import { useAccountStores } from '@/stores/StoresProvider';
 
 import { describeShareStatus, type RevisionMatch } from './describeShareStatus';
+import { useShareLink } from './useShareLinks';
 
 export function useShareState(projectId: string) {
   const link = useShareLink(projectId);

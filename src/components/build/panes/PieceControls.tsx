@@ -1,11 +1,11 @@
 import { useState } from 'react';
 
 import { BoundedLengthField } from '@/components/editor/controls/BoundedLengthField';
-import { useValidateFields } from '@/components/editor/draft/useValidateFields';
 import { PaneSection } from '@/components/editor/layout/PaneSection';
 import { usePaneLayout } from '@/components/editor/layout/usePaneLayout';
 import { Button, IconTile, Notice } from '@/components/ui';
 import { useLengthDisplay } from '@/hooks/useLengthDisplay';
+import { useValidateFields } from '@/hooks/useValidateFields';
 import { MAX_PANEL_THICKNESS_MM, MIN_PANEL_THICKNESS_MM } from '@core/construction';
 import { getDefaultPieceBox } from '@core/sceneEditor';
 import type { CustomBox } from '@core/types';

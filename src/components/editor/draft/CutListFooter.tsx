@@ -4,11 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { Button, LIMITED_FONT_SCALE, Text } from '@/components/ui';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
 import { useRunSettings } from '@/hooks/useRunSettings';
+import { useValidateFields } from '@/hooks/useValidateFields';
 import { formatCount, type CutList } from '@core/cutList';
 import { estimateSheetCount } from '@core/sheetLayout';
 import { spacing } from '@core/theme';
-
-import { useValidateFields } from './useValidateFields';
 
 /** Computed after the frame that shows `cutList`, and empty until the first result. */
 function useSheetEstimateText(cutList: CutList): string {

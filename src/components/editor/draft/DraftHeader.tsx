@@ -6,11 +6,10 @@ import { useAccess } from '@/hooks/useAccess';
 import { useCommittedDraft } from '@/hooks/useCommittedDraft';
 import { useReadOnlyMessage } from '@/hooks/useReadOnlyMessage';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
-import { useToast } from '@/hooks/useToast';
+import { useValidateFields } from '@/hooks/useValidateFields';
 import { canAccess } from '@core/access';
 
 import { SaveButton } from './SaveButton';
-import { useValidateFields } from './useValidateFields';
 
 interface DraftHeaderProps {
   projectId: string;
@@ -27,7 +26,6 @@ export function DraftHeader({ projectId, children }: DraftHeaderProps) {
     (access) => draft !== null && canAccess({ kind: 'saveProject', ...draft }, access),
   );
   const validateFields = useValidateFields();
-  const showToast = useToast();
   if (!draft) return null;
 
   const { content, isSaved, hasUnsavedChanges } = draft;
@@ -54,7 +52,6 @@ export function DraftHeader({ projectId, children }: DraftHeaderProps) {
           // It stays enabled when all is saved, since a field may hold uncommitted text.
           variant={isSaved && !hasUnsavedChanges ? 'secondary' : 'primary'}
           onBeforeSave={validateFields}
-          onError={(message) => showToast(message, 'danger')}
         />
       )}
     </ScreenHeader>

@@ -1,11 +1,12 @@
 import { Button, type ButtonProps } from '@/components/ui';
+import { useToast } from '@/hooks/useToast';
 
 import { useSaveDraft, type SaveDraftOptions } from './useSaveDraft';
 
 interface SaveButtonProps
   extends
-    SaveDraftOptions,
-    Partial<Pick<ButtonProps, 'label' | 'icon' | 'size' | 'variant' | 'disabled'>> {
+    Omit<SaveDraftOptions, 'onError'>,
+    Partial<Pick<ButtonProps, 'label' | 'size' | 'variant' | 'disabled'>> {
   /** Runs first, and cancels the save by returning false. */
   onBeforeSave?: () => boolean;
 }
@@ -17,10 +18,14 @@ export function SaveButton({
   disabled = false,
   onBeforeSave,
   onSaved,
-  onError,
   ...buttonProps
 }: SaveButtonProps) {
-  const { isSaving, requestSave, nameDialog } = useSaveDraft({ projectId, onSaved, onError });
+  const showToast = useToast();
+  const { isSaving, requestSave, nameDialog } = useSaveDraft({
+    projectId,
+    onSaved,
+    onError: (message) => showToast(message, 'danger'),
+  });
 
   function handlePress() {
     if (onBeforeSave?.() !== false) requestSave();

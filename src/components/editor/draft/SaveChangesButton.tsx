@@ -9,11 +9,6 @@ export function SaveChangesButton({ projectId }: { projectId: string }) {
   const showToast = useToast();
   if (!draft?.hasUnsavedChanges) return null;
   return (
-    <SaveButton
-      projectId={projectId}
-      size="small"
-      onSaved={() => showToast('Changes saved.')}
-      onError={(message) => showToast(message, 'danger')}
-    />
+    <SaveButton projectId={projectId} size="small" onSaved={() => showToast('Changes saved.')} />
   );
 }

@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useCommitOnRotation } from '@/hooks/useCommitOnRotation';
 import { useWindowLayout } from '@/hooks/useWindowLayout';
 import type { ScreenInsets } from '@core/drawing';
 import { colors, sizes, spacing } from '@core/theme';
@@ -10,7 +11,6 @@ import { ControlSheet } from './ControlSheet';
 import { HEADER_HEIGHT, TOOLBAR_HEIGHT } from './layoutMetrics';
 import type { PaneSlots } from './PaneBody';
 import { SidePanel } from './SidePanel';
-import { useCommitOnRotation } from './useCommitOnRotation';
 import { usePaneLayout } from './usePaneLayout';
 
 interface EditorLayoutProps extends PaneSlots {

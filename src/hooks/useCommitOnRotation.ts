@@ -2,7 +2,8 @@ import { useEffect } from 'react';
 import { Dimensions } from 'react-native';
 
 import { useCommitFields } from '@/components/ui';
-import { useWindowLayout } from '@/hooks/useWindowLayout';
+
+import { useWindowLayout } from './useWindowLayout';
 
 /** Commits typed text before a new window width remounts its field. */
 export function useCommitOnRotation(): void {

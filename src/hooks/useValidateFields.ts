@@ -1,8 +1,9 @@
 import { Keyboard } from 'react-native';
 
 import { useCommitFields } from '@/components/ui';
-import { useRootNavigation } from '@/hooks/useRootNavigation';
-import { useToast } from '@/hooks/useToast';
+
+import { useRootNavigation } from './useRootNavigation';
+import { useToast } from './useToast';
 
 /** Like `useCommitFields`, and reports an invalid field, which may be scrolled out of view. */
 export function useValidateFields(): () => boolean {
