@@ -4,6 +4,8 @@ import { useShallow } from 'zustand/react/shallow';
 import { useAccountStores } from '@/stores/StoresProvider';
 import type { ProjectContent } from '@core/types';
 
+import { useFocusedStore } from './useFocusedStore';
+
 export interface DraftView {
   content: ProjectContent;
   /** Whether a saved project has this id. */
@@ -14,12 +16,15 @@ export interface DraftView {
   canRedo: boolean;
 }
 
-/** The project as edited, or null if it is gone. The preview of a drag causes no render. */
+/**
+ * The project as edited, or null if it is gone. Neither the preview of a drag nor an edit on
+ * another screen causes a render.
+ */
 export function useCommittedDraft(projectId: string): DraftView | null {
   const { drafts, projects } = useAccountStores();
   const savedContent = useStore(projects, (state) => state.projectsById[projectId]?.content);
   return useStore(
-    drafts,
+    useFocusedStore(drafts),
     useShallow((state) => {
       const draft = state.drafts[projectId];
       const content = draft?.content ?? savedContent;
