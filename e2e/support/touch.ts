@@ -29,6 +29,11 @@ export async function startTouch(page, ...startPoints) {
       }
       currentPoints = endPoints;
     },
+    /** Moves each finger to its point with a single event. */
+    moveOnce(...endPoints) {
+      currentPoints = endPoints;
+      return dispatchEvent('touchMove', endPoints);
+    },
     end: () => dispatchEvent('touchEnd', []),
     cancel: () => dispatchEvent('touchCancel', []),
   };
