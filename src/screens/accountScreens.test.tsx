@@ -22,10 +22,6 @@ import {
 } from '../../dev/testing/renderApp';
 
 jest.mock('expo-constants', () => ({ expoConfig: { version: '4.5.6' } }));
-jest.mock('expo-apple-authentication', () => ({
-  ...jest.requireActual('expo-apple-authentication'),
-  AppleAuthenticationButton: jest.requireActual('@/components/ui').Touchable,
-}));
 
 const { email, password } = TEST_CREDENTIALS;
 
