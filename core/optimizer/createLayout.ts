@@ -6,7 +6,7 @@ import type { Steps } from './search';
 import { sumBy } from './sumBy';
 import type { Layout, LayoutInput, LayoutPart, LayoutSheet, Placement } from './types';
 
-const SHEETS_PER_STEP = 10;
+const SHEETS_PER_STEP = 4;
 
 /** Converts the search's trees into the public result. */
 export function* createLayout(

@@ -4,7 +4,7 @@ import type { SearchOptions } from './types';
  * React Native can hold a zero-delay timer until the next frame. A slice that fills most of one
  * frame loses little to that wait, and still leaves time for input and rendering.
  */
-const SLICE_MS = 12;
+const SLICE_MS = 11;
 
 export interface SliceTimer {
   getElapsedMs: () => number;
