@@ -1,27 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import {
-  FieldMessage,
-  Icon,
-  NUMERIC_INPUT_WIDTH,
-  NumericInput,
-  Text,
-  Touchable,
-  usePendingText,
-} from '@/components/ui';
+import { FieldMessage, Icon, NumericInput, Text, Touchable, usePendingText } from '@/components/ui';
 import { useWindowLayout } from '@/hooks/useWindowLayout';
 import type { NumberInputResult } from '@core/quote';
 import { sizes, spacing, typography } from '@core/theme';
 
-const CHARACTER_WIDTH = 10;
-const INPUT_PADDING = 28;
 const MIN_DESCRIPTION_WIDTH = 96;
-
-/** Wide enough for a long amount, such as 1250000.00 Rp. */
-function getInputWidth(text: string, suffix: string): number {
-  return Math.max(NUMERIC_INPUT_WIDTH, INPUT_PADDING + (text + suffix).length * CHARACTER_WIDTH);
-}
 
 interface AmountRowProps {
   title: string;
@@ -123,7 +108,6 @@ export function AmountRow(props: AmountRowProps) {
             field={field}
             invalid={Boolean(field.error)}
             suffix={props.suffix}
-            width={getInputWidth(props.text, props.suffix)}
             disabled={disabled}
           />
           {unitName ? (

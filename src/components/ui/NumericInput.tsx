@@ -1,3 +1,4 @@
+import clamp from 'lodash/clamp';
 import { useEffect, useRef } from 'react';
 import { Keyboard, Platform, Pressable, StyleSheet, type TextInput } from 'react-native';
 
@@ -8,17 +9,24 @@ import { InputBox } from './InputBox';
 import { MAX_FONT_SCALE, Text } from './Text';
 import type { PendingText } from './usePendingText';
 
-export const NUMERIC_INPUT_WIDTH = 116;
+const BOX_WIDTH = { min: 116, max: 180, padding: 28 };
+const CHARACTER_WIDTH = 10.5;
+const HALF_WIDTH_CHARACTERS = /[ /.,]/g;
 /** `decimal-pad` has no minus key. */
 const SIGNED_KEYBOARD_TYPE = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
+
+/** Grows with `text`, because a clipped figure reads as another number. */
+function getBoxWidth(text: string): number {
+  const halfWidthCount = text.match(HALF_WIDTH_CHARACTERS)?.length ?? 0;
+  const textWidth = (text.length - halfWidthCount / 2) * CHARACTER_WIDTH;
+  return clamp(textWidth + BOX_WIDTH.padding, BOX_WIDTH.min, BOX_WIDTH.max);
+}
 
 interface NumericInputProps {
   label: string;
   field: PendingText;
   invalid: boolean;
   suffix?: string;
-  /** In points, before text scaling. */
-  width?: number;
   allowNegative?: boolean;
   disabled?: boolean;
 }
@@ -29,7 +37,6 @@ export function NumericInput({
   field,
   invalid,
   suffix,
-  width = NUMERIC_INPUT_WIDTH,
   allowNegative,
   disabled,
 }: NumericInputProps) {
@@ -61,7 +68,10 @@ export function NumericInput({
         onFocus={field.handleFocus}
         onBlur={field.handleBlur}
         style={styles.input}
-        boxStyle={[styles.box, { width: width * Math.min(fontScale, MAX_FONT_SCALE) }]}
+        boxStyle={[
+          styles.box,
+          { width: getBoxWidth(field.text + (suffix ?? '')) * Math.min(fontScale, MAX_FONT_SCALE) },
+        ]}
         trailing={
           suffix ? (
             <Text variant="caption" color="textMuted" aria-hidden>
