@@ -16,6 +16,8 @@ test('catalog', async ({ page, signIn, saveScreenshot }) => {
   await signIn();
   await openTab(page, 'Catalog');
   await expect(page.getByText('Base cabinet', { exact: true })).toBeVisible();
+  // Pictures are drawn after their cards.
+  await expect(page.getByRole('button', { name: /^Base cabinet,/ }).locator('svg')).toBeVisible();
   await saveScreenshot('catalog-all');
 
   await chooseOption(page, 'Category', 'Wardrobes');

@@ -12,9 +12,6 @@ const TONE_STYLES = {
   danger: { icon: 'alert-circle', backgroundColor: colors.danger, durationMs: 7000 },
 } as const;
 
-/** Clears the screen's header. */
-const TOP_OFFSET = sizes.touchTarget + spacing.xl;
-
 export function ToastHost() {
   const { toast, dismissToast } = useStore(useStores().toast);
   const { top } = useSafeAreaInsets();
@@ -29,7 +26,7 @@ export function ToastHost() {
   if (!toast) return null;
   const { icon, backgroundColor } = TONE_STYLES[toast.tone];
   return (
-    <View style={[styles.host, { top: top + TOP_OFFSET }]}>
+    <View style={[styles.host, { top: top + spacing.md }]}>
       <Entrance key={toast.message} role="status" style={[styles.toast, { backgroundColor }]}>
         <Icon name={icon} color="onAccent" />
         <Text variant="label" color="onAccent" numberOfLines={4} style={styles.message}>

@@ -55,6 +55,8 @@ export function HeroLayout({
   const focusScrollProps = useScrollToFocus();
   const isTall = height >= TALL_WINDOW_HEIGHT;
   const pinsFooter = !isTablet || isShort;
+  const isNameBetweenButtons = isNarrow && isShort && Boolean(headerButton);
+  const shortNameVariant = isNameBetweenButtons ? 'bodyStrong' : 'heading';
   const discSize = isTall ? sizes.heroTile : sizes.touchTarget;
   const pictureHeight = height * PICTURE_HEIGHT_FRACTIONS[isTablet ? 'tablet' : 'phone'];
 
@@ -73,7 +75,7 @@ export function HeroLayout({
           style={[
             styles.hero,
             picture && !isShort ? styles.pictureHero : isTall && styles.tallHero,
-            isNarrow && isShort && Boolean(headerButton) && styles.heroBesideBack,
+            isNameBetweenButtons && styles.heroBesideBack,
           ]}
         >
           {picture && !isShort && (
@@ -86,7 +88,7 @@ export function HeroLayout({
               </View>
             )}
             <Text
-              variant={isTall ? 'title' : 'heading'}
+              variant={isTall ? 'title' : shortNameVariant}
               color="accentDeep"
               maxFontSizeMultiplier={1}
             >
