@@ -3,6 +3,7 @@ import { useMemo, useState } from 'preact/hooks';
 
 import type { SceneViewState } from '../../../core/scene';
 import type { Design, Unit } from '../../../core/types';
+import { isWebGlAvailable } from '../scene/attachCanvas';
 import { createController } from '../scene/createController';
 import { useFrameLayout } from '../scene/useFrameLayout';
 import { DesignDrawing } from './DesignDrawing';
@@ -29,7 +30,7 @@ function describeGestures(hasWebGl: boolean, hasFronts: boolean): string {
 export function Stage({ name, design, unit, selectedItemId }: StageProps) {
   const [controller] = useState(createController);
   const { frameRef, layout } = useFrameLayout();
-  const [hasWebGl, setHasWebGl] = useState(true);
+  const [hasWebGl, setHasWebGl] = useState(isWebGlAvailable);
   const [showsDimensions, setShowsDimensions] = useState(false);
   const [fronts, setFronts] = useState<FrontsState>({ openAmount: 0, motionAmounts: {} });
 

@@ -8,8 +8,13 @@ const MAX_PIXEL_RATIO = 3;
 
 interface CanvasCallbacks {
   onTapFront: (motionKey: string) => void;
-  /** Called when the browser has no WebGL 2, or cannot draw a frame. */
+  /** Called when the browser refuses the context, or cannot draw a frame. */
   onFailure: () => void;
+}
+
+/** Known before the first render, so that the page never removes a control that has the focus. */
+export function isWebGlAvailable(): boolean {
+  return document.createElement('canvas').getContext('webgl2') !== null;
 }
 
 /** Makes `canvas` the controller's surface and input. Returns the function that undoes it. */
